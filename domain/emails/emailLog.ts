@@ -1,0 +1,33 @@
+import type { Instant } from '../records';
+
+export const EMAIL_TYPE_NAMES = {
+  orderConfirmed: 'Order confirmed',
+  approvalNeeded: 'Approval needed',
+  rejected: 'Order rejected',
+  shipped: 'Order shipped',
+  lowStock: 'Low stock',
+  invitation: 'Invitation',
+  passwordReset: 'Password reset',
+  paymentNeeded: 'Payment needed',
+  topUp: 'Budget top-up',
+  deliveryProblem: 'Delivery problem',
+} as const;
+export type EmailType = keyof typeof EMAIL_TYPE_NAMES;
+
+/** One row per recipient. The body is made when it is sent, and is never stored. */
+export interface EmailLog {
+  id: string;
+  type: EmailType;
+  to: string;
+  userId: string;
+  userName: string;
+  /** The record that it is about: an order, a shipment, an item or a user. */
+  refId: string;
+  /** That record's name: "Order 1058". */
+  about: string;
+  status: 'queued' | 'sent' | 'failed';
+  failures: { at: Instant; reason: string }[];
+  searchKeys: string[];
+  createdAt: Instant;
+  sentAt: Instant | null;
+}

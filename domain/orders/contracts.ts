@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { defineContract, returns } from '../calls/contract';
+import { selectionSchema } from '../cart/cartEntry';
+import { amountField, dayField, idField, textField } from '../fields';
+import { LIMITS } from '../limits';
+import { ROLES } from '../users/user';
+import type { OrderStatus } from './status';
+
+export interface OrderOutcome {
+  orderId: string;
+  number: string;
+  status: OrderStatus;
+}
+
+export const submitOrderCall = defineContract({
+  name: 'submitOrder',
+  endpoint: 'submitOrder',
+  roles: ROLES,
+  input: z.object({
+    lines: z
+      .array(selectionSchema.extend({ id: idField }))
+      .min(1, 'Your cart is empty')
+      .max(LIMITS.orderLines, `An order has at most ${LIMITS.orderLines} lines`)
+      .refine(
+        lines => new Set(lines.map(line => line.id)).size === lines.length,
+        'A line is listed twice',
+      ),
+    locationId: idField,
+    paymentMethod: z.literal('budget'),
+    neededBy: dayField.nullable(),
+    note: textField,
+    /** The total that the user saw. */
+    expectedTotal: amountField,
+  }),
+  result: returns<OrderOutcome>(),
+});
+
+export const cancelOrderCall = defineContract({
+  name: 'cancelOrder',
+  endpoint: 'cancelOrder',
+  roles: ROLES,
+  input: z.object({ orderId: idField, reason: textField }),
+  result: returns<OrderOutcome>(),
+});

@@ -1,0 +1,94 @@
+import type { ApprovalStep } from '../approvals/route';
+import type { Selection } from '../cart/cartEntry';
+import type { Address } from '../locations/location';
+import type { Amount, TaxRate, UnitPrice } from '../money/amounts';
+import type { PaymentMethod } from '../payments/paymentMethod';
+import type { Instant } from '../records';
+import type { Day, Month } from '../time/calendar';
+import type { User } from '../users/user';
+import type { OrderStatus } from './status';
+import type { Totals } from './totals';
+
+export interface OrderLine extends Selection {
+  /** The id of the cart line that it came from. */
+  id: string;
+  sku: string;
+  imageUrl: string | null;
+  unitPrice: UnitPrice;
+  amount: Amount;
+  /** Whether approval reserved stock for this line, which is all that it may release. */
+  reserved: boolean;
+  proofUrl: string | null;
+}
+
+/** Names, prices and the chain are frozen at submit. */
+export interface Order extends Totals {
+  id: string;
+  orgId: string;
+  number: string;
+  /** The request that placed it, by which an app that lost the reply finds it. */
+  requestId: string;
+  userId: string;
+  userName: string;
+  departmentId: string;
+  departmentName: string;
+  /** Null when the order has several destinations. */
+  locationId: string | null;
+  locationName: string;
+  lines: OrderLine[];
+  currency: string;
+  taxRate: TaxRate;
+  /** Given back while the order still stands. It spends `total - credited`. */
+  credited: Amount;
+  paymentMethod: PaymentMethod;
+  paymentRef: string | null;
+  neededBy: Day | null;
+  note: string;
+
+  status: OrderStatus;
+  /** When it entered each state. */
+  statusAt: Partial<Record<OrderStatus, Instant>>;
+  approvalChain: ApprovalStep[];
+  approvalStep: number;
+  /** Who decides the current step: a user's id, `HELD_BY_ADMINS`, or null when not pending. */
+  holder: string | null;
+  /** Who may read it besides the admins. */
+  readerIds: string[];
+
+  /** Destinations with something left to ship. */
+  openDestinations: number;
+  shipmentsInTransit: number;
+  latestTracking: { carrier: string; trackingNumber: string } | null;
+
+  createdAt: Instant;
+  /** The day and month of submission, which a later change of time zone does not move. */
+  day: Day;
+  month: Month;
+  updatedAt: Instant;
+}
+
+/** Units by order line id. */
+export type LineQuantities = Record<string, number>;
+
+/** One location's share of an order. Its id is the location's. */
+export interface Destination {
+  id: string;
+  orderId: string;
+  address: Address;
+  quantities: LineQuantities;
+  shipped: LineQuantities;
+  /** Units that will never ship, because an admin closed the rest. */
+  closed: LineQuantities;
+  /** Its share of the order's total. */
+  value: Amount;
+  /** Its share of what the order was credited. */
+  credited: Amount;
+}
+
+export function canReadOrder(user: Pick<User, 'id' | 'role'>, order: Order): boolean {
+  return user.role === 'admin' || order.readerIds.includes(user.id);
+}
+
+export function canManageOrder(user: Pick<User, 'id' | 'role'>, order: Order): boolean {
+  return user.role === 'admin' || order.userId === user.id;
+}
