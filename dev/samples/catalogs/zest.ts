@@ -1,0 +1,90 @@
+import { logo } from '../artwork/shapes';
+import { citrus, ZEST, zestArtwork } from '../artwork/zestArtwork';
+import { sampleItem, type SampleItem } from './sampleItem';
+
+export const zestLogoSvg: string = logo(ZEST.purple, citrus(50, 50, 33, ZEST.yellow));
+
+/** Six well stocked, then one low on stock and one made to order. */
+export const zestItems: SampleItem[] = [
+  {
+    sku: 'ZB-101',
+    name: 'Squeeze the day poster',
+    description: '500 x 750 mm on silk paper, for the window frame.',
+    category: 'Signs',
+    unitPrice: 85_000,
+    order: { pack: 1, max: 20 },
+    stock: { onHand: 90, reorderAt: 15 },
+    artworkSvgs: zestArtwork.poster,
+  },
+  {
+    sku: 'ZB-201',
+    name: 'Counter menu',
+    description: 'A4, laminated on both sides so that it wipes clean.',
+    category: 'Menus and cards',
+    unitPrice: 24_000,
+    order: { pack: 5, max: 50 },
+    stock: { onHand: 260, reorderAt: 40 },
+    artworkSvgs: zestArtwork.menu,
+  },
+  {
+    sku: 'ZB-202',
+    name: 'Loyalty card',
+    description: '85 x 54 mm, uncoated on the back to take a stamp.',
+    category: 'Menus and cards',
+    unitPrice: 450,
+    priceBreaks: [{ fromQty: 2_000, unitPrice: 380 }],
+    order: { pack: 250, max: 5_000 },
+    stock: { onHand: 22_000, reorderAt: 3_000 },
+    artworkSvgs: zestArtwork.loyaltyCard,
+  },
+  {
+    sku: 'ZB-301',
+    name: 'Takeaway cup',
+    description: '450 ml compostable cup with its lid.',
+    category: 'Packaging',
+    unitPrice: 1_100,
+    priceBreaks: [{ fromQty: 5_000, unitPrice: 950 }],
+    order: { pack: 500, max: 10_000 },
+    stock: { onHand: 48_000, reorderAt: 8_000 },
+    artworkSvgs: zestArtwork.cup,
+  },
+  {
+    sku: 'ZB-302',
+    name: 'Pressed today sticker',
+    description: '40 mm bottle-top stickers, on rolls of 500.',
+    category: 'Packaging',
+    unitPrice: 300,
+    order: { pack: 500, max: 5_000 },
+    stock: { onHand: 16_000, reorderAt: 2_500 },
+    artworkSvgs: zestArtwork.sticker,
+  },
+  {
+    sku: 'ZB-303',
+    name: 'Paper carrier bag',
+    description: '220 x 250 mm with twisted handles. Holds four bottles.',
+    category: 'Packaging',
+    unitPrice: 2_400,
+    order: { pack: 100, max: 2_000 },
+    stock: { onHand: 6_400, reorderAt: 1_000 },
+    artworkSvgs: zestArtwork.bag,
+  },
+  {
+    sku: 'ZB-102',
+    name: 'Breakfast offer table talker',
+    description: 'A6 tent card with a wipe-clean finish.',
+    category: 'Signs',
+    unitPrice: 16_000,
+    order: { pack: 2, max: 40 },
+    stock: { onHand: 14, reorderAt: 20 },
+    artworkSvgs: zestArtwork.tableTalker,
+  },
+  {
+    sku: 'ZB-103',
+    name: 'Entrance roller banner',
+    description: '850 x 2,000 mm, with a stand and a carry case.',
+    category: 'Signs',
+    unitPrice: 690_000,
+    order: { pack: 1, max: 3 },
+    artworkSvgs: zestArtwork.rollUp,
+  },
+].map(sampleItem);
