@@ -21,8 +21,7 @@ export interface Deciders {
 
 export type Route =
   | { kind: 'waiting'; chain: ApprovalStep[]; step: number; holder: string }
-  | { kind: 'approved'; chain: ApprovalStep[] }
-  | { kind: 'nobody' };
+  | { kind: 'approved' | 'nobody'; chain: ApprovalStep[] };
 
 export function needsApproval(total: Amount, autoApproveUnder: Amount): boolean {
   return total >= autoApproveUnder;
@@ -65,7 +64,7 @@ export function routeApproval(
     chain[step] = { ...current, outcome: 'skipped' };
   }
   const someoneApproved = chain.some(step => step.outcome === 'approved');
-  return someoneApproved ? { kind: 'approved', chain } : { kind: 'nobody' };
+  return { kind: someoneApproved ? 'approved' : 'nobody', chain };
 }
 
 export function withOutcome(

@@ -35,3 +35,7 @@ export function publicUrlOf(orgId: string, fileId: string): string {
 export function thumbnailOf(image: string): string {
   return `${image}-thumb`;
 }
+
+export function fileIdOf(publicUrl: string): string {
+  return publicUrl.slice(publicUrl.indexOf('/') + 1);
+}

@@ -86,7 +86,8 @@ export interface Destination {
 }
 
 export function canReadOrder(user: Pick<User, 'id' | 'role'>, order: Order): boolean {
-  return user.role === 'admin' || order.readerIds.includes(user.id);
+  const inChain = user.role === 'approver' && order.readerIds.includes(user.id);
+  return inChain || canManageOrder(user, order);
 }
 
 export function canManageOrder(user: Pick<User, 'id' | 'role'>, order: Order): boolean {

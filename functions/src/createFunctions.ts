@@ -1,0 +1,77 @@
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/v2/https';
+import once from 'lodash/once';
+import type { Activity } from '../../domain/activity/activity';
+import { ENDPOINTS, type Endpoint } from '../../domain/calls/contract';
+import type { JobLane } from './common/feature';
+import { toHttpsError } from './common/httpsError';
+import type { ServerServices } from './common/services';
+import { servePublicFile } from './files/servePublicFile';
+import { turnsCollection, type Turn } from './jobs/queue';
+import { createServer } from './server';
+
+type Resources = Pick<HttpsOptions, 'memory' | 'concurrency' | 'timeoutSeconds' | 'secrets'>;
+
+/** The secrets that the services read, so that each is given only to the functions that use it. */
+export interface Secrets {
+  mail?: Resources['secrets'];
+}
+
+const HEAVY: Resources = { memory: '2GiB', concurrency: 2, timeoutSeconds: 120 };
+const ENDPOINT_RESOURCES: Partial<Record<Endpoint, Resources>> = { media: HEAVY, documents: HEAVY };
+
+/** The most that an event-driven function may run for. */
+const TRIGGER_SECONDS = 540;
+
+/** Services are built on first use: settings are not readable while functions are discovered. */
+export function createFunctions(
+  buildServices: () => ServerServices,
+  secrets: Secrets = {},
+): Record<string, unknown> {
+  const services = once(buildServices);
+  const server = once(() => createServer(services()));
+
+  const callable = (endpoint: Endpoint): unknown =>
+    onCall({ memory: '512MiB', ...ENDPOINT_RESOURCES[endpoint] }, async ({ data, auth }) => {
+      try {
+        return await server().answer(endpoint, data, auth);
+      } catch (error) {
+        throw toHttpsError(error);
+      }
+    });
+
+  const onCreated = <T>(
+    collection: string,
+    resources: Resources,
+    handle: (orgId: string, created: T) => Promise<void>,
+  ): unknown =>
+    onDocumentCreated<string>(
+      {
+        memory: '512MiB',
+        ...resources,
+        document: `orgs/{orgId}/${collection}/{id}`,
+        timeoutSeconds: TRIGGER_SECONDS,
+        retry: true,
+      },
+      async ({ params: { orgId }, data }) => {
+        if (orgId && data) await handle(orgId, data.data() as T);
+      },
+    );
+
+  const jobRunner = (lane: JobLane, resources: Resources): unknown =>
+    onCreated<Turn>(turnsCollection(lane), resources, (orgId, turn) =>
+      server().takeTurn(orgId, turn),
+    );
+
+  return {
+    ...Object.fromEntries(ENDPOINTS.map(endpoint => [endpoint, callable(endpoint)])),
+    files: onRequest({ cors: '*', memory: '512MiB' }, (request, response) =>
+      servePublicFile(services(), request, response),
+    ),
+    onActivity: onCreated<Activity>('activity', {}, (orgId, activity) =>
+      server().react(orgId, activity),
+    ),
+    runLightJobs: jobRunner('light', { secrets: secrets.mail ?? [] }),
+    runHeavyJobs: jobRunner('heavy', HEAVY),
+  };
+}

@@ -1,0 +1,81 @@
+import { randomBytes } from 'node:crypto';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import range from 'lodash/range';
+import { Refusal } from '../../../domain/calls/refusal';
+import { CHUNK_BYTES, chunkCountOf, type StoredFile } from '../../../domain/files/storedFile';
+import { found, readAll } from '../common/documents';
+import type { OrgStore } from '../common/orgStore';
+import type { OrgContext, Work } from '../common/work';
+
+/** Firestore's TTL deletes no subcollections, so each chunk carries its file's expiry too. */
+interface Expiring {
+  expiresAt: Date | null;
+}
+
+export type FileRecord = StoredFile & Expiring;
+type Chunk = { bytes: Uint8Array } & Expiring;
+
+export interface NewFile extends Pick<StoredFile, 'name' | 'contentType' | 'access'> {
+  id?: string;
+  ownerId?: string;
+  /** How long it stays unless `keepFile` is called. Without this it stays for good. */
+  lifeMs?: number;
+}
+
+export function fileRef(org: OrgStore, fileId: string): DocumentReference<FileRecord> {
+  return org.collection<FileRecord>('files').doc(fileId);
+}
+
+export function chunkRef(org: OrgStore, fileId: string, part: number): DocumentReference<Chunk> {
+  return org.collection<Chunk>(`files/${fileId}/chunks`).doc(String(part));
+}
+
+function chunkRefs(org: OrgStore, { id, size }: Pick<StoredFile, 'id' | 'size'>) {
+  return range(chunkCountOf(size)).map(part => chunkRef(org, id, part));
+}
+
+export function describeFile(file: NewFile, size: number, now: number): FileRecord {
+  const { id = randomBytes(16).toString('hex'), ownerId = null, lifeMs, ...rest } = file;
+  const expiresAt = lifeMs === undefined ? null : new Date(now + lifeMs);
+  return { ...rest, id, ownerId, size, createdAt: now, expiresAt };
+}
+
+export async function storeFile(
+  { org, clock }: OrgContext,
+  file: NewFile,
+  bytes: Uint8Array,
+): Promise<StoredFile> {
+  const record = describeFile(file, bytes.length, clock.now());
+  const { expiresAt, ...stored } = record;
+  await Promise.all(
+    chunkRefs(org, record).map((ref, part) =>
+      ref.set({ bytes: bytes.subarray(part * CHUNK_BYTES, (part + 1) * CHUNK_BYTES), expiresAt }),
+    ),
+  );
+  // Last, so that a file that exists is whole.
+  await fileRef(org, record.id).set(record);
+  return stored;
+}
+
+export async function readBytes({ db, org }: OrgContext, file: StoredFile): Promise<Buffer> {
+  const chunks = await readAll(db, chunkRefs(org, file));
+  const bytes = Buffer.concat(chunks.map(chunk => chunk.bytes));
+  if (bytes.length === file.size) return bytes;
+  throw new Refusal('notFound', `${file.name} is incomplete or has expired. Upload it again`);
+}
+
+/** Checks nobody's access: for a file that the caller named, use `readUpload`. */
+export async function readFile(
+  context: OrgContext,
+  fileId: string,
+): Promise<{ file: StoredFile; bytes: Buffer }> {
+  const file = found(await fileRef(context.org, fileId).get(), 'file');
+  return { file, bytes: await readBytes(context, file) };
+}
+
+/** Stops a file from expiring, once a record refers to it. */
+export function keepFile({ tx, org }: Work, file: FileRecord): void {
+  if (file.expiresAt === null) return;
+  tx.update(fileRef(org, file.id), { expiresAt: null });
+  for (const ref of chunkRefs(org, file)) tx.update(ref, { expiresAt: null });
+}

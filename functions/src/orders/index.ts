@@ -1,0 +1,11 @@
+import { cancelOrderCall, submitOrderCall } from '../../../domain/orders/contracts';
+import { serve, type Feature } from '../common/feature';
+import { cancelOrder } from './cancelOrder';
+import { emailOrdererOn, orderConfirmedEmail } from './orderEmails';
+import { submitOrder } from './submitOrder';
+
+export const orders: Feature = {
+  useCases: [serve(submitOrderCall, submitOrder), serve(cancelOrderCall, cancelOrder)],
+  reactions: [emailOrdererOn('order.approved', 'orderConfirmed')],
+  emails: { orderConfirmed: orderConfirmedEmail },
+};
