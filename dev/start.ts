@@ -1,0 +1,57 @@
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { ROLE_NAMES } from '../domain/users/user';
+import { DEV_PORT, localUrl, type Ports } from './addresses';
+import { ALDER, emailOf, ZEST } from './samples/companies';
+import { SAMPLE_PASSWORD } from './samples/SampleOrg';
+import { connectToEmulators } from './stack/connect';
+import { hasSavedData } from './stack/emulators';
+import { withLocalStack } from './stack/localStack';
+import { checkPrerequisites } from './stack/prerequisites';
+import { configuredPorts, exitWith, ROOT } from './stack/settings';
+
+function printLogins() {
+  console.log(`\nTest logins, all with the password ${SAMPLE_PASSWORD}`);
+  for (const company of [ALDER, ZEST]) {
+    console.log(`  ${company.settings.name}`);
+    for (const [login, name, role] of company.people.slice(0, 4)) {
+      console.log(`    ${emailOf(company, login).padEnd(22)}${name}, ${ROLE_NAMES[role]}`);
+    }
+  }
+}
+
+async function seedSamples(ports: Ports) {
+  console.log('Adding the sample organisations…');
+  const { seed } = await import('./samples/seed');
+  await seed(connectToEmulators(ports));
+}
+
+async function main() {
+  const { values: flags } = parseArgs({
+    options: { empty: { type: 'boolean' }, reset: { type: 'boolean' } },
+  });
+  const ports = configuredPorts(DEV_PORT);
+  await checkPrerequisites(ports);
+
+  // `--empty` has data of its own, so trying it never costs the sample data.
+  const kept = path.join(ROOT, '.cache', `${flags.empty ? 'own' : 'sample'}-data-${ports.app}`);
+  const dataFolder = path.join(kept, 'firebase');
+  const readyMark = path.join(kept, 'ready');
+  const fresh = flags.reset || !existsSync(readyMark) || !hasSavedData(dataFolder);
+  if (fresh) rmSync(kept, { recursive: true, force: true });
+  mkdirSync(kept, { recursive: true });
+
+  console.log('Starting the emulators…');
+  await withLocalStack({ ports, app: 'reloading', dataFolder }, async () => {
+    if (fresh && !flags.empty) await seedSamples(ports);
+    writeFileSync(readyMark, '');
+
+    console.log(`\nCropmark  ${localUrl(ports.app)}\nInbox     ${localUrl(ports.inbox)}`);
+    if (!flags.empty) printLogins();
+    console.log('\nCtrl-C stops everything and keeps the data.');
+    await new Promise(() => {});
+  });
+}
+
+main().catch(exitWith);

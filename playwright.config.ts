@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { localUrl } from './dev/addresses';
+import { chromiumOptions, LANDSCAPE } from './test/support/browser';
+import { ports } from './test/support/ports';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  // The emulator starts a process for a function's first call, which takes seconds on a busy machine.
+  expect: { timeout: 25_000 },
+  reporter: 'list',
+  use: {
+    baseURL: localUrl(ports.app),
+    viewport: LANDSCAPE,
+    locale: 'en-US',
+    actionTimeout: 25_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+});

@@ -1,0 +1,51 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { watchConnection } from './common/api/connection';
+import { queryCache } from './common/api/queryCache';
+import { ToastHost } from './common/ui';
+import { ConnectionBanner } from './common/ui/ConnectionBanner';
+import { Recovery } from './common/ui/Recovery';
+import { watchSession } from './modules/auth/services/session';
+import { AppNavigator } from './navigation/AppNavigator';
+import { provideServices, type AppServices } from './services/appServices';
+import { useBrandingStore } from './stores/brandingStore';
+import { BrandTheme, ControlsTheme, makeStyles } from './theme';
+
+interface Props {
+  /** Called while rendering, so that missing settings are shown on screen. */
+  services: () => AppServices;
+}
+
+function ConnectedApp({ services }: Props): ReactElement {
+  useState(() => provideServices(services()));
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchSession(), []);
+  return (
+    <QueryClientProvider client={queryCache}>
+      <SafeAreaView edges={['top']} style={useStyles().app}>
+        <ConnectionBanner />
+        <AppNavigator />
+      </SafeAreaView>
+      <ToastHost />
+    </QueryClientProvider>
+  );
+}
+
+export function App({ services }: Props): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+      <BrandTheme brand={useBrandingStore()}>
+        <ControlsTheme>
+          <Recovery>
+            <ConnectedApp services={services} />
+          </Recovery>
+        </ControlsTheme>
+      </BrandTheme>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = makeStyles(theme => ({ app: { flex: 1, backgroundColor: theme.page } }));

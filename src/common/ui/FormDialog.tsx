@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import type { Submittable } from '../hooks/useCallForm';
+import { Button } from './Button';
+import { Dialog, type DialogProps } from './Dialog';
+import { Row } from './layout';
+import { Notice, OfflineNotice } from './Notice';
+import { Txt } from './Txt';
+
+interface DiscardProps {
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+export function DiscardDialog({ onKeep, onDiscard }: DiscardProps): ReactElement {
+  return (
+    <Dialog
+      title="Discard your changes?"
+      width={420}
+      onClose={onKeep}
+      footer={
+        <Row>
+          <Button label="Keep editing" look="outline" grow onPress={onKeep} />
+          <Button label="Discard" look="danger" grow onPress={onDiscard} />
+        </Row>
+      }
+    >
+      <Txt>What you typed has not been saved.</Txt>
+    </Dialog>
+  );
+}
+
+interface Props extends Omit<DialogProps, 'footer'> {
+  form: Submittable;
+  submitLabel?: string;
+  closeLabel?: string;
+  destructive?: boolean;
+}
+
+/** An editor or a confirmation: its button is pinned, and closing asks before losing edits. */
+export function FormDialog(props: Props): ReactElement {
+  const {
+    form,
+    submitLabel = 'Save',
+    closeLabel = 'Cancel',
+    destructive,
+    children,
+    ...dialog
+  } = props;
+  const [asking, setAsking] = useState(false);
+  const close = (): void => {
+    if (form.pending) return;
+    if (form.dirty) setAsking(true);
+    else dialog.onClose();
+  };
+  return (
+    <Dialog
+      {...dialog}
+      onClose={close}
+      footer={
+        <>
+          <Notice mood="danger" message={form.problem} />
+          <OfflineNotice />
+          <Row>
+            <Button label={closeLabel} look="outline" onPress={close} />
+            <Button
+              label={submitLabel}
+              look={destructive ? 'danger' : 'solid'}
+              grow
+              online
+              pending={form.pending}
+              onPress={form.submit}
+            />
+          </Row>
+        </>
+      }
+    >
+      {children}
+      {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={dialog.onClose} />}
+    </Dialog>
+  );
+}

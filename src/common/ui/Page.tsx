@@ -1,0 +1,84 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROL_HEIGHT, makeStyles, space } from '../../theme';
+import { useLayout } from '../hooks/useLayout';
+import { useScreens } from '../hooks/useScreens';
+import { IconButton } from './Button';
+import { Column, Row } from './layout';
+import { Txt } from './Txt';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** For a screen that is pushed onto its tab. */
+  back?: boolean;
+  /** Stands opposite the title, or under it where there is no room. */
+  actions?: ReactNode;
+  /** The whole page scrolls. Otherwise its content fills the screen and scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ title, subtitle, back, actions, scrolls, children }: Props): ReactElement {
+  const styles = useStyles();
+  const screens = useScreens();
+  const { wide, narrow } = useLayout();
+  const insets = useSafeAreaInsets();
+  const margin = narrow ? space.md : space.lg;
+  const padding = {
+    gap: space.md,
+    paddingTop: margin,
+    paddingLeft: margin + (wide ? 0 : insets.left),
+    paddingRight: margin + insets.right,
+    paddingBottom: wide ? Math.max(margin, insets.bottom) : space.md,
+  };
+
+  const content = (
+    <>
+      <Row wrap style={styles.header}>
+        <Row style={styles.heading}>
+          {back && (
+            <IconButton label="Back" icon={ArrowLeft} look="outline" onPress={screens.back} />
+          )}
+          <Column gap="none" grow>
+            <Txt kind={back ? 'title' : 'display'} role="heading" aria-level={1} numberOfLines={2}>
+              {title}
+            </Txt>
+            {subtitle ? <Txt kind="small">{subtitle}</Txt> : null}
+          </Column>
+        </Row>
+        {actions}
+      </Row>
+      {children}
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={insets.top}
+      style={styles.page}
+    >
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrolled, padding]}
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        <View style={[styles.page, padding]}>{content}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  scrolled: { flexGrow: 1 },
+  header: { minHeight: CONTROL_HEIGHT, alignContent: 'center' },
+  heading: { flexGrow: 100, flexShrink: 1, flexBasis: 180 },
+}));

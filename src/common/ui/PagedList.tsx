@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import type { Paged } from '../hooks/usePaged';
+import { Button } from './Button';
+import { Loaded } from './Loaded';
+
+interface Props<T> {
+  list: Paged<T>;
+  /** Rows are recycled, so they must keep no state of their own. */
+  children: (row: T) => ReactElement | null;
+  empty: ReactNode;
+  header?: ReactElement;
+  rowHeight?: number;
+}
+
+/** A virtualised list that reads its next page as the end comes into view. */
+export function PagedList<T extends { id: string }>(props: Props<T>): ReactElement {
+  const { list, children, empty, header, rowHeight = 60 } = props;
+  const more = (
+    <View style={styles.more}>
+      <Button
+        label="Show more"
+        look="outline"
+        small
+        online
+        pending={list.pages.isPlaceholderData}
+        onPress={list.loadMore}
+      />
+    </View>
+  );
+  return (
+    <View style={styles.list}>
+      <Loaded from={list.pages} skeleton={{ rows: 6, height: rowHeight }}>
+        {({ rows, hasMore }) =>
+          rows.length === 0 ? (
+            <>
+              {header}
+              {empty}
+            </>
+          ) : (
+            <FlashList
+              data={rows}
+              keyExtractor={row => row.id}
+              renderItem={({ item }) => children(item)}
+              ListHeaderComponent={header}
+              ListFooterComponent={hasMore ? more : null}
+              onEndReached={list.loadMore}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          )
+        }
+      </Loaded>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  more: { alignItems: 'center', padding: space.ms },
+});

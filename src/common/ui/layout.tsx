@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { corner, makeStyles, space, type Space } from '../../theme';
+import { Txt } from './Txt';
+
+interface BoxProps extends ViewProps {
+  gap?: Space | 'none';
+  /** Takes the spare room in its parent. */
+  grow?: boolean;
+}
+
+const GROW = { flex: 1, minWidth: 0 } as const;
+
+export function Column({ gap = 'md', grow, style, ...view }: BoxProps): ReactElement {
+  return <View {...view} style={[gap !== 'none' && { gap: space[gap] }, grow && GROW, style]} />;
+}
+
+interface RowProps extends BoxProps {
+  align?: 'center' | 'flex-start' | 'flex-end' | 'stretch' | 'baseline';
+  wrap?: boolean;
+}
+
+export function Row({ gap = 'ms', align = 'center', wrap, style, ...box }: RowProps): ReactElement {
+  const flexWrap = wrap ? 'wrap' : 'nowrap';
+  return (
+    <Column
+      {...box}
+      gap={gap}
+      style={[{ flexDirection: 'row', alignItems: align, flexWrap }, style]}
+    />
+  );
+}
+
+interface PanelProps extends BoxProps {
+  title?: string;
+  /** In the page's colour, for a panel inside another. */
+  inset?: boolean;
+}
+
+export function Panel({
+  title,
+  inset,
+  style,
+  children,
+  gap = 'ms',
+  ...box
+}: PanelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column {...box} gap={gap} style={[styles.panel, inset && styles.inset, style]}>
+      {title !== undefined && (
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {title}
+        </Txt>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+export function Rule(): ReactElement {
+  return <View style={useStyles().rule} />;
+}
+
+const useStyles = makeStyles(theme => ({
+  panel: {
+    padding: space.md,
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.card,
+  },
+  inset: { backgroundColor: theme.page },
+  rule: { height: 1, backgroundColor: theme.border },
+}));

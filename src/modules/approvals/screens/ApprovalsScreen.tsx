@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { holdsCurrentStep } from '../../../../domain/approvals/holder';
+import { useFirstShown } from '../../../common/hooks/useFirstShown';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { Loaded, Notice, Page, SplitView, StateMessage } from '../../../common/ui';
+import { useMembership } from '../../../stores/membership';
+import { TeamBudgets } from '../../budgets/components/TeamBudgets';
+import { OrderPane } from '../../orders/components/OrderPane';
+import { BudgetEffect } from '../components/BudgetEffect';
+import { DecisionActions } from '../components/DecisionActions';
+import { WaitingOrderCard } from '../components/WaitingOrderCard';
+import { useWaitingOrders } from '../hooks/useApprovals';
+
+export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactElement {
+  const { user } = useMembership();
+  const { wide } = useLayout();
+  const screens = useScreens();
+  const waiting = useWaitingOrders();
+  const firstId = useFirstShown(waiting.data);
+  const shownId = orderId ?? firstId;
+  const detailOnly = !wide && orderId !== undefined;
+  const backToList = (): void =>
+    detailOnly ? screens.back() : screens.setParams({ orderId: undefined });
+
+  const list = (
+    <Loaded from={waiting} skeleton={{ rows: 4, height: 100 }}>
+      {orders => (
+        <FlashList
+          data={orders}
+          keyExtractor={order => order.id}
+          renderItem={({ item: order }) => (
+            <WaitingOrderCard
+              order={order}
+              chosen={wide && order.id === shownId}
+              onPress={() => screens.select({ orderId: order.id })}
+            />
+          )}
+          ListEmptyComponent={
+            <StateMessage
+              icon={CircleCheck}
+              title="Nothing to approve"
+              advice="You get an email when an order needs you."
+            />
+          }
+          ListFooterComponent={TeamBudgets}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+    </Loaded>
+  );
+
+  const detail = shownId && (
+    <OrderPane
+      orderId={shownId}
+      lead={order => order.status === 'pendingApproval' && <BudgetEffect order={order} />}
+      actions={order =>
+        holdsCurrentStep(user, order) ? (
+          <DecisionActions order={order} onDecided={backToList} />
+        ) : (
+          <Notice mood="info" message="This order is not waiting for you." />
+        )
+      }
+    />
+  );
+
+  return (
+    <Page title="Approvals" back={detailOnly}>
+      <SplitView showsDetail={detailOnly} list={list} detail={detail} />
+    </Page>
+  );
+}

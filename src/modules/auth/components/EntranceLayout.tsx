@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { inkOn } from '../../../../domain/organisation/brandColours';
+import { CROPMARK_BRANDING } from '../../../../domain/organisation/organisation';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { Column, Row, Txt } from '../../../common/ui';
+import { makeStyles, space, useTheme } from '../../../theme';
+import { CropmarkLogo } from './CropmarkLogo';
+
+const POSTER_INK = inkOn(CROPMARK_BRANDING.primaryColor);
+
+interface Props {
+  title: string;
+  lead?: string;
+  children: ReactNode;
+}
+
+/** The frame of every screen before sign-in, in Cropmark's own brand. */
+export function EntranceLayout({ title, lead, children }: Props): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { wide } = useLayout();
+  return (
+    <Row role="main" grow gap="none" align="stretch" style={styles.screen}>
+      {wide && (
+        <Column gap="xl" style={styles.poster}>
+          <CropmarkLogo size={168} ink={POSTER_INK} />
+          <Txt kind="display" style={styles.slogan}>
+            {'The right print,\nin the right store,\non budget.'}
+          </Txt>
+        </Column>
+      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.side}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <Column style={styles.form}>
+            <Row gap="sm" style={styles.wordmark}>
+              <CropmarkLogo size={36} ink={theme.text} />
+              <Txt kind="title">Cropmark</Txt>
+            </Row>
+            <Column gap="xs">
+              <Txt kind="display" role="heading" aria-level={1}>
+                {title}
+              </Txt>
+              {lead ? <Txt ink="quiet">{lead}</Txt> : null}
+            </Column>
+            {children}
+          </Column>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  screen: { backgroundColor: theme.page },
+  poster: {
+    width: '44%',
+    justifyContent: 'center',
+    padding: 64,
+    backgroundColor: CROPMARK_BRANDING.primaryColor,
+  },
+  slogan: { color: POSTER_INK, fontSize: 38, lineHeight: 46 },
+  side: { flex: 1 },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  form: { width: '100%', maxWidth: 400 },
+  wordmark: { marginBottom: space.md },
+}));

@@ -1,0 +1,36 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { locationLabel } from '../../../../domain/locations/location';
+import { ROLE_NAMES } from '../../../../domain/users/user';
+import { Button, Column, ListRow, Page, Panel } from '../../../common/ui';
+import { useMembership } from '../../../stores/membership';
+import { useDepartment } from '../../departments/hooks/useDepartments';
+import { useLocation } from '../../locations/hooks/useLocations';
+import { OrganisationMark } from '../../organisation/components/OrganisationMark';
+import { endSession } from '../services/session';
+
+export function ProfileScreen(): ReactElement {
+  const { user, organisation } = useMembership();
+  const department = useDepartment(user.departmentId).data;
+  const location = useLocation(user.locationId).data;
+  return (
+    <Page title="Account" scrolls>
+      <Column style={styles.column}>
+        <Panel>
+          <OrganisationMark brand={organisation} />
+          <View>
+            <ListRow title="Name" subtitle={user.displayName} />
+            <ListRow title="Email" subtitle={user.email} />
+            <ListRow title="Role" subtitle={ROLE_NAMES[user.role]} />
+            {department && <ListRow title="Department" subtitle={department.name} />}
+            {location && <ListRow title="Location" subtitle={locationLabel(location)} />}
+          </View>
+        </Panel>
+        <Button label="Sign out" icon={LogOut} look="outline" onPress={() => void endSession()} />
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ column: { maxWidth: 780 } });

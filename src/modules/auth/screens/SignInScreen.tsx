@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import * as z from 'zod';
+import { emailField } from '../../../../domain/fields';
+import { useFields } from '../../../common/hooks/useFields';
+import { Button, Notice, PasswordField, TextField } from '../../../common/ui';
+import { useSessionStore } from '../../../stores/sessionStore';
+import { EntranceLayout } from '../components/EntranceLayout';
+import { signIn } from '../services/session';
+
+const signInSchema = z.object({
+  email: emailField,
+  password: z.string().min(1, 'Enter your password'),
+});
+
+export function SignInScreen(): ReactElement {
+  const fields = useFields(signInSchema, { email: '', password: '' });
+  const { mutate, isPending, error } = useMutation({ mutationFn: signIn, gcTime: 0 });
+  const reason = useSessionStore(({ session }) =>
+    session.status === 'signedOut' ? session.reason : null,
+  );
+  const submit = (): void => fields.check(values => isPending || mutate(values));
+
+  return (
+    <EntranceLayout title="Sign in" lead="Use the email address that your company invited.">
+      <TextField
+        label="Email"
+        {...fields.bind('email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onEnter={submit}
+      />
+      <PasswordField
+        label="Password"
+        {...fields.bind('password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onEnter={submit}
+      />
+      <Notice mood="danger" message={error?.message ?? reason} />
+      <Button label={error?.retryable ? 'Retry' : 'Sign in'} pending={isPending} onPress={submit} />
+    </EntranceLayout>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { budgetRefusal } from '../../../../domain/budgets/budget';
+import type { Quote } from '../../../../domain/cart/quote';
+import { formatAmount } from '../../../../domain/money/format';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { Button, Column, Loaded, Notice, OfflineNotice } from '../../../common/ui';
+import { useCart, useCartEntries } from '../../../stores/cartStore';
+import { useMembership } from '../../../stores/membership';
+import { space } from '../../../theme';
+import { useBudget } from '../../budgets/hooks/useBudget';
+import { TotalsTable } from '../../orders/components/TotalsTable';
+import type { Submission } from '../hooks/useSubmitOrder';
+import { CartOutlook } from './CartOutlook';
+import { CartRow } from './CartRow';
+import { CheckoutFields } from './CheckoutFields';
+
+interface Props {
+  quote: Quote;
+  submission: Submission;
+}
+
+export function CartContents({
+  quote,
+  submission: { submit, pending, refusal },
+}: Props): ReactElement {
+  const { user, organisation } = useMembership();
+  const { currency } = organisation;
+  const { wide } = useLayout();
+  const entries = useCartEntries();
+  const chosen = useCart(cart => cart.checkout);
+  const checkout = { ...chosen, locationId: chosen.locationId ?? user.locationId };
+  const budget = useBudget(user.departmentId);
+
+  const overBudget = budget.data && budgetRefusal(budget.data, { ...checkout, ...quote, currency });
+  const errors = refusal?.fields ?? {};
+  const shownByField = Object.keys(errors).some(name => name in checkout);
+
+  const rows = quote.lines.map((line, index) => {
+    const entry = entries[index];
+    return entry && <CartRow key={line.id} entry={entry} line={line} />;
+  });
+  const outlook = user.departmentId ? (
+    <Loaded from={budget} skeleton={{ rows: 1, height: 104 }}>
+      {loaded => <CartOutlook budget={loaded} total={quote.total} />}
+    </Loaded>
+  ) : (
+    <Notice mood="caution" message="You need a department to order. Ask an administrator." />
+  );
+
+  return (
+    <View style={[styles.contents, pending && styles.frozen]}>
+      {wide && (
+        <Column grow>
+          <ScrollView keyboardShouldPersistTaps="handled">{rows}</ScrollView>
+          {outlook}
+        </Column>
+      )}
+      <Column gap="ms" grow={!wide} style={wide && styles.side}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+          {!wide && <View>{rows}</View>}
+          {!wide && outlook}
+          <CheckoutFields checkout={checkout} errors={errors} />
+          <TotalsTable totals={quote} currency={currency} />
+        </ScrollView>
+        <Notice
+          mood="danger"
+          message={(shownByField ? overBudget : (refusal ?? overBudget))?.message}
+        />
+        <OfflineNotice />
+        <Button
+          label={`${refusal?.retryable ? 'Retry' : 'Submit'} · ${formatAmount(quote.total, currency)}`}
+          online
+          pending={pending}
+          disabled={!user.departmentId}
+          onPress={() => submit(quote, checkout)}
+        />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  contents: { flexShrink: 1, flexDirection: 'row', gap: 28 },
+  frozen: { pointerEvents: 'none' },
+  side: { width: 360 },
+  form: { gap: space.ms },
+});

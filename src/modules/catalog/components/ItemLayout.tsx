@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { Column, Panel } from '../../../common/ui';
+import { space } from '../../../theme';
+
+interface Props {
+  artwork: ReactNode;
+  children: ReactNode;
+  /** Pinned under the children, so that the keyboard never covers it. */
+  footer: ReactNode;
+}
+
+/** Artwork beside the details in landscape, and above them in portrait. */
+export function ItemLayout({ artwork, children, footer }: Props): ReactElement {
+  const { wide } = useLayout();
+  return (
+    <Column grow style={wide && styles.beside}>
+      <View style={styles.artwork}>{artwork}</View>
+      <Panel style={wide ? styles.side : styles.below}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.details}>
+          {children}
+        </ScrollView>
+        {footer}
+      </Panel>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row' },
+  artwork: { flex: 1 },
+  side: { width: 340 },
+  below: { maxHeight: '62%' },
+  details: { gap: space.md },
+});

@@ -1,0 +1,104 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Item } from '../../../../domain/catalog/item';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { Chips, Loaded, NoMatches, Page, SearchBox, StateMessage } from '../../../common/ui';
+import { useMembership } from '../../../stores/membership';
+import { space } from '../../../theme';
+import { CART_BAR_CLEARANCE, CartBar } from '../../cart/components/CartBar';
+import { ItemCard } from '../components/ItemCard';
+import { useCatalog } from '../hooks/useCatalog';
+import { CatalogSearch } from '../services/CatalogSearch';
+
+const NO_ITEMS: Item[] = [];
+
+export function CatalogScreen(): ReactElement {
+  const { currency } = useMembership().organisation;
+  const { wide, narrow } = useLayout();
+  const screens = useScreens();
+  const catalog = useCatalog();
+  const items = catalog.data ?? NO_ITEMS;
+  const [search] = useState(() => new CatalogSearch());
+  const [typed, setTyped] = useState('');
+  const [category, setCategory] = useState<string | null>(null);
+
+  const categories = useMemo(() => {
+    const names = [...new Set(items.map(item => item.category))].filter(Boolean).sort();
+    return [{ value: null, label: 'All' }, ...names.map(name => ({ value: name, label: name }))];
+  }, [items]);
+  const shown = useMemo(
+    () => search.find(items, typed).filter(item => category === null || item.category === category),
+    [search, items, typed, category],
+  );
+
+  const grid = useRef<FlashListRef<Item>>(null);
+  useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [typed, category]);
+
+  const open = useCallback((item: Item) => screens.open('Item', { itemId: item.id }), [screens]);
+  const showEverything = (): void => {
+    setTyped('');
+    setCategory(null);
+  };
+  const columns = wide ? 4 : narrow ? 2 : 3;
+
+  return (
+    <Page
+      title="Catalog"
+      actions={
+        <SearchBox
+          label="Search name or SKU"
+          value={typed}
+          onChange={setTyped}
+          frameStyle={styles.search}
+        />
+      }
+    >
+      <Loaded from={catalog} skeleton={{ rows: 3, columns, height: 270 }}>
+        {() =>
+          items.length === 0 ? (
+            <StateMessage
+              icon={LayoutGrid}
+              title="No items available to you"
+              advice="Head office chooses what each role can order. Ask them if something is missing."
+            />
+          ) : (
+            <>
+              <Chips
+                label="Category"
+                scrolls
+                options={categories}
+                value={category}
+                onChange={setCategory}
+              />
+              <View style={styles.grid}>
+                <FlashList
+                  ref={grid}
+                  data={shown}
+                  numColumns={columns}
+                  keyExtractor={item => item.id}
+                  renderItem={({ item }) => (
+                    <ItemCard item={item} currency={currency} onOpen={open} />
+                  )}
+                  ListEmptyComponent={<NoMatches onClear={showEverything} />}
+                  contentContainerStyle={styles.clearOfCartBar}
+                  keyboardShouldPersistTaps="handled"
+                  maintainVisibleContentPosition={{ disabled: true }}
+                />
+                <CartBar />
+              </View>
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+  grid: { flex: 1, marginHorizontal: -space.sm },
+  clearOfCartBar: { paddingBottom: CART_BAR_CLEARANCE },
+});

@@ -1,0 +1,55 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Package from 'lucide-react-native/icons/package';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import type { ReactElement } from 'react';
+import { countOf, countUpTo, formatCount } from '../../../../domain/words';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { Row } from '../../../common/ui';
+import { useCartEntries } from '../../../stores/cartStore';
+import { useApprovalsDuty } from '../../approvals/hooks/useApprovals';
+import { useCatalog } from '../../catalog/hooks/useCatalog';
+import { useLatestOrders } from '../../orders/hooks/useOrders';
+import { HomeTile } from './HomeTile';
+
+/** Counting stops here, so that Home's reads do not grow with the business. */
+const MOST_COUNTED = 10;
+
+export function HomeTiles(): ReactElement {
+  const { open } = useScreens();
+  const items = useCatalog().data;
+  const inCart = useCartEntries().length;
+  const { approves, waiting } = useApprovalsDuty();
+  const shipped = useLatestOrders(MOST_COUNTED, { status: 'shipped' }).data;
+  return (
+    <Row wrap gap="md" align="stretch">
+      <HomeTile
+        icon={LayoutGrid}
+        title="Catalog"
+        caption={items && countOf(items.length, 'item')}
+        onPress={() => open('Catalog')}
+      />
+      <HomeTile
+        icon={ShoppingCart}
+        title="Cart"
+        caption={countOf(inCart, 'item')}
+        onPress={() => open('Cart')}
+      />
+      {approves && (
+        <HomeTile
+          icon={CircleCheck}
+          title="Pending approvals"
+          caption={`${formatCount(waiting)} waiting`}
+          mood={waiting > 0 ? 'caution' : 'brand'}
+          onPress={() => open('Approvals')}
+        />
+      )}
+      <HomeTile
+        icon={Package}
+        title="Orders"
+        caption={shipped && `${countUpTo(shipped.length, MOST_COUNTED)} on the way`}
+        onPress={() => open('Orders')}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dotted } from '../../../../domain/words';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { useNow } from '../../../common/hooks/useNow';
+import { Loaded, Page, Row } from '../../../common/ui';
+import { useMembership } from '../../../stores/membership';
+import { BudgetBanner } from '../../budgets/components/BudgetBanner';
+import { useDepartment } from '../../departments/hooks/useDepartments';
+import { useLocation } from '../../locations/hooks/useLocations';
+import { useLatestOrders } from '../../orders/hooks/useOrders';
+import { OrganisationMark } from '../../organisation/components/OrganisationMark';
+import { HomeTiles } from '../components/HomeTiles';
+import { OrderAgain } from '../components/OrderAgain';
+import { RecentOrders } from '../components/RecentOrders';
+
+function greetingAt(hour: number): string {
+  if (hour < 12) return 'Good morning';
+  return hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function HomeScreen(): ReactElement {
+  const { user, organisation } = useMembership();
+  const { wide } = useLayout();
+  const department = useDepartment(user.departmentId).data;
+  const location = useLocation(user.locationId).data;
+  return (
+    <Page
+      scrolls
+      title={greetingAt(new Date(useNow()).getHours())}
+      subtitle={dotted(
+        user.displayName,
+        department?.name,
+        location?.name !== department?.name && location?.name,
+      )}
+      actions={
+        !wide && (
+          <View style={styles.mark}>
+            <OrganisationMark brand={organisation} />
+          </View>
+        )
+      }
+    >
+      {user.departmentId !== null && <BudgetBanner departmentId={user.departmentId} />}
+      <HomeTiles />
+      <Loaded from={useLatestOrders(5)} skeleton={{ rows: 1, columns: 2, height: 400 }}>
+        {orders => (
+          <Row wrap gap="md" align="stretch">
+            <RecentOrders orders={orders} />
+            <OrderAgain orders={orders} />
+          </Row>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ mark: { width: 170 } });

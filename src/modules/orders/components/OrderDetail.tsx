@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { OrderShipments } from '../../shipments/components/OrderShipments';
+import { OrderActions } from './OrderActions';
+import { OrderPane } from './OrderPane';
+
+export function OrderDetail({ orderId }: { orderId: string }): ReactElement {
+  return (
+    <OrderPane
+      orderId={orderId}
+      lead={order => <OrderShipments order={order} />}
+      actions={order => <OrderActions order={order} />}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import type { Activity } from '../../../../domain/activity/activity';
+import { holdsCurrentStep } from '../../../../domain/approvals/holder';
+import { ADMINS_NAME, HELD_BY_ADMINS } from '../../../../domain/approvals/route';
+import type { Order } from '../../../../domain/orders/order';
+import { SPENDING_STATUSES } from '../../../../domain/orders/status';
+import { formatInstant } from '../../../../domain/time/format';
+import type { User } from '../../../../domain/users/user';
+import { dotted } from '../../../../domain/words';
+import { Loaded } from '../../../common/ui';
+import { useMembership, useToday } from '../../../stores/membership';
+import { useTimeline } from '../hooks/useOrders';
+import { TimelineRail, type Milestone } from './TimelineRail';
+
+const ENDINGS: Activity['type'][] = ['order.rejected', 'order.cancelled'];
+/** What follows each of the spending statuses. */
+const STAGES = ['Production', 'Dispatch', 'Delivery'];
+
+function stepsAhead(order: Order, user: User): Milestone[] {
+  const { approvalChain, approvalStep, holder, userId } = order;
+  return approvalChain.flatMap(({ approverId, approverName, outcome }, step): Milestone[] => {
+    const caption = `Step ${step + 1} of ${approvalChain.length}`;
+    if (step === approvalStep) {
+      const name = holder === HELD_BY_ADMINS ? ADMINS_NAME : approverName;
+      const title = holdsCurrentStep(user, order) ? 'Your approval' : `Waiting for ${name}`;
+      return [{ state: 'current', title, caption }];
+    }
+    const isOrderers = approverId === userId;
+    if (outcome || (isOrderers && step < approvalChain.length - 1)) return [];
+    return [{ state: 'ahead', title: isOrderers ? ADMINS_NAME : approverName, caption }];
+  });
+}
+
+function milestonesAhead(order: Order, user: User): Milestone[] {
+  if (order.status === 'pendingApproval') return stepsAhead(order, user);
+  const reached = SPENDING_STATUSES.indexOf(order.status);
+  return reached < 0 ? [] : STAGES.slice(reached).map(title => ({ state: 'ahead', title }));
+}
+
+export function OrderTimeline({ order }: { order: Order }): ReactElement {
+  const { user, organisation } = useMembership();
+  const today = useToday();
+  const passed = ({ type, title, detail, actorId, actorName, at }: Activity): Milestone => ({
+    state: ENDINGS.includes(type) ? 'stopped' : 'done',
+    title,
+    detail,
+    caption: dotted(actorId && actorName, formatInstant(at, organisation.timeZone, today)),
+  });
+  return (
+    <Loaded from={useTimeline(order)} skeleton={{ rows: 3, height: 40 }}>
+      {timeline => (
+        <TimelineRail
+          milestones={[
+            ...timeline.filter(({ type }) => type !== 'order.awaitingDecision').map(passed),
+            ...milestonesAhead(order, user),
+          ]}
+        />
+      )}
+    </Loaded>
+  );
+}

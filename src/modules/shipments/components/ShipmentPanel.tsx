@@ -1,0 +1,62 @@
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Order } from '../../../../domain/orders/order';
+import { markDeliveredCall } from '../../../../domain/shipments/contracts';
+import { unitsOf, type Shipment } from '../../../../domain/shipments/shipment';
+import { dayOf } from '../../../../domain/time/calendar';
+import { formatShortDay } from '../../../../domain/time/format';
+import { dotted, formatCount } from '../../../../domain/words';
+import { useCall } from '../../../common/hooks/useCall';
+import { announce, Button, Column, IconTile, Notice, Panel, Row, Txt } from '../../../common/ui';
+import { useMembership, useToday } from '../../../stores/membership';
+
+export function ShipmentPanel({
+  order,
+  shipment,
+}: {
+  order: Order;
+  shipment: Shipment;
+}): ReactElement {
+  const { user, organisation } = useMembership();
+  const today = useToday();
+  const deliver = useCall(markDeliveredCall, { onDone: () => announce('Marked as delivered') });
+  const { id, carrier, trackingNumber, quantities, shippedAt, deliveredAt } = shipment;
+  const day = (at: number): string => formatShortDay(dayOf(at, organisation.timeZone), today);
+  const contents = order.lines
+    .filter(line => unitsOf(quantities, line.id) > 0)
+    .map(line => `${formatCount(unitsOf(quantities, line.id))} × ${line.itemName}`);
+
+  return (
+    <Panel inset role="group" aria-label="Shipment">
+      <Row wrap>
+        <IconTile icon={deliveredAt ? PackageCheck : Truck} mood={deliveredAt ? 'good' : 'info'} />
+        <Column gap="none" style={styles.words}>
+          <Txt kind="strong" selectable>
+            {dotted(carrier, trackingNumber)}
+          </Txt>
+          <Txt kind="small">
+            {dotted(
+              `Sent ${day(shippedAt)}`,
+              deliveredAt ? `Arrived ${day(deliveredAt)}` : 'On its way',
+            )}
+          </Txt>
+          <Txt kind="small">{contents.join(', ')}</Txt>
+        </Column>
+        {user.role === 'admin' && deliveredAt === null && (
+          <Button
+            label="Mark delivered"
+            small
+            online
+            pending={deliver.pending}
+            onPress={() => deliver.send({ shipmentId: id })}
+          />
+        )}
+      </Row>
+      <Notice mood="danger" message={deliver.refusal?.message} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });

@@ -1,0 +1,43 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { Suspense, useMemo, type ReactElement } from 'react';
+import { useLayout } from '../common/hooks/useLayout';
+import { ScreensContext } from '../common/hooks/useScreens';
+import { NoAccess, Page, Skeleton } from '../common/ui';
+import { Recovery } from '../common/ui/Recovery';
+import { useMembership } from '../stores/membership';
+import { memberScreens, type StackNavigation } from './memberScreens';
+import type { Route, Tab } from './route';
+
+/** Loads a screen, checks who may see it, and gives it its parameters and its ways on. */
+export function ScreenHost({ route, tab }: { route: Route; tab: Tab | null }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { params } = useRoute();
+  const { wide } = useLayout();
+  const { user } = useMembership();
+  const screens = useMemo(
+    () => memberScreens({ navigation, route, params, tab, wide }),
+    [navigation, route, params, tab, wide],
+  );
+  const { Screen, title, roles } = route;
+  const loading = tab && (
+    <Page title={title}>
+      <Skeleton rows={3} height={120} />
+    </Page>
+  );
+
+  return (
+    <ScreensContext value={screens}>
+      {roles && !roles.includes(user.role) ? (
+        <Page title={title}>
+          <NoAccess />
+        </Page>
+      ) : (
+        <Recovery>
+          <Suspense fallback={loading}>
+            <Screen {...params} />
+          </Suspense>
+        </Recovery>
+      )}
+    </ScreensContext>
+  );
+}

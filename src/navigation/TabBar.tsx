@@ -1,0 +1,100 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '../common/hooks/useLayout';
+import { useApprovalsDuty } from '../modules/approvals/hooks/useApprovals';
+import { OrganisationMark } from '../modules/organisation/components/OrganisationMark';
+import { useCartEntries } from '../stores/cartStore';
+import { useMembership } from '../stores/membership';
+import { makeStyles, space } from '../theme';
+import type { Tab } from './route';
+import { TabButton } from './TabButton';
+import { TABS, type TabSpec } from './tabs';
+
+/** On a phone the bar has no room for these, and Home's tiles lead to them. */
+const LEFT_TO_HOME: Tab[] = ['invoices', 'reports', 'admin'];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { wide, narrow } = useLayout();
+  const { user, organisation } = useMembership();
+  const duty = useApprovalsDuty();
+  const cartCount = useCartEntries().length;
+
+  const isShown = ({ tab, root }: TabSpec): boolean =>
+    (root.roles?.includes(user.role) ?? true) &&
+    (tab !== 'approvals' || duty.approves) &&
+    !(narrow && LEFT_TO_HOME.includes(tab));
+
+  const buttons = TABS.filter(isShown).map(({ tab, icon, root }) => {
+    const current = state.routes[state.index]?.name === tab;
+    return (
+      <TabButton
+        key={tab}
+        icon={icon}
+        label={tab === 'account' && wide ? user.displayName : root.title}
+        current={current}
+        count={tab === 'approvals' ? duty.waiting : 0}
+        countMood="caution"
+        // A second tap goes back to the tab's own screen.
+        onPress={() =>
+          navigation.navigate(
+            tab,
+            current ? { screen: root.name, params: {}, pop: true } : undefined,
+          )
+        }
+      />
+    );
+  });
+  const account = buttons.pop();
+  const cart = (
+    <TabButton
+      icon={ShoppingCart}
+      label="Cart"
+      count={cartCount}
+      onPress={() => navigation.navigate('Cart')}
+    />
+  );
+
+  if (!wide) {
+    return (
+      <View role="navigation" style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>
+        {buttons}
+        {cart}
+        {account}
+      </View>
+    );
+  }
+  return (
+    <View role="navigation" style={[styles.sidebar, { paddingBottom: insets.bottom }]}>
+      <ScrollView contentContainerStyle={styles.sidebarContent}>
+        <View style={styles.brand}>
+          <OrganisationMark brand={organisation} />
+        </View>
+        {buttons}
+        <View style={styles.gap} />
+        {cart}
+        {account}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  bottomBar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: theme.border,
+    backgroundColor: theme.card,
+  },
+  sidebar: {
+    width: 212,
+    borderRightWidth: 1,
+    borderRightColor: theme.border,
+    backgroundColor: theme.card,
+  },
+  sidebarContent: { flexGrow: 1, gap: 2, padding: space.ms },
+  brand: { padding: space.sm, paddingBottom: 20 },
+  gap: { flexGrow: 1 },
+}));

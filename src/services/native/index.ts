@@ -1,0 +1,10 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '../appServices';
+import { nativeFiles } from './files';
+import { NativeDayInput } from './NativeDayInput';
+
+export const nativeDevice: DeviceServices = {
+  storage: createAsyncStorage('cropmark'),
+  files: nativeFiles,
+  DayInput: NativeDayInput,
+};

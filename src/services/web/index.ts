@@ -1,0 +1,10 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '../appServices';
+import { webFiles } from './files';
+import { WebDayInput } from './WebDayInput';
+
+export const webDevice: DeviceServices = {
+  storage: createAsyncStorage('cropmark'),
+  files: webFiles,
+  DayInput: WebDayInput,
+};

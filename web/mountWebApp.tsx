@@ -1,0 +1,13 @@
+import '@fontsource-variable/inter/wght.css';
+import './page.css';
+import once from 'lodash/once';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import type { Connections } from '../src/services/appServices';
+import { webDevice } from '../src/services/web';
+
+export function mountWebApp(connect: () => Connections): void {
+  const services = once(() => ({ ...webDevice, ...connect() }));
+  const root = document.getElementById('root');
+  if (root) createRoot(root).render(<App services={services} />);
+}

@@ -1,0 +1,30 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+html {
+  color-scheme: light dark;
+  background: light-dark(#f7f6f2, #101216);
+  -webkit-font-smoothing: antialiased;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid #2f6fe0 !important;
+  outline-offset: -2px;
+}
+
+/* A field shows focus on its frame. */
+:is(input:not([type='checkbox']), textarea):focus-visible {
+  outline: none !important;
+}
