@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { idField, nameField } from '../fields';
+import { LIMITS } from '../limits';
+
+const prefillSchema = z.discriminatedUnion('from', [
+  z.object({ from: z.literal('user'), property: z.enum(['displayName', 'email']) }),
+  z.object({
+    from: z.literal('location'),
+    property: z.enum(['name', 'storeCode', 'addressLines']),
+  }),
+  z.object({ from: z.literal('locationAttribute'), attributeId: idField }),
+]);
+
+export const templateFieldSchema = z
+  .object({
+    key: idField,
+    label: nameField,
+    type: z.enum(['text', 'phone', 'image', 'choice']),
+    maxLength: z.int().min(1).max(LIMITS.textLength),
+    required: z.boolean(),
+    choices: z.array(nameField).max(100, 'Offer at most 100 choices').default([]),
+    prefill: prefillSchema.nullable().default(null),
+  })
+  .refine(field => field.type !== 'choice' || field.choices.length > 0, {
+    path: ['choices'],
+    message: 'Add at least one choice',
+  });
+export type TemplateField = z.infer<typeof templateFieldSchema>;
+
+/** The keys that wording such as `Store {{storeCode}}` refers to. */
+export function keysIn(wording: string): string[] {
+  return (wording.match(/\{\{[\w-]+\}\}/g) ?? []).map(token => token.slice(2, -2));
+}
