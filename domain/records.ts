@@ -13,6 +13,8 @@ export interface Editable {
   version: number;
   /** The name, folded, for lists in alphabetical order. */
   sortKey: string;
+  /** What no two records may share, folded: the SKU, store code, email or name. */
+  matchKey: string;
   searchKeys: string[];
   updatedAt: Instant;
 }
@@ -20,6 +22,10 @@ export interface Editable {
 /** Names the record that a form was opened on, or is null for a new one. */
 export const editTargetField = z.object({ id: idField, version: z.int().min(0) }).nullable();
 export type EditTarget = z.infer<typeof editTargetField>;
+
+export function editTargetOf(record: Editable | null): EditTarget {
+  return record && { id: record.id, version: record.version };
+}
 
 const SEARCH_KEY_LENGTH = 24;
 
@@ -46,9 +52,10 @@ export function searchKeysOf(texts: string[]): string[] {
   return [...keys];
 }
 
-/** How a record is listed: sorted by its first label and found by any of them. */
+/** How a record is listed: sorted by its first label, matched by its last, found by any. */
 export function listingOf(
   ...labels: [string, ...string[]]
-): Pick<Editable, 'sortKey' | 'searchKeys'> {
-  return { sortKey: fold(labels[0]), searchKeys: searchKeysOf(labels) };
+): Pick<Editable, 'sortKey' | 'matchKey' | 'searchKeys'> {
+  const matchKey = fold(labels.at(-1) ?? '');
+  return { sortKey: fold(labels[0]), matchKey, searchKeys: searchKeysOf(labels) };
 }

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { withLocalStack } from '../dev/stack/localStack';
 import { exitWith, SetupProblem } from '../dev/stack/settings';
 import { checkIndexes } from './indexes/checkIndexes';
 import { chromiumOptions } from './support/browser';
-import { ports } from './support/ports';
+import { usesDevStack } from './support/ports';
+import { withTestStack } from './support/testStack';
 
 /** The suites that need the emulators. */
 const SUITES = {
@@ -18,12 +18,12 @@ async function main([asked, ...args]: string[]) {
   const needsBrowser = suites.some(([name]) => name === 'e2e');
   if (needsBrowser) chromiumOptions();
 
-  await withLocalStack({ ports, app: needsBrowser ? 'built' : 'none' }, async () => {
+  await withTestStack(needsBrowser ? 'built' : 'none', async () => {
     for (const [name, [program, ...fixed]] of suites) {
       const [code] = await once(spawn(program, [...fixed, ...args], { stdio: 'inherit' }), 'exit');
       if (code !== 0) throw new SetupProblem(`The ${name} tests failed.`);
     }
-    await checkIndexes();
+    if (!usesDevStack) await checkIndexes();
   });
 }
 

@@ -13,6 +13,9 @@ import type { SampleItem } from './catalogs/sampleItem';
 import { zestItems, zestLogoSvg } from './catalogs/zest';
 import { ALDER, emailOf, ZEST, type SampleCompany } from './companies';
 import { SampleOrg, type Wanted } from './SampleOrg';
+import { seedBilling } from './seedBilling';
+import { seedHistory } from './seedHistory';
+import { seedTemplates } from './seedTemplates';
 
 type People = Record<string, User>;
 
@@ -81,6 +84,10 @@ async function seedCompany(
   await sample.create({ ...company.settings, logoUrl });
   const people = await addPeopleAndPlaces(sample, company);
   const items = await Promise.all(catalog.map(item => addItem(sample, people.admin, item)));
+  const seeded = { company, sample, people, items };
+  await seedBilling(seeded);
+  await seedHistory(seeded);
+  await seedTemplates(seeded);
 
   for (const [turn, [login, daysAgo, worth, status]] of company.orders.entries()) {
     sample.now = Date.now() - daysAgo * DAY - HOUR;

@@ -1,25 +1,13 @@
 import type { ApprovalStep } from '../approvals/route';
-import type { Selection } from '../cart/cartEntry';
 import type { Address } from '../locations/location';
-import type { Amount, TaxRate, UnitPrice } from '../money/amounts';
+import type { Amount, TaxRate } from '../money/amounts';
 import type { PaymentMethod } from '../payments/paymentMethod';
 import type { Instant } from '../records';
 import type { Day, Month } from '../time/calendar';
 import type { User } from '../users/user';
+import type { OrderLine } from './orderLine';
 import type { OrderStatus } from './status';
 import type { Totals } from './totals';
-
-export interface OrderLine extends Selection {
-  /** The id of the cart line that it came from. */
-  id: string;
-  sku: string;
-  imageUrl: string | null;
-  unitPrice: UnitPrice;
-  amount: Amount;
-  /** Whether approval reserved stock for this line, which is all that it may release. */
-  reserved: boolean;
-  proofUrl: string | null;
-}
 
 /** Names, prices and the chain are frozen at submit. */
 export interface Order extends Totals {

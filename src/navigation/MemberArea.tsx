@@ -5,13 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { useLayout } from '../common/hooks/useLayout';
 import { MembershipGate } from '../modules/auth/components/MembershipGate';
 import { useCartSync } from '../modules/cart/hooks/useCartSync';
-import { useSessionStore, type Identity } from '../stores/sessionStore';
+import type { Identity } from '../stores/sessionStore';
 import { Container, pathsOf, type Links } from './Container';
 import type { Route, Tab } from './route';
 import { routesAt } from './routes';
 import { ScreenHost } from './ScreenHost';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+import { wantedPath } from './wantedPath';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -60,8 +61,8 @@ function TabbedScreens(): ReactElement {
 
 export function MemberArea({ identity }: { identity: Identity }): ReactElement {
   const [wantedState] = useState(() => {
-    const { wantedPath } = useSessionStore.getState();
-    return wantedPath ? getStateFromPath(wantedPath, LINKS.config) : undefined;
+    const path = wantedPath();
+    return path ? getStateFromPath(path, LINKS.config) : undefined;
   });
   return (
     <MembershipGate identity={identity}>

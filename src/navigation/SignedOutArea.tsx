@@ -6,9 +6,9 @@ import {
 import { Suspense, type ReactElement } from 'react';
 import { ScreensContext, type Screens } from '../common/hooks/useScreens';
 import { LaunchScreen } from '../modules/auth/screens/LaunchScreen';
-import { useSessionStore } from '../stores/sessionStore';
 import { Container, pathsOf, type Links } from './Container';
 import { SIGNED_OUT_ROUTES } from './routes/signedOut';
+import { rememberWantedPath } from './wantedPath';
 
 const Stack = createNativeStackNavigator();
 
@@ -16,10 +16,7 @@ const LINKS: Links = {
   config: { initialRouteName: 'SignIn', screens: pathsOf(SIGNED_OUT_ROUTES) },
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
-    // After a sign-out the address is the last person's, and is not kept for the next.
-    if (!state && useSessionStore.getState().wantedPath !== null) {
-      useSessionStore.setState({ wantedPath: path });
-    }
+    if (!state) rememberWantedPath(path);
     return state;
   },
 };

@@ -14,8 +14,6 @@ export type Session =
 
 interface SessionState {
   session: Session;
-  /** A link that was opened before signing in. Undefined until one is, null once it is spent. */
-  wantedPath?: string | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({ session: { status: 'starting' } }));

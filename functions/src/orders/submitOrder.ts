@@ -47,6 +47,7 @@ export const submitOrder: Handler<typeof submitOrderCall> = async (call, input) 
     if (refusal) throw refusal;
     requireExpectedTotal(quote.total, input.expectedTotal, organisation.currency);
 
+    const frozen = await freezeLines({ call, work, orderId: id, quoted: quote.lines });
     const order = draftOrder({
       id,
       number,
@@ -55,7 +56,7 @@ export const submitOrder: Handler<typeof submitOrderCall> = async (call, input) 
       user,
       department,
       shipTo: { locationId: location.id, locationName: locationLabel(location), count: 1 },
-      lines: freezeLines(quote.lines),
+      lines: frozen.lines,
       totals: quote,
       paymentMethod: input.paymentMethod,
       neededBy: input.neededBy,
@@ -64,6 +65,7 @@ export const submitOrder: Handler<typeof submitOrderCall> = async (call, input) 
     });
     const outcome = await placeOrder(work, order, department, items);
 
+    frozen.write();
     tx.create(org.destinationsOf(id).doc(location.id), wholeOrderTo(order, location));
     for (const line of input.lines) {
       tx.set(cart.doc(line.id), { ...line, addedAt: now, removed: true });

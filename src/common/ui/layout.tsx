@@ -1,5 +1,6 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, makeStyles, space, type Space } from '../../theme';
 import { Txt } from './Txt';
 
@@ -9,10 +10,11 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
+const GAPS = StyleSheet.create(mapValues(space, gap => ({ rowGap: gap, columnGap: gap })));
 const GROW = { flex: 1, minWidth: 0 } as const;
 
 export function Column({ gap = 'md', grow, style, ...view }: BoxProps): ReactElement {
-  return <View {...view} style={[gap !== 'none' && { gap: space[gap] }, grow && GROW, style]} />;
+  return <View {...view} style={[gap !== 'none' && GAPS[gap], grow && GROW, style]} />;
 }
 
 interface RowProps extends BoxProps {

@@ -1,8 +1,22 @@
 import type { Route, Tab } from '../route';
+import { COMPANY_ROUTES } from './company';
+import { PAYMENT_ROUTES } from './payments';
+import { RECORD_ROUTES } from './records';
+import { REPORT_ROUTES } from './reports';
+import { SPREADSHEET_ROUTES } from './spreadsheets';
 import { STOREFRONT_ROUTES } from './storefront';
+import { TEMPLATE_ROUTES } from './templates';
 
 /** Every screen behind sign-in, and who sees it. */
-export const ROUTES: Route[] = [...STOREFRONT_ROUTES];
+export const ROUTES: Route[] = [
+  ...STOREFRONT_ROUTES,
+  ...COMPANY_ROUTES,
+  ...RECORD_ROUTES,
+  ...SPREADSHEET_ROUTES,
+  ...PAYMENT_ROUTES,
+  ...TEMPLATE_ROUTES,
+  ...REPORT_ROUTES,
+];
 
 export function routesAt(place: Route['place']): Route[] {
   return ROUTES.filter(route => route.place === place);

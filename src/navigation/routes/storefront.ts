@@ -1,5 +1,5 @@
 import { LINKED_SCREENS } from '../../../domain/emails/screenPaths';
-import { DECIDERS } from '../../../domain/users/user';
+import { ADMINS, DECIDERS } from '../../../domain/users/user';
 import type { OrderFilters } from '../../modules/orders/services/orderFilters';
 import { route, type Route } from '../route';
 
@@ -7,12 +7,13 @@ declare global {
   interface ScreenParams {
     Home: object;
     Catalog: object;
-    Item: { itemId: string };
+    /** With `lineId`, it edits that line of the cart. */
+    Item: { itemId: string; lineId?: string };
     Cart: object;
     Approvals: { orderId?: string };
     Orders: { orderId?: string } & OrderFilters;
     Order: { orderId: string };
-    Profile: object;
+    Admin: object;
   }
 }
 
@@ -62,10 +63,11 @@ export const STOREFRONT_ROUTES: Route[] = [
     place: 'anyTab',
     load: async () => (await import('../../modules/orders/screens/OrderScreen')).OrderScreen,
   }),
-  route('Profile', {
-    title: 'Account',
-    path: 'account',
-    place: 'account',
-    load: async () => (await import('../../modules/auth/screens/ProfileScreen')).ProfileScreen,
+  route('Admin', {
+    title: 'Admin',
+    path: 'admin',
+    place: 'admin',
+    roles: ADMINS,
+    load: async () => (await import('../../modules/home/screens/AdminScreen')).AdminScreen,
   }),
 ];

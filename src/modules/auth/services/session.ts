@@ -44,7 +44,6 @@ function setSession(session: Session): void {
   if (before.status !== 'signedIn' || before.identity.id === nextId) return;
   // Tablets are shared: nothing of one person's may be left for the next.
   const { storage, files } = appServices();
-  useSessionStore.setState({ wantedPath: null });
   applyBranding(CROPMARK_BRANDING);
   queryCache.clear();
   void Promise.allSettled([storage.clear(), files.wipeTemporaryFiles()]);

@@ -1,14 +1,18 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
+import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { countOf, countUpTo, formatCount } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Row } from '../../../common/ui';
 import { useCartEntries } from '../../../stores/cartStore';
+import { useMembership } from '../../../stores/membership';
 import { useApprovalsDuty } from '../../approvals/hooks/useApprovals';
 import { useCatalog } from '../../catalog/hooks/useCatalog';
+import { InvoicesTile } from '../../invoices/components/InvoicesTile';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
 import { HomeTile } from './HomeTile';
 
@@ -17,6 +21,7 @@ const MOST_COUNTED = 10;
 
 export function HomeTiles(): ReactElement {
   const { open } = useScreens();
+  const isAdmin = useMembership().user.role === 'admin';
   const items = useCatalog().data;
   const inCart = useCartEntries().length;
   const { approves, waiting } = useApprovalsDuty();
@@ -50,6 +55,23 @@ export function HomeTiles(): ReactElement {
         caption={shipped && `${countUpTo(shipped.length, MOST_COUNTED)} on the way`}
         onPress={() => open('Orders')}
       />
+      <InvoicesTile />
+      {isAdmin && (
+        <HomeTile
+          icon={ChartColumn}
+          title="Reports"
+          caption="Live usage"
+          onPress={() => open('Reports')}
+        />
+      )}
+      {isAdmin && (
+        <HomeTile
+          icon={Settings}
+          title="Admin"
+          caption="Set up and ship"
+          onPress={() => open('Admin')}
+        />
+      )}
     </Row>
   );
 }

@@ -10,6 +10,8 @@ import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
 import { OrganisationMark } from '../../organisation/components/OrganisationMark';
+import { SetupChecklist } from '../../organisation/components/SetupChecklist';
+import { OpenStockAlerts } from '../../stock/components/OpenStockAlerts';
 import { HomeTiles } from '../components/HomeTiles';
 import { OrderAgain } from '../components/OrderAgain';
 import { RecentOrders } from '../components/RecentOrders';
@@ -42,7 +44,9 @@ export function HomeScreen(): ReactElement {
       }
     >
       {user.departmentId !== null && <BudgetBanner departmentId={user.departmentId} />}
+      {user.role === 'admin' && <SetupChecklist />}
       <HomeTiles />
+      {user.role === 'admin' && <OpenStockAlerts />}
       <Loaded from={useLatestOrders(5)} skeleton={{ rows: 1, columns: 2, height: 400 }}>
         {orders => (
           <Row wrap gap="md" align="stretch">

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatAmount, formatUnitPrice } from '../../../../domain/money/format';
-import type { Order, OrderLine } from '../../../../domain/orders/order';
+import type { Order } from '../../../../domain/orders/order';
+import type { OrderLine } from '../../../../domain/orders/orderLine';
 import { dotted, formatCount } from '../../../../domain/words';
 import { ListRow, Thumbnail, Txt } from '../../../common/ui';
 

@@ -1,0 +1,3 @@
+import type { SeededCompany } from './SeededCompany';
+
+export const seedBilling: (seeded: SeededCompany) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { SeededCompany } from './SeededCompany';
+
+export const seedHistory: (seeded: SeededCompany) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { SeededCompany } from './SeededCompany';
+
+export const seedTemplates: (seeded: SeededCompany) => Promise<void> = async () => {};

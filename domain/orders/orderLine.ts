@@ -1,0 +1,14 @@
+import type { Selection } from '../cart/cartEntry';
+import type { Amount, UnitPrice } from '../money/amounts';
+
+export interface OrderLine extends Selection {
+  /** The id of the cart line that it came from. */
+  id: string;
+  sku: string;
+  imageUrl: string | null;
+  unitPrice: UnitPrice;
+  amount: Amount;
+  /** Whether approval reserved stock for this line, which is all that it may release. */
+  reserved: boolean;
+  proofUrl: string | null;
+}
