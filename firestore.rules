@@ -55,9 +55,22 @@ service cloud.firestore {
         'stockEntries',
         'stockAlerts',
         'orders',
+        'topUps',
+        'costCentres',
+        'invoices',
+        'creditNotes',
+        'templates',
+        'templateVersions',
+        'dataLists',
+        'printFiles',
+        'imports',
+        'reportTotals',
+        'adminSettings',
         'emailLogs',
         'jobs'
       ];
+
+      allow read: if collection in ['invoices', 'creditNotes'] && isMe(resource.data.userId);
 
       allow read: if collection in ['activity', 'approvalActions', 'shipments']
         && (isAdmin() || readsOrderNamed(resource.data.orderId));
@@ -118,6 +131,15 @@ service cloud.firestore {
     match /items/{itemId} {
       allow read: if isMember() && resource.data.active == true
         && request.auth.token.role in resource.data.visibleToRoles;
+    }
+
+    // Only ids and times: how a device learns to drop an item that it may no longer read.
+    match /withdrawals/{itemId} {
+      allow read: if isMember();
+    }
+
+    match /costCentres/{costCentreId} {
+      allow read: if isMember() && resource.data.active == true;
     }
 
     match /orders/{orderId} {
