@@ -94,6 +94,7 @@ export class SampleOrg {
     const location: Location = {
       ...this.editable(given.name, given.storeCode),
       addressLines: ['18 Harbour Street', 'Portland, ME 04101'],
+      attributes: {},
       departmentId: null,
       active: true,
       ...given,
@@ -115,6 +116,7 @@ export class SampleOrg {
       reserved: 0,
       shortfall: 0,
       reorderPoint: 0,
+      binLocation: '',
       minQty: 1,
       maxQtyPerOrder: 1_000,
       qtyStep: 1,

@@ -5,6 +5,12 @@ import { formatMonthName } from '../time/format';
 export const BUDGET_PERIODS = ['month', 'quarter', 'year'] as const;
 export type BudgetPeriod = (typeof BUDGET_PERIODS)[number];
 
+export const BUDGET_PERIOD_NAMES: Record<BudgetPeriod, string> = {
+  month: 'Month',
+  quarter: 'Quarter',
+  year: 'Year',
+};
+
 const MONTHS_IN: Record<BudgetPeriod, number> = { month: 1, quarter: 3, year: 12 };
 
 /** The months of the calendar period that holds `month`. */

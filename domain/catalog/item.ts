@@ -21,6 +21,8 @@ export interface Item extends Editable, QuantityRules, StockLevel {
   /** False for an item made to order, which has no stock figure or alert. */
   stocked: boolean;
   reorderPoint: number;
+  /** Where the warehouse keeps it, for pick lists. Blank if nobody said. */
+  binLocation: string;
   visibleToRoles: Role[];
   templateId: string | null;
   active: boolean;

@@ -1,6 +1,7 @@
 import type { Editable } from '../records';
 import type { User } from '../users/user';
 import { dotted } from '../words';
+import type { AttributeValues } from './storeAttributes';
 
 export interface Address {
   name: string;
@@ -10,6 +11,8 @@ export interface Address {
 
 export interface Location extends Editable, Address {
   departmentId: string | null;
+  /** The store's profile. */
+  attributes: AttributeValues;
   /** False once archived. */
   active: boolean;
 }

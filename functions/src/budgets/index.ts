@@ -1,3 +1,5 @@
-import type { Feature } from '../common/feature';
+import { topUpBudgetCall } from '../../../domain/budgets/topUp';
+import { serve, type Feature } from '../common/feature';
+import { topUpBudget } from './topUp';
 
-export const budgets: Feature = {};
+export const budgets: Feature = { useCases: [serve(topUpBudgetCall, topUpBudget)] };

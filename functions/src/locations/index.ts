@@ -1,3 +1,11 @@
-import type { Feature } from '../common/feature';
+import { saveLocationCall, saveStoreAttributeCall } from '../../../domain/locations/contracts';
+import { serve, type Feature } from '../common/feature';
+import { saveLocation } from './saveLocation';
+import { saveStoreAttribute } from './storeAttributes';
 
-export const locations: Feature = {};
+export const locations: Feature = {
+  useCases: [
+    serve(saveLocationCall, saveLocation),
+    serve(saveStoreAttributeCall, saveStoreAttribute),
+  ],
+};
