@@ -18,7 +18,7 @@ export interface OrderParts extends Pick<Order, Given> {
   organisation: Organisation;
   user: User;
   department: Department;
-  shipTo: Pick<Order, 'locationId' | 'locationName'> & { count: number };
+  shipTo: Pick<Order, 'locationId' | 'locationIds' | 'locationName'>;
   totals: Totals;
   now: Instant;
 }
@@ -52,8 +52,8 @@ export function draftOrder(parts: OrderParts): Order {
     userName: user.displayName,
     departmentId: department.id,
     departmentName: department.name,
-    locationId: shipTo.locationId,
-    locationName: shipTo.locationName,
+    ...shipTo,
+    itemIds: [...new Set(given.lines.map(line => line.itemId))],
     currency: organisation.currency,
     taxRate: organisation.taxRate,
     subtotal: totals.subtotal,
@@ -68,7 +68,7 @@ export function draftOrder(parts: OrderParts): Order {
     approvalStep: 0,
     holder: null,
     readerIds: [...new Set([user.id, ...department.approvalChain])],
-    openDestinations: shipTo.count,
+    openDestinations: shipTo.locationIds.length,
     shipmentsInTransit: 0,
     latestTracking: null,
     createdAt: now,

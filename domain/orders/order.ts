@@ -23,6 +23,9 @@ export interface Order extends Totals {
   /** Null when the order has several destinations. */
   locationId: string | null;
   locationName: string;
+  /** Every destination and item, for finding the orders behind a figure. */
+  locationIds: string[];
+  itemIds: string[];
   lines: OrderLine[];
   currency: string;
   taxRate: TaxRate;

@@ -55,7 +55,11 @@ export const submitOrder: Handler<typeof submitOrderCall> = async (call, input) 
       organisation,
       user,
       department,
-      shipTo: { locationId: location.id, locationName: locationLabel(location), count: 1 },
+      shipTo: {
+        locationId: location.id,
+        locationIds: [location.id],
+        locationName: locationLabel(location),
+      },
       lines: frozen.lines,
       totals: quote,
       paymentMethod: input.paymentMethod,
