@@ -1,4 +1,8 @@
+import * as z from 'zod';
+import { defineContract, returns } from '../calls/contract';
+import { idField } from '../fields';
 import type { Instant } from '../records';
+import { ADMINS } from '../users/user';
 
 export const EMAIL_TYPE_NAMES = {
   orderConfirmed: 'Order confirmed',
@@ -31,3 +35,16 @@ export interface EmailLog {
   createdAt: Instant;
   sentAt: Instant | null;
 }
+
+/** Another reset link is for its owner to ask for, within their hourly limit. */
+export function canResend({ status, type }: EmailLog): boolean {
+  return status === 'failed' || (status === 'sent' && type !== 'passwordReset');
+}
+
+export const resendEmailCall = defineContract({
+  name: 'resendEmail',
+  endpoint: 'actions',
+  roles: ADMINS,
+  input: z.object({ emailId: idField }),
+  result: returns<null>(),
+});

@@ -22,6 +22,8 @@ export interface User extends Editable {
   departmentId: string | null;
   locationId: string | null;
   active: boolean;
+  /** True until they have set a password through a link sent to this address. */
+  invited?: boolean;
 }
 
 export const claimsSchema = z.object({

@@ -1,4 +1,5 @@
-import type { EmailLog } from '../../../domain/emails/emailLog';
+import { Refusal } from '../../../domain/calls/refusal';
+import { EMAIL_TYPE_NAMES, type EmailLog } from '../../../domain/emails/emailLog';
 import { searchKeysOf } from '../../../domain/records';
 import type { User } from '../../../domain/users/user';
 import { derivedId, unlessDoneBefore } from '../common/documents';
@@ -12,17 +13,27 @@ export interface EmailRequest extends Pick<EmailLog, 'type' | 'refId' | 'about'>
   occasion: string;
 }
 
+export function requireReachable(user: User): void {
+  if (!user.active) throw new Refusal('wrongState', `${user.displayName}’s account is disabled`);
+}
+
+export function addressedTo(
+  user: User,
+  { type, about }: Pick<EmailLog, 'type' | 'about'>,
+): Pick<EmailLog, 'to' | 'userId' | 'userName' | 'searchKeys'> {
+  const { id: userId, email: to, displayName: userName } = user;
+  const searchKeys = searchKeysOf([userName, to, about, EMAIL_TYPE_NAMES[type]]);
+  return { to, userId, userName, searchKeys };
+}
+
 export function queueEmail(work: Work, { occasion, ...email }: EmailRequest, user: User): void {
   const id = derivedId(occasion, email.type, user.id);
   work.tx.create(work.org.emailLogs.doc(id), {
     ...email,
+    ...addressedTo(user, email),
     id,
-    to: user.email,
-    userId: user.id,
-    userName: user.displayName,
     status: 'queued',
     failures: [],
-    searchKeys: searchKeysOf([user.displayName, user.email, email.about]),
     createdAt: work.now,
     sentAt: null,
   });
