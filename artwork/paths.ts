@@ -1,0 +1,79 @@
+import { encodeQR } from 'qr';
+import type { TemplateElement } from '../domain/templates/element';
+import type { Box, PathStep, Size } from './types';
+import { fillWording, type PrintedValues } from './values';
+
+/** How far a Bézier handle stops short of the corner of a quarter ellipse. */
+const HANDLE = 0.4477;
+
+export function bleedBox({ width, height }: Size, bleed: number): Box {
+  return { x: -bleed, y: -bleed, width: width + 2 * bleed, height: height + 2 * bleed };
+}
+
+export function rectangle({ x, y, width, height }: Box, radius = 0): PathStep[] {
+  const [right, foot] = [x + width, y + height];
+  if (radius === 0)
+    return [['M', x, y], ['L', right, y], ['L', right, foot], ['L', x, foot], ['Z']];
+  const [rx, ry] = [Math.min(radius, width / 2), Math.min(radius, height / 2)];
+  const [hx, hy] = [rx * HANDLE, ry * HANDLE];
+  return [
+    ['M', x + rx, y],
+    ['L', right - rx, y],
+    ['C', right - hx, y, right, y + hy, right, y + ry],
+    ['L', right, foot - ry],
+    ['C', right, foot - hy, right - hx, foot, right - rx, foot],
+    ['L', x + rx, foot],
+    ['C', x + hx, foot, x, foot - hy, x, foot - ry],
+    ['L', x, y + ry],
+    ['C', x, y + hy, x + hx, y, x + rx, y],
+    ['Z'],
+  ];
+}
+
+export function qrText(
+  { content }: Extract<TemplateElement, { type: 'qr' }>,
+  values: PrintedValues,
+): string {
+  if (content.kind === 'link') {
+    // A field that opens the link is the address itself; elsewhere it is one part of it.
+    return fillWording(
+      content.url,
+      values,
+      content.url.startsWith('{{') ? undefined : encodeURIComponent,
+    );
+  }
+  const { name, organisation, title, phone, email, url } = content;
+  const lines = Object.entries({
+    N: name,
+    FN: name,
+    ORG: organisation,
+    TITLE: title,
+    TEL: phone,
+    EMAIL: email,
+    URL: url,
+  }).flatMap(([property, wording]) => {
+    const value = fillWording(wording, values)
+      .replace(/[\\,;]/g, '\\$&')
+      .replace(/\n/g, '\\n');
+    return value ? [`${property}:${value}`] : [];
+  });
+  return lines.length > 0 ? ['BEGIN:VCARD', 'VERSION:3.0', ...lines, 'END:VCARD'].join('\r\n') : '';
+}
+
+export function qrCode(text: string, box: Box): { steps: PathStep[]; moduleSize: number } {
+  const rows = encodeQR(text, 'raw', { border: 4 });
+  const side = Math.min(box.width, box.height) / rows.length;
+  const steps = rows.flatMap((row, down) =>
+    row.flatMap((dark, across) =>
+      dark && !row[across - 1]
+        ? rectangle({
+            x: box.x + across * side,
+            y: box.y + down * side,
+            width: (row.indexOf(false, across) - across) * side,
+            height: side,
+          })
+        : [],
+    ),
+  );
+  return { steps, moduleSize: side };
+}

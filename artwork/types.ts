@@ -1,0 +1,55 @@
+import type { BrandKit, Swatch } from '../domain/templates/brandKit';
+import type { TemplateDesign } from '../domain/templates/template';
+import type { TextLine } from './setText';
+import type { Typeface } from './Typeface';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Points from the trim's top left corner. */
+export interface Box extends Size {
+  x: number;
+  y: number;
+}
+
+export type Values = Readonly<Record<string, string>>;
+
+/** All that a layout depends on but its values. Treat it as immutable: results are kept by it. */
+export interface ArtworkInputs {
+  template: TemplateDesign;
+  kit: Pick<BrandKit, 'swatches' | 'phoneFormat'>;
+  fonts: ReadonlyMap<string, Typeface>;
+  /** Upright sizes in pixels, by file id. */
+  images: ReadonlyMap<string, Size>;
+  logoFileId: string | null;
+}
+
+export type PathStep = [command: 'M' | 'L' | 'C' | 'Z', ...coordinates: number[]];
+
+export type Mark =
+  | { kind: 'text'; face: Typeface; size: number; swatch: Swatch; lines: TextLine[] }
+  | {
+      kind: 'path';
+      steps: PathStep[];
+      fill: Swatch | null;
+      stroke: { swatch: Swatch; width: number } | null;
+    }
+  | { kind: 'image'; fileId: string; box: Box; clip: Box };
+
+export interface Problem {
+  /** Null when the fault is the template's. */
+  fieldKey: string | null;
+  message: string;
+}
+
+export interface Layout extends Size {
+  bleed: number;
+  pages: {
+    name: string;
+    background: TemplateDesign['pages'][number]['background'];
+    marks: Mark[];
+  }[];
+  problems: Problem[];
+}

@@ -1,0 +1,53 @@
+import { keysIn, type TemplateField } from '../domain/templates/field';
+import { formatPhone } from '../domain/templates/phone';
+import { parsePhotoValue } from '../domain/templates/photoValue';
+import type { ArtworkInputs, Problem, Values } from './types';
+
+export type PrintedValues = ReadonlyMap<string, string>;
+
+function faultIn(field: TemplateField, value: string): string | null {
+  if (!value) return field.required ? 'Required' : null;
+  if (field.type === 'image') return parsePhotoValue(value) ? null : 'Choose a photo';
+  if (field.type === 'choice')
+    return field.choices.some(choice => choice.normalize() === value)
+      ? null
+      : 'Choose one from the list';
+  return [...value].length > field.maxLength ? `Use at most ${field.maxLength} characters` : null;
+}
+
+/** The declared fields' values as they will print. Any other key is ignored. */
+export function readValues(
+  { template, kit }: ArtworkInputs,
+  values: Values,
+): { printed: PrintedValues; problems: Problem[] } {
+  const given = new Map(Object.entries(values));
+  const printed = new Map<string, string>();
+  const problems: Problem[] = [];
+  for (const field of template.fields) {
+    const value = (given.get(field.key) ?? '')
+      .normalize()
+      .replace(/\r\n?/g, '\n')
+      .replace(/\t/g, ' ')
+      .trim();
+    const formatted = field.type === 'phone' && value ? formatPhone(value, kit.phoneFormat) : value;
+    const message = formatted === null ? 'Enter a phone number' : faultIn(field, value);
+    if (message) problems.push({ fieldKey: field.key, message });
+    printed.set(field.key, formatted ?? value);
+  }
+  return { printed, problems };
+}
+
+/** A line whose fields are all empty closes up. */
+export function fillWording(
+  wording: string,
+  values: PrintedValues,
+  escape = (value: string): string => value,
+): string {
+  return wording
+    .split('\n')
+    .filter(line => keysIn(line).length === 0 || keysIn(line).some(key => values.get(key)))
+    .map(line =>
+      line.replace(/\{\{([\w-]+)\}\}/g, (_, key: string) => escape(values.get(key) ?? '')).trim(),
+    )
+    .join('\n');
+}

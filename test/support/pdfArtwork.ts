@@ -1,0 +1,55 @@
+import sharp from 'sharp';
+import { drawPage } from '../../artwork/drawing';
+import { Typeface } from '../../artwork/Typeface';
+import { starterTemplates } from '../../domain/templates/starters';
+import { DEFAULT_FONT_IDS, starterSwatches } from '../../domain/templates/swatches';
+import { defaultFontBytes } from '../../functions/src/fonts/defaultFonts';
+
+const fonts = new Map(DEFAULT_FONT_IDS.map(id => [id, new Typeface(defaultFontBytes(id))]));
+
+export const readLogo = () =>
+  sharp(
+    Buffer.from('<svg width="400" height="400"><path d="M200 0L400 400H0Z" fill="#103028"/></svg>'),
+  )
+    .png()
+    .toBuffer();
+
+export const starterValues = {
+  name: 'Zoë Whitfield',
+  title: 'Store manager',
+  phone: '2075550142',
+  email: 'zoe@alder.example',
+  headline: 'The spring trail sale',
+  details: 'Boots, packs and jackets, until Sunday.',
+  store: 'Harbour Street',
+  product: 'Ridge walking boot',
+  price: '$142',
+};
+
+export const starterInputs = (hasLogo = true, primaryColor = '#14594a') =>
+  starterTemplates({ name: 'Alder Outfitters', hasLogo }).map(template => ({
+    template,
+    kit: {
+      swatches: starterSwatches({ primaryColor, accentColor: '#e8833a' }),
+      phoneFormat: { country: 'US', style: 'national' as const },
+    },
+    fonts,
+    images: new Map([['logo', { width: 400, height: 400 }]]),
+    logoFileId: 'logo',
+  }));
+
+/** The trimmed proof, with the logo for every image. */
+export async function proofRaster(layout, pageIndex, scale) {
+  const href = `data:image/png;base64,${(await readLogo()).toString('base64')}`;
+  const body = drawPage(layout, pageIndex).map(part =>
+    part.kind === 'path'
+      ? `<path d="${part.d}" fill="${part.fill}" stroke="${part.stroke ?? 'none'}" stroke-width="${part.strokeWidth ?? 0}"/>`
+      : `<image href="${href}" x="${part.box.x}" y="${part.box.y}" width="${part.box.width}" height="${part.box.height}"/>`,
+  );
+  const { width, height } = layout;
+  return sharp(
+    Buffer.from(
+      `<svg width="${width * scale}" height="${height * scale}" viewBox="0 0 ${width} ${height}">${body.join('')}</svg>`,
+    ),
+  ).flatten({ background: '#fff' });
+}

@@ -1,0 +1,26 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import sharp from 'sharp';
+
+let library;
+
+async function reading(bytes, read) {
+  library ??= PDFiumLibrary.init();
+  const document = await (await library).loadDocument(bytes);
+  try {
+    return await read(document);
+  } finally {
+    document.destroy();
+  }
+}
+
+/** Each page's text. */
+export const pdfText = bytes =>
+  reading(bytes, document => [...document.pages()].map(page => page.getText()));
+
+export const pdfRaster = (bytes, pageIndex, scale) =>
+  reading(bytes, async document => {
+    const { data, width, height } = await document
+      .getPage(pageIndex)
+      .render({ scale, render: 'bitmap' });
+    return sharp(data, { raw: { width, height, channels: 4 } });
+  });
