@@ -15,6 +15,8 @@ export interface TopUp {
   reason: string;
   actorName: string;
   at: Instant;
+  /** A top-up made by mistake stays on record, but no longer counts. */
+  takenBack: boolean;
 }
 
 export const topUpBudgetCall = defineContract({
@@ -27,4 +29,12 @@ export const topUpBudgetCall = defineContract({
     reason: textField.min(1, 'Give a reason'),
   }),
   result: returns<{ id: string }>(),
+});
+
+export const takeBackTopUpCall = defineContract({
+  name: 'takeBackTopUp',
+  endpoint: 'actions',
+  roles: ADMINS,
+  input: z.object({ topUpId: idField }),
+  result: returns<null>(),
 });

@@ -2,7 +2,7 @@
 export const LINKED_SCREENS = {
   order: 'orders/:orderId?',
   approval: 'approvals/:orderId?',
-  stock: 'catalog/:itemId',
+  stock: 'admin/stock/:itemId?',
 } as const;
 
 export function screenPath(screen: keyof typeof LINKED_SCREENS, id: string): string {

@@ -1,5 +1,7 @@
-import { topUpBudgetCall } from '../../../domain/budgets/topUp';
+import { takeBackTopUpCall, topUpBudgetCall } from '../../../domain/budgets/topUp';
 import { serve, type Feature } from '../common/feature';
-import { topUpBudget } from './topUp';
+import { takeBackTopUp, topUpBudget } from './topUp';
 
-export const budgets: Feature = { useCases: [serve(topUpBudgetCall, topUpBudget)] };
+export const budgets: Feature = {
+  useCases: [serve(topUpBudgetCall, topUpBudget), serve(takeBackTopUpCall, takeBackTopUp)],
+};

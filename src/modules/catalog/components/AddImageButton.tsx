@@ -18,6 +18,7 @@ export function AddImageButton(props: ImageUploadOptions & { label?: string }): 
           look="soft"
           small
           online
+          disabled={props.most === 0}
           pending={progress !== null}
           onPress={pick}
         />

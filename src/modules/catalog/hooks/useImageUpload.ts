@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { storeImageCall, type ImageUse } from '../../../../domain/files/images';
 import { countOf } from '../../../../domain/words';
 import { callServer } from '../../../common/api/callServer';
@@ -31,6 +31,11 @@ export function useImageUpload(options: ImageUploadOptions): ImageUpload {
   const { use, onAdded, most = 1, onBusyChange } = options;
   const [progress, setProgress] = useState<number | null>(null);
   const [problems, setProblems] = useState<string[]>([]);
+  // The form goes on changing during an upload, and each image must join it as it is by then.
+  const latestOnAdded = useRef(onAdded);
+  useEffect(() => {
+    latestOnAdded.current = onAdded;
+  });
   const report = (problem: string): void => setProblems(earlier => [...earlier, problem]);
 
   async function pickAndUpload(): Promise<void> {
@@ -45,7 +50,8 @@ export function useImageUpload(options: ImageUploadOptions): ImageUpload {
       show(0);
       try {
         const fileId = await uploadFile(file, show);
-        onAdded((await callServer(storeImageCall, { fileId, use })).url);
+        const { url } = await callServer(storeImageCall, { fileId, use });
+        latestOnAdded.current(url);
       } catch (error) {
         report(messageOf(error, file.name));
       }

@@ -1,11 +1,16 @@
 import type { Department } from '../../../../domain/departments/department';
-import { canDecide } from '../../../../domain/users/user';
+import { canDecide, type User } from '../../../../domain/users/user';
 import { watchDoc } from '../../../common/api/firestore';
-import { activeOnly, alphabetical } from '../../../common/api/pages';
+import { alphabetical } from '../../../common/api/pages';
+import { useArchivable, type ArchiveFilter } from '../../../common/hooks/useArchivable';
 import { useLive, type Live } from '../../../common/hooks/useLive';
 import { usePaged, type Paged } from '../../../common/hooks/usePaged';
 import { useMembership } from '../../../stores/membership';
-import { departmentsOf, watchDepartmentsApprovedBy } from '../services/departmentQueries';
+import {
+  decidersOf,
+  departmentsOf,
+  watchDepartmentsApprovedBy,
+} from '../services/departmentQueries';
 
 export function useDepartment(id: string | null): Live<Department | null> {
   const { orgId } = useMembership().user;
@@ -19,8 +24,17 @@ export function useMyTeams(): Live<Department[]> {
 }
 
 /** For admins. */
+export function useDepartmentList(filter: ArchiveFilter): Paged<Department> {
+  return useArchivable(departmentsOf(useMembership().user.orgId), filter);
+}
+
+/** For admins. */
 export function useActiveDepartments(search: string): Paged<Department> {
+  return useDepartmentList({ search, active: true });
+}
+
+/** For admins: the people who can be put in a chain. */
+export function useDeciders(search: string): Paged<User> {
   const { orgId } = useMembership().user;
-  const listing = alphabetical(activeOnly(departmentsOf(orgId)), search);
-  return usePaged(['activeDepartments', search], listing);
+  return usePaged(['deciders', search], alphabetical(decidersOf(orgId), search));
 }

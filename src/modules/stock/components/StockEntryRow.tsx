@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeStockChange } from '../../../../domain/stock/adjustment';
+import type { StockEntry } from '../../../../domain/stock/stockLevel';
+import { formatInstant } from '../../../../domain/time/format';
+import { dotted, formatCount } from '../../../../domain/words';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { Column, IconTile, ListRow, Txt } from '../../../common/ui';
+import { useMembership, useToday } from '../../../stores/membership';
+import { CHANGE_ICONS } from './stockChangeLooks';
+
+export function StockEntryRow({ entry }: { entry: StockEntry }): ReactElement {
+  const { open } = useScreens();
+  const { timeZone } = useMembership().organisation;
+  const today = useToday();
+  const { kind, change, level, orderId, orderNumber } = entry;
+  return (
+    <ListRow
+      title={describeStockChange(entry)}
+      before={<IconTile icon={CHANGE_ICONS[kind]} mood={orderId ? 'neutral' : 'brand'} size={40} />}
+      after={
+        <Column gap="none" style={styles.figures}>
+          {change !== 0 && (
+            <Txt kind="strong" ink={change > 0 ? 'good' : 'text'}>
+              {change > 0 ? '+' : '−'}
+              {formatCount(Math.abs(change))}
+            </Txt>
+          )}
+          <Txt kind="small">{formatCount(level.stockOnHand)} free</Txt>
+        </Column>
+      }
+      onPress={orderId === null ? undefined : () => open('Order', { orderId })}
+    >
+      <Txt kind="small" ink="text">
+        {dotted(orderNumber && `Order ${orderNumber}`, entry.reason)}
+      </Txt>
+      <Txt kind="small">{dotted(entry.actorName, formatInstant(entry.at, timeZone, today))}</Txt>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
