@@ -6,23 +6,19 @@ import type { ItemFields } from '../../../domain/catalog/contracts';
 import type { Item } from '../../../domain/catalog/item';
 import { isWithdrawnFromAnyone, type Withdrawal } from '../../../domain/catalog/withdrawal';
 import { formatUnitPrice } from '../../../domain/money/format';
+import type { Template } from '../../../domain/templates/stored';
 import { ROLE_NAMES } from '../../../domain/users/user';
 import { formatCount } from '../../../domain/words';
 import { found } from '../common/documents';
 import { writeEdit, type Described } from '../common/edits';
 import type { Work } from '../common/work';
 import { keepReadImages, readPublicImages, type PublicImages } from '../files/keepImages';
-
-/** As much of a template as an item cares about. */
-interface TemplateSummary {
-  name: string;
-  publishedVersionId: string | null;
-}
+import { templatesOf } from '../templates/templateStore';
 
 export interface ItemFacts {
   currency: string;
   /** Those that the items give up or take on. */
-  templates: ReadonlyMap<string, TemplateSummary | undefined>;
+  templates: ReadonlyMap<string, Template | undefined>;
   /** Those that the items gain. */
   images: PublicImages;
 }
@@ -41,7 +37,7 @@ function addedImages({ before, fields }: ItemEdit): string[] {
 /** All that `writeItem` needs to know, for any number of edits. */
 export async function readItemFacts(work: Work, edits: ItemEdit[]): Promise<ItemFacts> {
   const { tx, org } = work;
-  const templates = org.collection<TemplateSummary>('templates');
+  const templates = templatesOf(org);
   const templateIds = edits.flatMap(({ before, fields }) => [
     before?.templateId,
     fields.templateId,
