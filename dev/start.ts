@@ -9,7 +9,7 @@ import { connectToEmulators } from './stack/connect';
 import { hasSavedData } from './stack/emulators';
 import { withLocalStack } from './stack/localStack';
 import { checkPrerequisites } from './stack/prerequisites';
-import { configuredPorts, exitWith, ROOT } from './stack/settings';
+import { configuredPorts, emulatorEnvironment, exitWith, ROOT } from './stack/settings';
 
 function printLogins() {
   console.log(`\nTest logins, all with the password ${SAMPLE_PASSWORD}`);
@@ -19,6 +19,17 @@ function printLogins() {
       console.log(`    ${emailOf(company, login).padEnd(22)}${name}, ${ROLE_NAMES[role]}`);
     }
   }
+}
+
+function printFirstStep(ports: Ports) {
+  const variables = Object.entries(emulatorEnvironment(ports)).map(pair => pair.join('='));
+  const command = [
+    ...variables,
+    'npm run org:create -- --name "Acme Stores" --currency USD --time-zone America/Chicago',
+    '--admin-name "Ana Ruiz" --admin-email ana@acme.test',
+  ];
+  console.log('\nTo create an organisation, run this in another terminal with your own details.');
+  console.log(`Its first admin's invitation arrives in the inbox.\n\n  ${command.join(' \\\n  ')}`);
 }
 
 async function seedSamples(ports: Ports) {
@@ -48,7 +59,8 @@ async function main() {
     writeFileSync(readyMark, '');
 
     console.log(`\nCropmark  ${localUrl(ports.app)}\nInbox     ${localUrl(ports.inbox)}`);
-    if (!flags.empty) printLogins();
+    if (flags.empty) printFirstStep(ports);
+    else printLogins();
     console.log('\nCtrl-C stops everything and keeps the data.');
     await new Promise(() => {});
   });

@@ -3,6 +3,7 @@ import { defineContract, returns } from '../calls/contract';
 import { idField } from '../fields';
 import type { Instant } from '../records';
 import { ADMINS } from '../users/user';
+import { dotted } from '../words';
 
 export const EMAIL_TYPE_NAMES = {
   orderConfirmed: 'Order confirmed',
@@ -18,6 +19,8 @@ export const EMAIL_TYPE_NAMES = {
 } as const;
 export type EmailType = keyof typeof EMAIL_TYPE_NAMES;
 
+export const EMAIL_STATUS_NAMES = { sent: 'Sent', queued: 'Queued', failed: 'Failed' } as const;
+
 /** One row per recipient. The body is made when it is sent, and is never stored. */
 export interface EmailLog {
   id: string;
@@ -29,11 +32,16 @@ export interface EmailLog {
   refId: string;
   /** That record's name: "Order 1058". */
   about: string;
-  status: 'queued' | 'sent' | 'failed';
+  status: keyof typeof EMAIL_STATUS_NAMES;
   failures: { at: Instant; reason: string }[];
   searchKeys: string[];
   createdAt: Instant;
   sentAt: Instant | null;
+}
+
+/** "Order confirmed · Order 1058". */
+export function emailTitle({ type, about }: EmailLog): string {
+  return dotted(EMAIL_TYPE_NAMES[type], about !== EMAIL_TYPE_NAMES[type] && about);
 }
 
 /** Another reset link is for its owner to ask for, within their hourly limit. */

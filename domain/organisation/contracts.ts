@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import * as z from 'zod';
 import { defineContract, returns } from '../calls/contract';
 import { amountField, emailField, nameField } from '../fields';
+import { imageUrlField } from '../files/images';
 import { PAYMENT_METHODS } from '../payments/paymentMethod';
 import { ADMINS } from '../users/user';
 import { CURRENCY_NAMES } from './currencies';
@@ -45,12 +46,14 @@ export const saveBrandingCall = defineContract({
   input: z.object({
     version: z.int(),
     name: nameField,
-    logoUrl: z.string().min(1).max(300).nullable(),
+    logoUrl: imageUrlField.nullable(),
     primaryColor: brandColourField,
     accentColor: brandColourField,
   }),
   result: returns<null>(),
 });
+
+export const CURRENCY_IS_FIXED = 'The currency is fixed once an order exists';
 
 export const saveSettingsCall = defineContract({
   name: 'saveSettings',

@@ -154,3 +154,8 @@ export const CURRENCY_NAMES: ReadonlyMap<string, string> = new Map([
   ['ZMW', 'Zambian Kwacha'],
   ['ZWG', 'Zimbabwean Gold'],
 ]);
+
+/** "US Dollar (USD)". */
+export function currencyLabel(code: string): string {
+  return `${CURRENCY_NAMES.get(code) ?? code} (${code})`;
+}

@@ -1,3 +1,7 @@
-import type { Feature } from '../common/feature';
+import { saveBrandingCall, saveSettingsCall } from '../../../domain/organisation/contracts';
+import { serve, type Feature } from '../common/feature';
+import { saveBranding, saveSettings } from './saveOrganisation';
 
-export const organisation: Feature = {};
+export const organisation: Feature = {
+  useCases: [serve(saveBrandingCall, saveBranding), serve(saveSettingsCall, saveSettings)],
+};

@@ -7,7 +7,7 @@ import { CropmarkLogo } from '../components/CropmarkLogo';
 export function LaunchScreen(): ReactElement {
   const theme = useTheme();
   return (
-    <Column grow gap="lg" style={styles.centre}>
+    <Column grow gap="lg" style={[styles.centre, { backgroundColor: theme.page }]}>
       <CropmarkLogo size={72} ink={theme.text} />
       <ActivityIndicator aria-label="Loading" color={theme.quiet} />
     </Column>

@@ -1,5 +1,6 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { locationLabel } from '../../../../domain/locations/location';
 import { ROLE_NAMES } from '../../../../domain/users/user';
@@ -8,12 +9,14 @@ import { useMembership } from '../../../stores/membership';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { OrganisationMark } from '../../organisation/components/OrganisationMark';
+import { ChangePasswordDialog } from '../components/ChangePasswordDialog';
 import { endSession } from '../services/session';
 
 export function ProfileScreen(): ReactElement {
   const { user, organisation } = useMembership();
   const department = useDepartment(user.departmentId).data;
   const location = useLocation(user.locationId).data;
+  const [changingPassword, setChangingPassword] = useState(false);
   return (
     <Page title="Account" scrolls>
       <Column style={styles.column}>
@@ -27,8 +30,16 @@ export function ProfileScreen(): ReactElement {
             {location && <ListRow title="Location" subtitle={locationLabel(location)} />}
           </View>
         </Panel>
+        <Button
+          label="Change password"
+          icon={KeyRound}
+          look="outline"
+          online
+          onPress={() => setChangingPassword(true)}
+        />
         <Button label="Sign out" icon={LogOut} look="outline" onPress={() => void endSession()} />
       </Column>
+      {changingPassword && <ChangePasswordDialog onClose={() => setChangingPassword(false)} />}
     </Page>
   );
 }

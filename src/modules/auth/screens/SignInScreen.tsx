@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { emailField } from '../../../../domain/fields';
 import { useFields } from '../../../common/hooks/useFields';
-import { Button, Notice, PasswordField, TextField } from '../../../common/ui';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { Button, Notice, PasswordField } from '../../../common/ui';
 import { useSessionStore } from '../../../stores/sessionStore';
+import { EmailField } from '../components/EmailField';
 import { EntranceLayout } from '../components/EntranceLayout';
 import { signIn } from '../services/session';
 
@@ -14,6 +16,7 @@ const signInSchema = z.object({
 });
 
 export function SignInScreen(): ReactElement {
+  const screens = useScreens();
   const fields = useFields(signInSchema, { email: '', password: '' });
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn, gcTime: 0 });
   const reason = useSessionStore(({ session }) =>
@@ -23,15 +26,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <EntranceLayout title="Sign in" lead="Use the email address that your company invited.">
-      <TextField
-        label="Email"
-        {...fields.bind('email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onEnter={submit}
-      />
+      <EmailField {...fields.bind('email')} onEnter={submit} />
       <PasswordField
         label="Password"
         {...fields.bind('password')}
@@ -41,6 +36,7 @@ export function SignInScreen(): ReactElement {
       />
       <Notice mood="danger" message={error?.message ?? reason} />
       <Button label={error?.retryable ? 'Retry' : 'Sign in'} pending={isPending} onPress={submit} />
+      <Button label="Forgot password" look="quiet" onPress={() => screens.open('ForgotPassword')} />
     </EntranceLayout>
   );
 }

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { brandColourField, saveBrandingCall } from '../../../../domain/organisation/contracts';
+import { useCallForm } from '../../../common/hooks/useCallForm';
+import { announce, Button, Column, Field, FormDialog, Row, TextField } from '../../../common/ui';
+import { IMAGE_FORMATS_IN_WORDS } from '../../../../domain/files/images';
+import { useMembership } from '../../../stores/membership';
+import { AddImageButton } from '../../catalog/components/AddImageButton';
+import { BrandColourField } from './BrandColourField';
+import { BrandPreview } from './BrandPreview';
+
+const PRIMARIES = {
+  Pine: '#14594a',
+  Navy: '#1b2f5e',
+  Blue: '#1660c9',
+  Plum: '#5f2a72',
+  Red: '#c0202e',
+  Brown: '#6a4226',
+  Black: '#1c1c1c',
+};
+
+const ACCENTS = {
+  Orange: '#e8833a',
+  Yellow: '#f5c518',
+  Lime: '#8cc63f',
+  Teal: '#17b3a3',
+  Sky: '#4aa8f0',
+  Pink: '#ee5a9b',
+  Coral: '#f2604f',
+};
+
+export function BrandingDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { version, name, logoUrl, primaryColor, accentColor } = useMembership().organisation;
+  const [uploading, setUploading] = useState(false);
+  const form = useCallForm(
+    saveBrandingCall,
+    { version, name, logoUrl, primaryColor, accentColor },
+    () => {
+      announce('Branding was saved');
+      onClose();
+    },
+  );
+  const logo = form.bind('logoUrl');
+  const preview = {
+    ...form.values,
+    primaryColor: brandColourField.safeParse(form.values.primaryColor).data ?? primaryColor,
+    accentColor: brandColourField.safeParse(form.values.accentColor).data ?? accentColor,
+  };
+
+  return (
+    <FormDialog
+      title="Branding"
+      width={760}
+      form={{ ...form, pending: form.pending || uploading }}
+      onClose={onClose}
+    >
+      <Row wrap gap="lg" align="flex-start">
+        <Column style={styles.half}>
+          <TextField label="Organisation name" {...form.bind('name')} />
+          <BrandColourField
+            label="Primary colour"
+            shown={preview.primaryColor}
+            suggestions={PRIMARIES}
+            {...form.bind('primaryColor')}
+          />
+          <BrandColourField
+            label="Accent colour"
+            shown={preview.accentColor}
+            suggestions={ACCENTS}
+            {...form.bind('accentColor')}
+          />
+        </Column>
+        <Column style={styles.half}>
+          <Field
+            label="Logo"
+            hint={`${IMAGE_FORMATS_IN_WORDS}. Square is best.`}
+            error={logo.error}
+          >
+            <Row gap="sm" align="flex-start">
+              <Column grow>
+                <AddImageButton use="logo" onAdded={logo.onChange} onBusyChange={setUploading} />
+              </Column>
+              {logo.value !== null && (
+                <Button
+                  label="Remove logo"
+                  look="outline"
+                  small
+                  onPress={() => logo.onChange(null)}
+                />
+              )}
+            </Row>
+          </Field>
+          <Field label="Preview" hint="Text and tints adjust to stay readable.">
+            <BrandPreview brand={preview} />
+          </Field>
+        </Column>
+      </Row>
+    </FormDialog>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 } });
