@@ -1,3 +1,5 @@
-import type { Feature } from '../common/feature';
+import { exportTableCall } from '../../../domain/spreadsheets/contracts';
+import { serve, type Feature } from '../common/feature';
+import { exportTable } from './exportTable';
 
-export const spreadsheets: Feature = {};
+export const spreadsheets: Feature = { useCases: [serve(exportTableCall, exportTable)] };

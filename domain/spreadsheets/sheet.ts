@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { Refusal } from '../calls/refusal';
+import { idField } from '../fields';
+
+/** What Excel's plain "CSV" is saved in, by region. Nothing in such a file says which. */
+export const CODE_PAGES = [
+  'windows-1252',
+  'macintosh',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'windows-1257',
+  'shift_jis',
+] as const;
+
+/** An uploaded file, with the user's answers to any questions about it. */
+export const sheetSourceSchema = z.object({
+  fileId: idField,
+  encoding: z.enum(CODE_PAGES).nullable().default(null),
+  worksheet: z.string().max(255).nullable().default(null),
+});
+export type SheetSource = z.input<typeof sheetSourceSchema>;
+export type SheetAnswers = Omit<SheetSource, 'fileId'>;
+
+export interface SheetRow {
+  /** As the user's spreadsheet numbers it. */
+  number: number;
+  /** Trimmed text, one for each heading. */
+  cells: string[];
+  /** The columns where a workbook held a true number, whose point is a decimal point. */
+  numeric: number[];
+  /** Why the row cannot be trusted, if it cannot. */
+  problem: string | null;
+}
+
+export interface Sheet {
+  fileName: string;
+  headings: string[];
+  /** Without the blank ones. */
+  rows: SheetRow[];
+}
+
+/** What the app needs to know of a column to let the user match it. */
+export interface SheetColumn {
+  heading: string;
+  example: string;
+}
+
+export function columnsOf({ headings, rows }: Sheet): SheetColumn[] {
+  return headings.map((heading, index) => ({
+    heading,
+    example: rows.find(row => row.cells[index])?.cells[index]?.slice(0, 80) ?? '',
+  }));
+}
+
+/** What a formula leaves when it fails. */
+export function isFormulaError(text: string): boolean {
+  return /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/.test(text);
+}
+
+export interface SheetQuestion {
+  about: keyof SheetAnswers;
+  choices: { value: string; label: string }[];
+}
+
+/** A refusal that the same call overcomes once its source carries one of the choices. */
+export function askAboutSheet(message: string, question: SheetQuestion): Refusal {
+  return new Refusal('invalid', message, { data: { sheetQuestion: JSON.stringify(question) } });
+}
+
+export function sheetQuestionIn({ data }: Refusal): SheetQuestion | null {
+  const { sheetQuestion } = data;
+  return typeof sheetQuestion === 'string' ? (JSON.parse(sheetQuestion) as SheetQuestion) : null;
+}

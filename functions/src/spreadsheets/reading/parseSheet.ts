@@ -1,0 +1,54 @@
+import range from 'lodash/range';
+import { Refusal } from '../../../../domain/calls/refusal';
+import { LIMITS } from '../../../../domain/limits';
+import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
+import type { Sheet, SheetAnswers } from '../../../../domain/spreadsheets/sheet';
+import { csvRows } from './csvRows';
+import { findHeader, MOST_COLUMNS, tooManyColumns, tooManyRows, type GridRow } from './grid';
+import { workbookRows } from './workbookRows';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const SHIFTED = 'It has more cells than the header. Put quotes around any value with a separator';
+
+const widthOf = ({ cells }: GridRow): number => cells.findLastIndex(Boolean) + 1;
+
+function columnLetters(column: number): string {
+  const before = column < 26 ? '' : columnLetters(Math.floor(column / 26) - 1);
+  return before + String.fromCharCode(65 + (column % 26));
+}
+
+/** The content decides the format, whatever the file is called. */
+export async function parseSheet(
+  { name, bytes, encoding, worksheet }: { name: string; bytes: Buffer } & SheetAnswers,
+  expected: readonly ColumnTarget[] = [],
+): Promise<Sheet> {
+  const grid =
+    bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE
+      ? await workbookRows(bytes, worksheet ?? null)
+      : csvRows(bytes, encoding ?? 'utf-8', expected);
+
+  const header = findHeader(grid, expected)?.header;
+  if (!header) throw new Refusal('invalid', 'This file is empty');
+  const repeatsHeader = (row: GridRow): boolean =>
+    header.cells.every((heading, column) => row.cells[column] === heading);
+  const rows = grid.filter(row => row.number > header.number && !repeatsHeader(row));
+  if (rows.length === 0) throw new Refusal('invalid', 'This file has no rows under its headings');
+  if (rows.length > LIMITS.importRows) throw tooManyRows();
+
+  const width = Math.min(Math.max(widthOf(header), ...rows.map(widthOf)), header.cells.length);
+  if (width > MOST_COLUMNS) throw tooManyColumns();
+  const used = range(width).filter(at => header.cells[at] || rows.some(row => row.cells[at]));
+
+  return {
+    fileName: name,
+    headings: used.map(
+      at => header.cells[at]?.slice(0, LIMITS.nameLength) || `Column ${columnLetters(at)}`,
+    ),
+    rows: rows.map(row => ({
+      number: row.number,
+      cells: used.map(at => row.cells[at] ?? ''),
+      numeric: row.numeric.map(at => used.indexOf(at)),
+      problem: widthOf(row) > width ? SHIFTED : null,
+    })),
+  };
+}
