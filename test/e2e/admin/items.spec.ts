@@ -73,6 +73,8 @@ test('every field of an item is saved and read back @admin', async ({ page, comp
   await chip(page, 'Made to order').click();
   await tickBox(page, 'Active').click();
   await submitDialog(page);
+  await screen(page).getByRole('searchbox').fill('fl-0');
+  await expect(screen(page).getByText('No matches')).toBeVisible();
   await chip(page, 'Archived').click();
   await openFlyer();
   await expect.poll(thumbnails).toEqual(['400x100', '64x64']);
@@ -117,6 +119,8 @@ test('an alert on Home leads to counting, receiving and writing off @admin', asy
   await expect(screen(page).getByText('No open alerts')).toBeVisible();
 
   await chip(page, 'All items').click();
+  await screen(page).getByRole('searchbox').fill('wob');
+  await expect(button(screen(page), 'Spring poster')).toBeHidden();
   await button(screen(page), 'Shelf wobbler').click();
   await page.reload();
   await expect(pane).toContainText(

@@ -14,7 +14,7 @@ test('every field of a department is saved and read back @admin', async ({ page,
   await chip(page, 'Year').click();
   for (const name of ['Daniel Manager', 'Priya Brand']) {
     await button(page, 'Add approver').click();
-    await field(page, 'Search').fill(name.slice(0, 3));
+    await dialog(page).getByRole('searchbox').fill(name.slice(0, 3));
     await expect(button(dialog(page), 'Helen Admin')).toBeHidden();
     await button(dialog(page), name).click();
   }
@@ -46,6 +46,8 @@ test('every field of a department is saved and read back @admin', async ({ page,
   await tickBox(page, 'Active').click();
   await photograph(page, 'department-chain');
   await submitDialog(page);
+  await screen(page).getByRole('searchbox').fill('coa');
+  await expect(screen(page).getByText('No matches')).toBeVisible();
   await chip(page, 'Archived').click();
   await openSouth();
   await expect(tickBox(page, 'No limit')).toBeChecked();
@@ -107,7 +109,7 @@ test('every field of a location is saved and read back @admin', async ({ page, c
   await fillIn(page, typed);
   await submitDialog(page);
 
-  await field(page, 'Search by name or store code').fill('007');
+  await screen(page).getByRole('searchbox').fill('007');
   await button(screen(page), '007').click();
   await expectFilled(page, typed);
   await expect(button(page, 'Department: North region')).toBeVisible();

@@ -18,7 +18,7 @@ export function StockFigures({ item }: { item: Item }): ReactElement {
       {Object.entries(figures).map(([label, figure]) => (
         <Panel key={label} role="group" aria-label={label} inset gap="none" style={styles.figure}>
           <Txt kind="small">{label}</Txt>
-          <Txt kind="title">{formatCount(figure)}</Txt>
+          <Txt kind={figure < 100_000 ? 'title' : 'strong'}>{formatCount(figure)}</Txt>
         </Panel>
       ))}
     </Row>
@@ -26,5 +26,5 @@ export function StockFigures({ item }: { item: Item }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: 120, padding: space.ms, borderRadius: corner.md },
+  figure: { flexGrow: 1, flexBasis: 120, padding: space.ms, borderRadius: corner.md },
 });
