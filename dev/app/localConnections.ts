@@ -3,6 +3,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import type { Connections } from '../../src/services/appServices';
 import { connectFirebase } from '../../src/services/firebase';
 import { functionsUrl, localUrl, PROJECT_ID, type Ports } from '../addresses';
+import { fakeTokeniser } from '../payments/fakeTokeniser';
 
 export function localConnections(
   host: string,
@@ -13,6 +14,7 @@ export function localConnections(
   connectAuthEmulator(firebase.auth, localUrl(ports.auth, host), { disableWarnings: true });
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
   return {
+    cardTokeniser: fakeTokeniser,
     firebase: {
       ...firebase,
       firestoreSettings: { host: `${host}:${ports.firestore}`, ssl: false },

@@ -6,6 +6,7 @@ import {
 } from '../../functions/src/common/services';
 import { createSmtpMailer } from '../../functions/src/emails/smtpMailer';
 import { localUrl, LOOPBACK, type Ports } from '../addresses';
+import { createFakeGateway } from '../payments/fakeGateway';
 
 export const localMailer = (port: number) =>
   createSmtpMailer({
@@ -15,8 +16,10 @@ export const localMailer = (port: number) =>
   });
 
 export function localServices(app: App, ports: Ports): ServerServices {
+  const firebase = firebaseServices(app);
   return {
-    ...firebaseServices(app),
+    ...firebase,
+    gateway: createFakeGateway(firebase.db),
     appUrl: localUrl(ports.app),
     // A waiting job holds one of the emulator's few workers, so waits are cut short.
     clock: { ...systemClock, wait: milliseconds => systemClock.wait(milliseconds / 100) },

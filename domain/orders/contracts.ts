@@ -3,6 +3,7 @@ import { defineContract, returns } from '../calls/contract';
 import { selectionSchema } from '../cart/cartEntry';
 import { amountField, dayField, idField, textField } from '../fields';
 import { LIMITS } from '../limits';
+import { paymentChoiceSchema } from '../payments/paymentChoice';
 import { ROLES } from '../users/user';
 import type { OrderStatus } from './status';
 
@@ -26,12 +27,20 @@ export const submitOrderCall = defineContract({
         'A line is listed twice',
       ),
     locationId: idField,
-    paymentMethod: z.literal('budget'),
+    ...paymentChoiceSchema.shape,
     neededBy: dayField.nullable(),
     note: textField,
     /** The total that the user saw. */
     expectedTotal: amountField,
   }),
+  result: returns<OrderOutcome>(),
+});
+
+export const retryDraftCall = defineContract({
+  name: 'retryDraft',
+  endpoint: 'submitOrder',
+  roles: ROLES,
+  input: paymentChoiceSchema.extend({ orderId: idField, expectedTotal: amountField }),
   result: returns<OrderOutcome>(),
 });
 

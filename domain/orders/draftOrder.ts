@@ -5,7 +5,7 @@ import type { Location } from '../locations/location';
 import type { Amount } from '../money/amounts';
 import { formatAmount } from '../money/format';
 import type { Organisation } from '../organisation/organisation';
-import { PAYMENT_METHOD_NAMES } from '../payments/paymentMethod';
+import { PAYMENT_METHOD_NAMES, type PaymentMethod } from '../payments/paymentMethod';
 import type { Instant } from '../records';
 import { dayOf, monthOf } from '../time/calendar';
 import type { User } from '../users/user';
@@ -20,7 +20,14 @@ export interface OrderParts extends Pick<Order, Given> {
   department: Department;
   shipTo: Pick<Order, 'locationId' | 'locationIds' | 'locationName'>;
   totals: Totals;
+  costCentre?: Order['costCentre'];
   now: Instant;
+}
+
+export function requireAllowed({ allowedPayments }: Organisation, method: PaymentMethod): void {
+  if (allowedPayments.includes(method)) return;
+  const message = `${PAYMENT_METHOD_NAMES[method]} is not one of the allowed ways to pay`;
+  throw invalidField('paymentMethod', message);
 }
 
 export function requireExpectedTotal(total: Amount, expected: Amount, currency: string): void {
@@ -37,10 +44,7 @@ export function draftOrder(parts: OrderParts): Order {
   if (!department.active) {
     throw new Refusal('wrongState', `${department.name} is archived. Ask an administrator`);
   }
-  if (!organisation.allowedPayments.includes(given.paymentMethod)) {
-    const method = PAYMENT_METHOD_NAMES[given.paymentMethod];
-    throw invalidField('paymentMethod', `${method} is not one of the allowed ways to pay`);
-  }
+  requireAllowed(organisation, given.paymentMethod);
   if (given.neededBy !== null && given.neededBy < day) {
     throw invalidField('neededBy', 'Choose today or a later date');
   }
@@ -61,7 +65,9 @@ export function draftOrder(parts: OrderParts): Order {
     tax: totals.tax,
     total: totals.total,
     credited: 0,
+    costCentre: given.costCentre ?? null,
     paymentRef: null,
+    cardState: null,
     status: 'draft',
     statusAt: {},
     approvalChain: freezeChain(department.approvers),
@@ -90,5 +96,6 @@ export function wholeOrderTo(order: Order, location: Location): Destination {
     closed: {},
     value: order.total,
     credited: 0,
+    creditedUnits: {},
   };
 }

@@ -1,6 +1,8 @@
 import type { ApprovalStep } from '../approvals/route';
 import type { Address } from '../locations/location';
 import type { Amount, TaxRate } from '../money/amounts';
+import type { CardState } from '../payments/cardState';
+import type { NamedCostCentre } from '../payments/costCentre';
 import type { PaymentMethod } from '../payments/paymentMethod';
 import type { Instant } from '../records';
 import type { Day, Month } from '../time/calendar';
@@ -32,7 +34,10 @@ export interface Order extends Totals {
   /** Given back while the order still stands. It spends `total - credited`. */
   credited: Amount;
   paymentMethod: PaymentMethod;
+  costCentre: NamedCostCentre | null;
+  /** The gateway's name for the hold taken at submit. */
   paymentRef: string | null;
+  cardState: CardState | null;
   neededBy: Day | null;
   note: string;
 
@@ -74,6 +79,7 @@ export interface Destination {
   value: Amount;
   /** Its share of what the order was credited. */
   credited: Amount;
+  creditedUnits: LineQuantities;
 }
 
 export function canReadOrder(user: Pick<User, 'id' | 'role'>, order: Order): boolean {

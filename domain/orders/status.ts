@@ -32,11 +32,14 @@ export const SPENDING_STATUSES: readonly OrderStatus[] = [
 ];
 
 const MOVES = {
+  retry: { from: ['draft'], phrase: 'be submitted again' },
   decide: { from: ['pendingApproval'], phrase: 'be approved or rejected' },
   cancel: { from: ['draft', 'pendingApproval', 'approved'], phrase: 'be cancelled' },
   produce: { from: ['approved'], phrase: 'go into production' },
   ship: { from: ['inProduction', 'shipped'], phrase: 'be shipped' },
   deliver: { from: ['shipped'], phrase: 'be marked delivered' },
+  // Earlier than this an order is cancelled instead, which reverses all of it.
+  credit: { from: ['inProduction', 'shipped', 'delivered'], phrase: 'be credited' },
 } satisfies Record<string, { from: OrderStatus[]; phrase: string }>;
 
 export type OrderMove = keyof typeof MOVES;

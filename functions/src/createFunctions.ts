@@ -15,7 +15,10 @@ type Resources = Pick<HttpsOptions, 'memory' | 'concurrency' | 'timeoutSeconds' 
 /** The secrets that the services read, so that each is given only to the functions that use it. */
 export interface Secrets {
   mail?: Resources['secrets'];
+  gateway?: Resources['secrets'];
 }
+
+const CALLS_THE_GATEWAY: Endpoint[] = ['submitOrder', 'decideApproval', 'cancelOrder', 'actions'];
 
 const HEAVY: Resources = { memory: '2GiB', concurrency: 2, timeoutSeconds: 120 };
 const ENDPOINT_RESOURCES: Partial<Record<Endpoint, Resources>> = { media: HEAVY, documents: HEAVY };
@@ -26,13 +29,19 @@ const TRIGGER_SECONDS = 540;
 /** Services are built on first use: settings are not readable while functions are discovered. */
 export function createFunctions(
   buildServices: () => ServerServices,
-  secrets: Secrets = {},
+  { mail = [], gateway = [] }: Secrets = {},
 ): Record<string, unknown> {
   const services = once(buildServices);
   const server = once(() => createServer(services()));
 
+  const resourcesOf = (endpoint: Endpoint): Resources => ({
+    memory: '512MiB',
+    secrets: CALLS_THE_GATEWAY.includes(endpoint) ? gateway : [],
+    ...ENDPOINT_RESOURCES[endpoint],
+  });
+
   const callable = (endpoint: Endpoint): unknown =>
-    onCall({ memory: '512MiB', ...ENDPOINT_RESOURCES[endpoint] }, async ({ data, auth }) => {
+    onCall(resourcesOf(endpoint), async ({ data, auth }) => {
       try {
         return await server().answer(endpoint, data, auth);
       } catch (error) {
@@ -71,7 +80,7 @@ export function createFunctions(
     onActivity: onCreated<Activity>('activity', {}, (orgId, activity) =>
       server().react(orgId, activity),
     ),
-    runLightJobs: jobRunner('light', { secrets: secrets.mail ?? [] }),
+    runLightJobs: jobRunner('light', { secrets: [...mail, ...gateway] }),
     runHeavyJobs: jobRunner('heavy', HEAVY),
   };
 }

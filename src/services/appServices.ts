@@ -1,5 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
+import type { CardTokeniser } from './cardTokeniser';
 import type { DayInputProps } from './dayInput';
 import type { FileServices } from './files';
 import type { FirebaseServices } from './firebase';
@@ -14,6 +15,8 @@ export interface DeviceServices {
 /** What differs between one deployment and another. */
 export interface Connections {
   firebase: FirebaseServices;
+  /** Without one, Card is not offered. */
+  cardTokeniser?: CardTokeniser;
 }
 
 export type AppServices = DeviceServices & Connections;

@@ -8,7 +8,8 @@ import { requireMove } from '../../../domain/orders/status';
 import type { User } from '../../../domain/users/user';
 import type { Handler } from '../common/feature';
 import type { Work } from '../common/work';
-import { readOrder, recordOnOrder, writeOrder } from '../orders/orderStore';
+import { decideOnOrder } from '../orders/decideOnOrder';
+import { recordOnOrder, writeOrder } from '../orders/orderStore';
 import { approveOrder, readApprovalFacts } from './approveOrder';
 import { awaitDecision, readRoute } from './routing';
 
@@ -44,9 +45,9 @@ function recordDecision(work: Work, user: User, order: Order, decision: Decision
   });
 }
 
-export const decideApproval: Handler<typeof decideApprovalCall> = ({ commit, user }, decision) =>
-  commit(async work => {
-    const before = await readOrder(work, decision.orderId);
+export const decideApproval: Handler<typeof decideApprovalCall> = (call, decision) =>
+  decideOnOrder(call, decision.orderId, async (work, before) => {
+    const { user } = call;
     requireHolder(user, before, decision.step);
     const outcome = decision.decision === 'reject' ? 'rejected' : 'approved';
     const approvalChain = withOutcome(before.approvalChain, decision.step, outcome, user.id);

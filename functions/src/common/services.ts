@@ -3,6 +3,7 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { Instant } from '../../../domain/records';
+import type { PaymentGateway } from './gateway';
 import type { Mailer } from './mailer';
 
 export interface Clock {
@@ -18,6 +19,8 @@ export interface ServerServices {
   appUrl: string;
   clock: Clock;
   mailer: Mailer;
+  /** Without one, Card is not offered. */
+  gateway?: PaymentGateway;
 }
 
 export const systemClock: Clock = { now: Date.now, wait: setTimeout };

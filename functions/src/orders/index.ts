@@ -1,11 +1,16 @@
-import { cancelOrderCall, submitOrderCall } from '../../../domain/orders/contracts';
+import { cancelOrderCall, retryDraftCall, submitOrderCall } from '../../../domain/orders/contracts';
 import { serve, type Feature } from '../common/feature';
 import { cancelOrder } from './cancelOrder';
 import { emailOrdererOn, orderConfirmedEmail } from './orderEmails';
+import { retryDraft } from './retryDraft';
 import { submitOrder } from './submitOrder';
 
 export const orders: Feature = {
-  useCases: [serve(submitOrderCall, submitOrder), serve(cancelOrderCall, cancelOrder)],
+  useCases: [
+    serve(submitOrderCall, submitOrder),
+    serve(retryDraftCall, retryDraft),
+    serve(cancelOrderCall, cancelOrder),
+  ],
   reactions: [emailOrdererOn('order.approved', 'orderConfirmed')],
   emails: { orderConfirmed: orderConfirmedEmail },
 };

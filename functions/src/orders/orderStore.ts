@@ -20,7 +20,11 @@ export function writeOrder(work: Work, before: Order | null, order: Order): Orde
     spent: is.spent - was.spent,
     awaiting: is.awaiting - was.awaiting,
   });
-  return { orderId: order.id, number: order.number, status: order.status };
+  return outcomeOf(order);
+}
+
+export function outcomeOf({ id, number, status }: Order): OrderOutcome {
+  return { orderId: id, number, status };
 }
 
 /** Adds an entry to the order's timeline. */

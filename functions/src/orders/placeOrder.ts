@@ -1,5 +1,5 @@
-import { needsApproval } from '../../../domain/approvals/route';
-import { budgetRefusal } from '../../../domain/budgets/budget';
+import { needsApproval, type Route } from '../../../domain/approvals/route';
+import { budgetRefusal, type BudgetUse } from '../../../domain/budgets/budget';
 import { Refusal } from '../../../domain/calls/refusal';
 import type { Department } from '../../../domain/departments/department';
 import type { OrderOutcome } from '../../../domain/orders/contracts';
@@ -11,16 +11,12 @@ import type { Work } from '../common/work';
 import type { Items } from '../stock/orderStock';
 import { recordOnOrder, writeOrder } from './orderStore';
 
-/**
- * Makes a priced draft an order: checks the budget, then approves it or sends it up its chain.
- * It reads, so the caller's own writes come after it.
- */
-export async function placeOrder(
+/** Refuses a draft that is over budget or that nobody could approve. A null route needs nobody. */
+export async function requirePlaceable(
   work: Work,
   draft: Order,
   department: Department,
-  items: Items,
-): Promise<OrderOutcome> {
+): Promise<{ budget: BudgetUse; route: Extract<Route, { kind: 'waiting' }> | null }> {
   const [budget, route] = await Promise.all([
     readBudgetUse(work, department, draft.month),
     needsApproval(draft.total, department.autoApproveUnder) ? readRoute(work, draft) : null,
@@ -31,7 +27,20 @@ export async function placeOrder(
     const advice = `Ask an administrator to add an approver to ${department.name}`;
     throw new Refusal('noApprover', `Nobody else is able to approve this order. ${advice}`);
   }
+  return { budget, route };
+}
 
+/**
+ * Makes a priced draft an order: checks the budget, then approves it or sends it up its chain.
+ * It reads, so the caller's own writes come after it.
+ */
+export async function placeOrder(
+  work: Work,
+  draft: Order,
+  department: Department,
+  items: Items,
+): Promise<OrderOutcome> {
+  const { budget, route } = await requirePlaceable(work, draft, department);
   recordOnOrder(work, draft, { type: 'order.submitted', title: 'Submitted' });
   const order = route
     ? awaitDecision(work, draft, route)
