@@ -1,0 +1,89 @@
+import { elementsOf } from '../domain/templates/artworkSource';
+import type { TemplateElement } from '../domain/templates/element';
+import { fieldKeysOf, type TemplateDesign } from '../domain/templates/template';
+import { trialValues, type Trial } from '../domain/templates/trialValues';
+import { layOut } from './layOut';
+import { layOutElement } from './layOutElement';
+import type { ArtworkInputs } from './types';
+import { readValues } from './values';
+
+export interface Finding {
+  /** The page or field that it is about. */
+  place: string;
+  elementId: string | null;
+  message: string;
+}
+
+/** Typed lengths are rounded, so an edge this close to a line is on it. */
+const TOLERANCE = 0.05;
+
+function onEachElement(
+  { pages }: TemplateDesign,
+  check: (element: TemplateElement) => string[],
+): Finding[] {
+  return pages.flatMap(({ name, elements }) =>
+    elements.flatMap(element =>
+      [...new Set(check(element))].map(message => ({
+        place: name,
+        elementId: element.id,
+        message,
+      })),
+    ),
+  );
+}
+
+function tryOut(inputs: ArtworkInputs, trial: Trial): Finding[] {
+  const { fields } = inputs.template;
+  const values = readValues(inputs, trialValues(fields, trial, inputs.kit.phoneFormat));
+  const ofFields = values.problems.flatMap(({ fieldKey }) => {
+    const field = fields.find(each => each.key === fieldKey);
+    if (field?.type !== 'phone') return [];
+    return { place: field.label, elementId: null, message: 'Too short for a phone number' };
+  });
+  const ofElements = onEachElement(inputs.template, element =>
+    layOutElement(element, inputs, values.printed).problems.map(problem => problem.message),
+  );
+  return [...ofFields, ...ofElements];
+}
+
+/** What no orderer could get past, however little they typed. These stop a design being published. */
+export function faultsIn(inputs: ArtworkInputs): Finding[] {
+  const { template } = inputs;
+  if (template.pages.every(page => !page.background && page.elements.length === 0)) {
+    return [{ place: template.name, elementId: null, message: 'There is nothing to print yet' }];
+  }
+  const ofBackgrounds = template.pages.flatMap(page => {
+    const bare = { ...template, fields: [], pages: [{ ...page, elements: [] }] };
+    const { problems } = layOut({ ...inputs, template: bare }, {});
+    const place = `${page.name} background`;
+    return problems.map(({ message }) => ({ place, elementId: null, message }));
+  });
+  return [...ofBackgrounds, ...tryOut(inputs, 'shortest')];
+}
+
+function trimmingRisks(element: TemplateElement, design: TemplateDesign): string[] {
+  const { x, y, width, height, type } = element;
+  const insets = [x, y, design.trim.width - x - width, design.trim.height - y - height];
+  if (type !== 'shape' && type !== 'image') {
+    const unsafe = insets.some(inset => inset < design.safeMargin - TOLERANCE);
+    return unsafe ? ['It is outside the safe margin, so trimming may cut it'] : [];
+  }
+  const short = insets.some(inset => inset < TOLERANCE && inset > TOLERANCE - design.bleed);
+  return short ? ['It stops short of the bleed, so trimming may leave a white edge'] : [];
+}
+
+/** What a designer should know, but may have meant. */
+export function cautionsFor(inputs: ArtworkInputs, faults: Finding[]): Finding[] {
+  const { template } = inputs;
+  const faulty = new Set(faults.map(fault => fault.elementId));
+  const placed = new Set(elementsOf(template).flatMap(fieldKeysOf));
+  return [
+    ...tryOut(inputs, 'longest')
+      .filter(finding => !faulty.has(finding.elementId))
+      .map(finding => ({ ...finding, message: `${finding.message} with the longest values` })),
+    ...onEachElement(template, element => trimmingRisks(element, template)),
+    ...template.fields
+      .filter(field => !placed.has(field.key))
+      .map(({ label }) => ({ place: label, elementId: null, message: 'It is not on any page' })),
+  ];
+}
