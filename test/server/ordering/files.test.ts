@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { functionsUrl } from '../../../dev/addresses';
+import { connectToEmulators } from '../../../dev/stack/connect';
+import { downloadPartCall, startUploadCall, uploadPartCall } from '../../../domain/files/contracts';
+import { CHUNK_BYTES } from '../../../domain/files/storedFile';
+import { LIMITS } from '../../../domain/limits';
+import { readFile, storeFile } from '../../../functions/src/files/fileStore';
+import { createCompany } from '../../support/company';
+import { inProcessCompany, refusalOf } from '../../support/inProcess';
+import { ports } from '../../support/ports';
+
+test('a public file is served whole and cacheable, and a private one not at all', async () => {
+  const company = await createCompany(connectToEmulators(ports));
+  const bytes = randomBytes(2 * CHUNK_BYTES + 17);
+  const fetchStored = async access => {
+    const { id } = await storeFile(
+      company.context,
+      { name: 'a.png', contentType: 'image/png', access },
+      bytes,
+    );
+    return fetch(`${functionsUrl(ports)}/files/${company.id}/${id}`);
+  };
+
+  const response = await fetchStored('public');
+  expect(response.headers.get('cache-control')).toContain('immutable');
+  expect(bytes.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+  for (const access of ['members', 'admins', 'owner'])
+    expect((await fetchStored(access)).status).toBe(404);
+});
+
+test('an upload is its owner’s alone, never changes, and has a size limit', async () => {
+  const company = await inProcessCompany();
+  const { rep, admin } = company;
+  const tooLarge = company.call(rep, startUploadCall, {
+    name: 'big',
+    size: LIMITS.uploadBytes + 1,
+  });
+  expect((await refusalOf(tooLarge)).message).toMatch(/at most 25 MB/);
+
+  const { fileId } = await company.call(rep, startUploadCall, { name: 'note.txt', size: 5 });
+  const send = (user, text) =>
+    company.call(user, uploadPartCall, { fileId, part: 0, base64: btoa(text) });
+  const fetchAs = user => company.call(user, downloadPartCall, { fileId, part: 0, orderId: null });
+  expect((await refusalOf(readFile(company.context, fileId))).message).toMatch(/incomplete/);
+  expect((await refusalOf(send(admin, 'other'))).code).toBe('noAccess');
+  expect((await refusalOf(send(rep, 'too long'))).code).toBe('invalid');
+
+  await send(rep, 'first');
+  await send(rep, 'later');
+  expect(atob((await fetchAs(rep)).base64)).toBe('first');
+  expect((await refusalOf(fetchAs(admin))).code).toBe('noAccess');
+});
