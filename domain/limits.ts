@@ -12,6 +12,7 @@ export const LIMITS = {
   imagePixels: 100_000_000,
   unpackedWorkbookBytes: 200 * MB,
   importRows: 20_000,
+  sheetColumns: 200,
   templatePages: 16,
   templateElements: 300,
   campaignLocations: 5_000,

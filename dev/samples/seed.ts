@@ -90,7 +90,9 @@ async function seedCompany(
   await seedTemplates(seeded);
 
   for (const [turn, [login, daysAgo, worth, status]] of company.orders.entries()) {
+    const since = sample.now;
     sample.now = Date.now() - daysAgo * DAY - HOUR;
+    await seedHistory(seeded, since);
     const neededBy = turn % 3 === 1 ? addDays(dayOf(sample.now, 'UTC'), 14) : null;
     const placed = await sample.submit(people[login], basket(items, turn, worth), { neededBy });
     await advanceOrder(sample, people.admin, placed.orderId, status);

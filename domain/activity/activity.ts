@@ -31,5 +31,7 @@ export interface Activity {
   /** Null when the system acted. */
   actorId: string | null;
   actorName: string;
+  /** The audit log finds a record by its subject or by who acted. */
+  searchKeys: string[];
   at: Instant;
 }

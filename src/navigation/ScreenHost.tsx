@@ -34,7 +34,7 @@ export function ScreenHost({ route, tab }: { route: Route; tab: Tab | null }): R
       ) : (
         <Recovery>
           <Suspense fallback={loading}>
-            <Screen {...params} />
+            <Screen {...params} whileLoading={loading} />
           </Suspense>
         </Recovery>
       )}

@@ -43,7 +43,7 @@ export function SignedOutArea(): ReactElement {
                 value={screensFor(navigation as NativeStackNavigationProp<ParamListBase>)}
               >
                 <Suspense fallback={<LaunchScreen />}>
-                  <Screen {...route.params} />
+                  <Screen {...route.params} whileLoading={<LaunchScreen />} />
                 </Suspense>
               </ScreensContext>
             )}

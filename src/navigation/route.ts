@@ -1,6 +1,7 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { Role } from '../../domain/users/user';
 import type { AdminEntry, ScreenName } from '../common/hooks/useScreens';
+import { loadedOnDemand, type OnDemand } from './loadedOnDemand';
 
 export type Tab =
   'home' | 'catalog' | 'approvals' | 'orders' | 'invoices' | 'reports' | 'admin' | 'account';
@@ -18,7 +19,7 @@ export interface Route {
   /** Everyone, unless listed. Others get "No access". */
   roles?: readonly Role[];
   admin?: AdminEntry;
-  Screen: ComponentType<object>;
+  Screen: OnDemand<object>;
 }
 
 /** A screen's code is loaded when it is first opened. */
@@ -31,6 +32,6 @@ export function route<Name extends ScreenName>(
     load: () => Promise<ComponentType<ScreenParams[Name]>>;
   },
 ): Route {
-  const Screen = lazy(async () => ({ default: (await load()) as ComponentType<object> }));
+  const Screen = loadedOnDemand(load as () => Promise<ComponentType<object>>);
   return { name, Screen, ...rest };
 }

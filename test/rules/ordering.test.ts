@@ -59,9 +59,10 @@ const rules = underRules({
 });
 
 test.each(SERVER_WRITTEN)('%s: who reads, lists and writes it', async (path, _, readers) => {
+  const readAsItsParent = path.split('/').length > 2;
   expect(await rules.whoGets(path)).toEqual(readers);
   expect(await rules.whoLists(path.replace(/\/[^/]+$/, ''))).toEqual(
-    readers.filter(person => person === 'admin'),
+    readers.filter(person => person === 'admin' || readAsItsParent),
   );
   expect(await rules.whoWrites(path)).toEqual([]);
 });

@@ -47,7 +47,8 @@ test('an order is approved by at least one other person, each once, whenever any
       const able = [...chain.filter(id => !away.includes(id)), ...admins].filter(
         id => id !== orderer,
       );
-      if (able.length === 0) return expect(approvals).toBeNull();
+      expect(approvals === null).toBe(able.length === 0);
+      if (!approvals) return;
       expect(approvals!.length).toBeGreaterThan(0);
       expect(approvals).toEqual([...new Set(approvals)].filter(id => able.includes(id)));
     }),

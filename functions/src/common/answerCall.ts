@@ -1,8 +1,7 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { callRequestSchema, type Contract } from '../../../domain/calls/contract';
 import { noAccess, parseOrRefuse, Refusal } from '../../../domain/calls/refusal';
 import { claimsSchema } from '../../../domain/users/user';
-import { hasStatus } from './documents';
+import { isPassingFault } from './contention';
 import type { OpenHandler, UseCase } from './feature';
 import { OnceOnly } from './receipts';
 import type { ServerServices } from './services';
@@ -13,13 +12,6 @@ export interface Caller {
   uid: string;
   token: object;
 }
-
-const PASSING_FAULTS = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.DEADLINE_EXCEEDED,
-  GrpcStatus.RESOURCE_EXHAUSTED,
-  GrpcStatus.UNAVAILABLE,
-];
 
 export function busy(): Refusal {
   return new Refusal('busy', 'Cropmark is busy. Try again');
@@ -69,6 +61,6 @@ export async function answerCall(...args: Parameters<typeof runUseCase>): Promis
   try {
     return await runUseCase(...args);
   } catch (error) {
-    throw hasStatus(error, ...PASSING_FAULTS) ? busy() : error;
+    throw isPassingFault(error) ? busy() : error;
   }
 }

@@ -1,7 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Activity } from '../../../domain/activity/activity';
-import type { Instant } from '../../../domain/records';
+import { searchKeysOf, type Instant } from '../../../domain/records';
 import type { User } from '../../../domain/users/user';
+import { runContendedTransaction } from './contention';
 import { OrgStore } from './orgStore';
 import type { ServerServices } from './services';
 
@@ -38,7 +39,7 @@ export function transact<T>(
   body: (work: Work) => Promise<T> | T,
 ): Promise<T> {
   const by = actor ? { actorId: actor.id, actorName: actor.displayName } : BY_THE_SYSTEM;
-  return db.runTransaction(async tx => {
+  return runContendedTransaction(db, org.id, async tx => {
     const now = clock.now();
     const prefix = org.activity.doc().id;
     let count = 0;
@@ -46,7 +47,9 @@ export function transact<T>(
       // Records of one instant sort by id, in the order they were made.
       const id = `${prefix}-${String(count++).padStart(4, '0')}`;
       const blank = { detail: '', orderId: null, refId: null, changes: [] };
-      tx.create(org.activity.doc(id), { id, at: now, ...blank, ...by, ...happening });
+      const activity = { id, at: now, ...blank, ...by, ...happening };
+      const searchKeys = searchKeysOf([activity.subject.name, activity.actorName]);
+      tx.create(org.activity.doc(id), { ...activity, searchKeys });
     };
     return await body({ tx, org, now, actorName: by.actorName, record });
   });

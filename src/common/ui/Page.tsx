@@ -12,6 +12,8 @@ import { Txt } from './Txt';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Stands right after the title. */
+  badge?: ReactNode;
   /** For a screen that is pushed onto its tab. */
   back?: boolean;
   /** Stands opposite the title, or under it where there is no room. */
@@ -21,7 +23,8 @@ interface Props {
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, back, actions, scrolls, children }: Props): ReactElement {
+export function Page(props: Props): ReactElement {
+  const { title, subtitle, badge, back, actions, scrolls, children } = props;
   const styles = useStyles();
   const screens = useScreens();
   const { wide, narrow } = useLayout();
@@ -43,9 +46,18 @@ export function Page({ title, subtitle, back, actions, scrolls, children }: Prop
             <IconButton label="Back" icon={ArrowLeft} look="outline" onPress={screens.back} />
           )}
           <Column gap="none" grow>
-            <Txt kind={back ? 'title' : 'display'} role="heading" aria-level={1} numberOfLines={2}>
-              {title}
-            </Txt>
+            <Row>
+              <Txt
+                kind={back ? 'title' : 'display'}
+                role="heading"
+                aria-level={1}
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </Txt>
+              {badge}
+            </Row>
             {subtitle ? <Txt kind="small">{subtitle}</Txt> : null}
           </Column>
         </Row>
@@ -79,6 +91,7 @@ export function Page({ title, subtitle, back, actions, scrolls, children }: Prop
 const useStyles = makeStyles(theme => ({
   page: { flex: 1, backgroundColor: theme.page },
   scrolled: { flexGrow: 1 },
+  title: { flexShrink: 1 },
   header: { minHeight: CONTROL_HEIGHT, alignContent: 'center' },
   heading: { flexGrow: 100, flexShrink: 1, flexBasis: 180 },
 }));

@@ -23,7 +23,7 @@ async function fiftyAtOnce(company, item) {
 }
 
 // Each collision costs seconds in the emulator.
-describe.concurrent('at the same moment', { timeout: 300_000 }, () => {
+describe.concurrent('at the same moment', { timeout: 180_000 }, () => {
   test('with stock for 20 of 50 orders, exactly 20 are approved', async () => {
     const company = await inProcessCompany({ department: { budgetAmount: null } });
     const item = await company.addItem({ name: 'Banner', sku: 'B', stockOnHand: 100 });

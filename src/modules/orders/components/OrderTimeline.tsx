@@ -3,10 +3,15 @@ import type { Activity } from '../../../../domain/activity/activity';
 import { holdsCurrentStep } from '../../../../domain/approvals/holder';
 import { ADMINS_NAME, HELD_BY_ADMINS } from '../../../../domain/approvals/route';
 import type { Order } from '../../../../domain/orders/order';
-import { SPENDING_STATUSES } from '../../../../domain/orders/status';
+import {
+  ORDER_STATUS_NAMES,
+  ORDER_STATUSES,
+  SPENDING_STATUSES,
+} from '../../../../domain/orders/status';
 import { formatInstant } from '../../../../domain/time/format';
 import type { User } from '../../../../domain/users/user';
 import { dotted } from '../../../../domain/words';
+import { useOnline } from '../../../common/api/connection';
 import { Loaded } from '../../../common/ui';
 import { useMembership, useToday } from '../../../stores/membership';
 import { useTimeline } from '../hooks/useOrders';
@@ -46,12 +51,26 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
     detail,
     caption: dotted(actorId && actorName, formatInstant(at, organisation.timeZone, today)),
   });
+  // The order itself knows when it entered each state, for when its records are not at hand.
+  const statesReached = ORDER_STATUSES.flatMap((status): Milestone[] => {
+    const at = order.statusAt[status];
+    if (at === undefined) return [];
+    const caption = formatInstant(at, organisation.timeZone, today);
+    const state = ENDINGS.includes(`order.${status}`) ? 'stopped' : 'done';
+    return [{ state, title: ORDER_STATUS_NAMES[status], caption }];
+  });
+  const { data, error, refetch } = useTimeline(order);
+  const online = useOnline();
   return (
-    <Loaded from={useTimeline(order)} skeleton={{ rows: 3, height: 40 }}>
+    <Loaded
+      from={{ data: data ?? (online ? undefined : []), error, refetch }}
+      skeleton={{ rows: 3, height: 40 }}
+    >
       {timeline => (
         <TimelineRail
           milestones={[
             ...timeline.filter(({ type }) => type !== 'order.awaitingDecision').map(passed),
+            ...(timeline.length === 0 ? statesReached : []),
             ...milestonesAhead(order, user),
           ]}
         />
