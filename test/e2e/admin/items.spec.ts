@@ -1,4 +1,5 @@
 import { flagHeic, flagSvg, phonePhoto } from '../../support/pictures';
+import { addStarters } from '../../support/starters';
 import { expect, test } from '../support/fixtures';
 import { button, chip, dialog, field, photograph, screen, signIn, tab } from '../support/steps';
 import { expectFilled, fillIn, group, submitDialog, tickBox } from './recordSteps';
@@ -24,6 +25,7 @@ test('every field of an item is saved and read back @admin', async ({ page, comp
       .locator('img')
       .evaluateAll(all => all.map((each: any) => `${each.naturalWidth}x${each.naturalHeight}`));
 
+  await addStarters(company);
   await signIn(page, company.admin, '/admin/items');
   await button(page, 'Add item').click();
   await button(page, 'Save').click();
@@ -46,6 +48,8 @@ test('every field of an item is saved and read back @admin', async ({ page, comp
   );
   await expect(page.getByText('notes.png is not a readable PNG')).toBeVisible();
   await button(page, 'Put image 3 first').click();
+  await button(page, 'Template:').click();
+  await button(dialog(page), 'Business card').click();
 
   await button(page, 'Add price break').click();
   await button(page, 'Add price break').click();
@@ -64,6 +68,7 @@ test('every field of an item is saved and read back @admin', async ({ page, comp
   await openFlyer();
   await expectFilled(page, { ...FLYER, ...PRICE_BREAK });
   await expect.poll(thumbnails).toEqual(['400x100', '200x400', '64x64']);
+  await expect(button(page, 'Template: Business card')).toBeVisible();
   await expect(chip(page, 'Stocked')).toBeChecked();
   await expect(tickBox(page, 'Orderer')).toBeChecked();
   await expect(tickBox(page, 'Administrator')).not.toBeChecked();
