@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: LANDSCAPE,
     locale: 'en-US',
     actionTimeout: 25_000,
+    // Otherwise every test would download the whole app for use offline.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: chromiumOptions(),
   },

@@ -5,9 +5,11 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import type { Connections } from '../src/services/appServices';
 import { webDevice } from '../src/services/web';
+import { followReleases } from './followReleases';
 
 export function mountWebApp(connect: () => Connections): void {
   const services = once(() => ({ ...webDevice, ...connect() }));
   const root = document.getElementById('root');
   if (root) createRoot(root).render(<App services={services} />);
+  followReleases();
 }

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getStateFromPath } from '@react-navigation/native';
+import { getStateFromPath, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useLayout } from '../common/hooks/useLayout';
 import { MembershipGate } from '../modules/auth/components/MembershipGate';
 import { useCartSync } from '../modules/cart/hooks/useCartSync';
+import { BackgroundSync } from '../modules/offline/components/BackgroundSync';
 import type { Identity } from '../stores/sessionStore';
 import { Container, pathsOf, type Links } from './Container';
+import type { StackNavigation } from './memberScreens';
 import type { Route, Tab } from './route';
 import { routesAt } from './routes';
 import { ScreenHost } from './ScreenHost';
@@ -39,7 +41,15 @@ function stackScreens(routes: Route[], tab: Tab | null): ReactElement[] {
 
 function TabbedScreens(): ReactElement {
   const { wide } = useLayout();
-  useCartSync();
+  const navigation = useNavigation<StackNavigation>();
+  const showOrder = useCallback(
+    (orderId: string) => {
+      const inTab = { screen: 'Orders', params: { orderId }, pop: true };
+      navigation.navigate('Tabs', { screen: 'orders', params: inTab }, { pop: true });
+    },
+    [navigation],
+  );
+  useCartSync(showOrder);
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
@@ -76,6 +86,7 @@ export function MemberArea({ identity }: { identity: Identity }): ReactElement {
           </Stack.Group>
         </Stack.Navigator>
       </Container>
+      <BackgroundSync />
     </MembershipGate>
   );
 }

@@ -1,7 +1,9 @@
 import { httpsCallable } from 'firebase/functions';
 import type { CallRequest, Contract, InputOf, ResultOf } from '../../../domain/calls/contract';
+import { Refusal } from '../../../domain/calls/refusal';
 import { appServices } from '../../services/appServices';
 import { newId } from '../utils/newId';
+import { checkConnection, isOnline } from './connection';
 import { asRefusal, withTimeout } from './failures';
 
 const BUSY_RETRIES = 2;
@@ -12,6 +14,7 @@ export async function callServer<C extends Contract>(
   input: InputOf<C>,
   requestId: string = newId(),
 ): Promise<ResultOf<C>> {
+  if (!isOnline()) throw new Refusal('unreachable', 'You are offline. Reconnect and try again');
   const { functions } = appServices().firebase;
   const send = httpsCallable<CallRequest, ResultOf<C>>(functions, contract.endpoint);
   for (let attempt = 0; ; attempt++) {
@@ -20,6 +23,7 @@ export async function callServer<C extends Contract>(
       return (await withTimeout(send({ call: contract.name, requestId, input }))).data;
     } catch (error) {
       const refusal = asRefusal(error);
+      if (refusal.code === 'unreachable') checkConnection();
       if (refusal.code !== 'busy' || attempt === BUSY_RETRIES) throw refusal;
     }
   }

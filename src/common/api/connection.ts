@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { SECOND } from '../../../domain/time/durations';
 import { appServices } from '../../services/appServices';
+import { noteConfirmation } from '../offline/currentCopy';
 
 const PATIENCE_MS = 8 * SECOND;
 const RECHECK_MS = { online: 20 * SECOND, offline: 2 * SECOND };
@@ -10,6 +11,8 @@ const RECHECK_MS = { online: 20 * SECOND, offline: 2 * SECOND };
 const useConnection = create(() => ({ online: true }));
 
 let watching = false;
+/** The server has answered on this connection, so its silence means that nothing has changed. */
+let listening = false;
 let checking: AbortController | null = null;
 let nextCheck: ReturnType<typeof setTimeout> | undefined;
 
@@ -34,12 +37,15 @@ function conclude(online: boolean): void {
   if (!watching) return;
   stopChecking();
   nextCheck = setTimeout(checkConnection, RECHECK_MS[online ? 'online' : 'offline']);
+  listening &&= online;
+  if (listening) noteConfirmation();
   useConnection.setState({ online });
 }
 
 /** Data has just arrived, so a check that is queued behind it proves nothing. */
 export function heardFromServer(): void {
-  if (isOnline()) conclude(true);
+  listening = isOnline();
+  if (listening) conclude(true);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { MINUTE } from '../../../domain/time/durations';
+import { forgetKept, keep, readKept } from '../offline/queryCopy';
 import { asRefusal, withTimeout } from './failures';
 import { queryCache } from './queryCache';
 import type { Source } from './source';
@@ -8,6 +9,7 @@ import type { Source } from './source';
 const LINGER_MS = MINUTE;
 
 const listeners = new Map<string, { stop: () => void; idle?: ReturnType<typeof setTimeout> }>();
+const restoring = new Map<string, Promise<unknown>>();
 
 function stopListening(hash: string): void {
   const listener = listeners.get(hash);
@@ -16,22 +18,54 @@ function stopListening(hash: string): void {
   listeners.delete(hash);
 }
 
-/** Resolves with the source's first data, and writes whatever follows into the cache. */
+async function restore(queryKey: QueryKey): Promise<void> {
+  const kept = await readKept(queryKey);
+  const state = queryCache.getQueryState(queryKey);
+  // The server may have answered, or refused, while the device was being read.
+  if (state && state.data === undefined && state.error?.code !== 'noAccess') {
+    queryCache.setQueryData(queryKey, kept);
+  }
+}
+
+/** What the server last said to a query: from memory, or else from the device's copy. */
+export async function lastKnown<T>(queryKey: QueryKey): Promise<T | undefined> {
+  if (queryCache.getQueryData(queryKey) === undefined) {
+    const hash = hashKey(queryKey);
+    const reading = restoring.get(hash) ?? restore(queryKey).finally(() => restoring.delete(hash));
+    restoring.set(hash, reading);
+    await reading;
+  }
+  return queryCache.getQueryData<T>(queryKey);
+}
+
+function forget(queryKey: QueryKey): void {
+  void forgetKept(queryKey);
+  queryCache.getQueryCache().get(hashKey(queryKey))?.setState({ data: undefined });
+}
+
+/**
+ * Shows the device's copy at once, resolves with the source's first data, and writes whatever
+ * follows into both the cache and the copy.
+ */
 export function listenInto<T>(queryKey: QueryKey, source: Source<T>): Promise<T> {
   const hash = hashKey(queryKey);
   stopListening(hash);
+  void lastKnown(queryKey);
   const first = new Promise<T>((resolve, reject) => {
     let answered = false;
     const stop = source(
       data => {
         answered = true;
         queryCache.setQueryData(queryKey, data);
+        keep(queryKey, data);
         resolve(data);
       },
       error => {
-        // Access can end while listening. Starting over drops the data and shows why.
-        if (answered) void queryCache.resetQueries({ queryKey, exact: true });
-        else reject(asRefusal(error));
+        // Access can end while listening. Starting over shows whether it has.
+        if (answered) return void queryCache.invalidateQueries({ queryKey, exact: true });
+        const refusal = asRefusal(error);
+        if (refusal.code === 'noAccess') forget(queryKey);
+        reject(refusal);
       },
     );
     listeners.set(hash, { stop });

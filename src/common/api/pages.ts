@@ -8,6 +8,7 @@ import {
   where,
   type Query,
 } from 'firebase/firestore';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { searchKeyOf, type Editable } from '../../../domain/records';
 import { watchList } from './firestore';
@@ -20,6 +21,8 @@ export interface Listing<T> {
   records: Query<T>;
   by: keyof T & string;
   direction: 'asc' | 'desc';
+  /** The query's filters again, for listing the rows on the device when offline. */
+  matches?: (row: T) => boolean;
 }
 
 export interface Pages<T> {
@@ -40,7 +43,16 @@ export function matching<T>(records: Query<T>, search: string): Query<T> {
 }
 
 export function alphabetical<T extends Editable>(records: Query<T>, search: string): Listing<T> {
-  return { records: matching(records, search), by: 'sortKey', direction: 'asc' };
+  const key = searchKeyOf(search);
+  // Of these lists a device keeps only the pickers', which offer nothing archived.
+  const matches = (row: T & { active?: boolean }): boolean =>
+    row.active !== false && (!key || row.searchKeys.includes(key));
+  return { records: matching(records, search), by: 'sortKey', direction: 'asc', matches };
+}
+
+export function listedFrom<T>(held: T[], { by, direction, matches }: Listing<T>): Pages<T> {
+  const rows = sortBy(matches ? held.filter(matches) : held, [by, 'id']);
+  return { rows: direction === 'desc' ? rows.reverse() : rows, hasMore: false };
 }
 
 /** Each page but the last is fixed between two cursors, so live changes leave no gap. */

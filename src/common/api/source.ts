@@ -8,6 +8,29 @@ export function mapSource<T, U>(source: Source<T>, map: (data: T) => U): Source<
   return (onData, onError) => source(data => onData(map(data)), onError);
 }
 
+/** A source that takes a moment to make. */
+export function awaitedSource<T>(make: () => Promise<Source<T>>): Source<T> {
+  return (onData, onError) => {
+    let stopped = false;
+    let stop: (() => void) | undefined;
+    make()
+      .then(source => (stop = stopped ? undefined : source(onData, onError)))
+      .catch(onError);
+    return () => {
+      stopped = true;
+      stop?.();
+    };
+  };
+}
+
+/** Listens until the first answer. */
+export function firstOf<T>(source: Source<T>): Promise<T> {
+  let stop: () => void;
+  return new Promise<T>((resolve, reject) => {
+    stop = source(resolve, reject);
+  }).finally(() => stop());
+}
+
 /** Gives the latest of each source, once all have answered. */
 export function allSources<T>(sources: Source<T>[]): Source<T[]> {
   return (onData, onError) => {

@@ -1,9 +1,19 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { fromByteArray, toByteArray } from 'base64-js';
 import type { OutgoingFile } from '../../services/files';
 import { downloadFile } from '../api/fileTransfer';
+import { keptOrFetched } from '../offline/queryCopy';
 import type { Loadable } from '../ui';
 
 type Named = readonly [id: string, file: OutgoingFile];
+
+async function loadFile(id: string, orderId: string | null): Promise<Named> {
+  const { base64, ...file } = await keptOrFetched(['file', id], async () => {
+    const { bytes, ...downloaded } = await downloadFile(id, { orderId });
+    return { ...downloaded, base64: fromByteArray(bytes) };
+  });
+  return [id, { ...file, bytes: toByteArray(base64) }];
+}
 
 function byId(results: UseQueryResult<Named>[]): Loadable<ReadonlyMap<string, OutgoingFile>> {
   const loaded = results.flatMap(({ data }) => (data ? [data] : []));
@@ -23,7 +33,7 @@ export function useFiles(
   return useQueries({
     queries: [...new Set(ids)].map(id => ({
       queryKey: ['file', id],
-      queryFn: async (): Promise<Named> => [id, await downloadFile(id, { orderId })],
+      queryFn: () => loadFile(id, orderId),
     })),
     combine: byId,
   });

@@ -4,6 +4,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import type { Refusal } from '../../../domain/calls/refusal';
 import { useOnline } from '../api/connection';
+import { useElapsed } from '../hooks/useElapsed';
+import { COPY_READ_MS } from '../offline/queryCopy';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { NoAccess, StateMessage } from './StateMessage';
 
@@ -36,6 +38,12 @@ interface Props<T> {
   children: (data: NonNullable<T>) => ReactNode;
 }
 
+function NotOnDevice({ skeleton }: { skeleton: SkeletonShape }): ReactNode {
+  if (!useElapsed(COPY_READ_MS)) return <Skeleton {...skeleton} />;
+  const advice = 'It will load when you are connected again.';
+  return <StateMessage icon={WifiOff} mood="neutral" title="Not on this device" advice={advice} />;
+}
+
 /** Shows its children once there is data, and until then says why there is none. */
 export function Loaded<T>({
   from: { data, error, refetch },
@@ -49,12 +57,7 @@ export function Loaded<T>({
     return <StateMessage icon={SearchX} mood="neutral" title="Not found" advice={advice} />;
   }
   if (data !== undefined) return children(data);
-  if (!online) {
-    const advice = 'It will load when you are connected again.';
-    return (
-      <StateMessage icon={WifiOff} mood="neutral" title="Not on this device" advice={advice} />
-    );
-  }
+  if (!online) return <NotOnDevice skeleton={skeleton} />;
   if (!error) return <Skeleton {...skeleton} />;
   return (
     <StateMessage

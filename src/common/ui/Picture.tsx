@@ -1,9 +1,9 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
-import { thumbnailOf } from '../../../domain/files/storedFile';
 import { corner, makeStyles, useTheme } from '../../theme';
-import { publicFileAddress } from '../api/fileTransfer';
+import { useOnline } from '../api/connection';
+import { usePicture } from '../offline/pictures';
 
 interface Props {
   url: string | null | undefined;
@@ -17,17 +17,16 @@ interface Props {
 export function Picture({ url, label, fullSize, style }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const thumbnail = usePicture('thumbnail', url);
+  // The thumbnail stands in until the full size arrives, which offline it may not.
+  const uri = usePicture('picture', fullSize ? url : null) ?? thumbnail;
+  const expected = useOnline() && Boolean(url);
   return (
     <View aria-hidden={!label} style={[styles.well, style]}>
-      {url ? (
-        <Image
-          source={{ uri: publicFileAddress(fullSize ? url : thumbnailOf(url)) }}
-          aria-label={label}
-          resizeMode="contain"
-          style={styles.image}
-        />
+      {uri ? (
+        <Image source={{ uri }} aria-label={label} resizeMode="contain" style={styles.image} />
       ) : (
-        <ImageIcon size={24} color={theme.quiet} />
+        !expected && <ImageIcon size={24} color={theme.quiet} />
       )}
     </View>
   );

@@ -1,4 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useOnline } from '../../../common/api/connection';
+import { useElapsed } from '../../../common/hooks/useElapsed';
+import { COPY_READ_MS } from '../../../common/offline/queryCopy';
 import { Button, Notice } from '../../../common/ui';
 import { MembershipContext } from '../../../stores/membership';
 import type { Identity } from '../../../stores/sessionStore';
@@ -15,11 +18,14 @@ interface Props {
 /** Shows its children once the user and the organisation are known. */
 export function MembershipGate({ identity, children }: Props): ReactElement {
   const { data, error, refetch } = useLiveMembership(identity);
+  const online = useOnline();
+  const stranded = useElapsed(3 * COPY_READ_MS) && !online;
   if (data) return <MembershipContext value={data}>{children}</MembershipContext>;
-  if (!error) return <LaunchScreen />;
+  const problem = stranded ? 'Connect once to put it on this device' : error?.message;
+  if (!problem) return <LaunchScreen />;
   return (
     <EntranceLayout title="Your storefront did not load">
-      <Notice mood="danger" message={error.message} />
+      <Notice mood="danger" message={problem} />
       <Button label="Retry" onPress={refetch} />
       <Button label="Sign out" look="outline" onPress={() => void endSession()} />
     </EntranceLayout>

@@ -11,9 +11,12 @@ import { CROPMARK_BRANDING } from '../../../../domain/organisation/organisation'
 import { claimsSchema } from '../../../../domain/users/user';
 import { unreachable, withTimeout } from '../../../common/api/failures';
 import { queryCache } from '../../../common/api/queryCache';
+import { openCopy, wipeDevice } from '../../../common/offline/currentCopy';
+import { forgetAllKept } from '../../../common/offline/queryCopy';
 import { appServices } from '../../../services/appServices';
 import { applyBranding } from '../../../stores/brandingStore';
-import { useSessionStore, type Session } from '../../../stores/sessionStore';
+import { useSessionStore, type Identity, type Session } from '../../../stores/sessionStore';
+import { readSavedIdentity, saveIdentity } from './savedIdentity';
 
 export const ACCOUNT_DISABLED = 'Account disabled';
 const WRONG_SIGN_IN = 'Wrong email or password';
@@ -35,18 +38,29 @@ export function authRefusal(error: unknown): Refusal {
   return message ? new Refusal('signedOut', message) : unreachable();
 }
 
+const identityOf = (session: Session): Identity | undefined =>
+  session.status === 'signedIn' ? session.identity : undefined;
+
+let wiped = Promise.resolve();
+
 function setSession(session: Session): void {
   const before = useSessionStore.getState().session;
   if (isEqual(before, session)) return;
-  useSessionStore.setState({ session });
+  const [previous, next] = [identityOf(before), identityOf(session)];
 
-  const nextId = session.status === 'signedIn' && session.identity.id;
-  if (before.status !== 'signedIn' || before.identity.id === nextId) return;
   // Tablets are shared: nothing of one person's may be left for the next.
-  const { storage, files } = appServices();
-  applyBranding(CROPMARK_BRANDING);
-  queryCache.clear();
-  void Promise.allSettled([storage.clear(), files.wipeTemporaryFiles()]);
+  if (previous ? previous.id !== next?.id : before.status === 'starting' && !next) {
+    applyBranding(CROPMARK_BRANDING);
+    queryCache.clear();
+    wiped = wipeDevice();
+  }
+  if (next && next.id !== previous?.id) openCopy(next.id);
+  // What was kept under another role or department may no longer be theirs to see.
+  else if (next) void forgetAllKept().then(() => queryCache.invalidateQueries());
+  useSessionStore.setState({ session });
+  void wiped.then(
+    () => next && useSessionStore.getState().session === session && saveIdentity(next),
+  );
 }
 
 export async function endSession(reason: string | null = null): Promise<void> {
@@ -63,19 +77,31 @@ async function adopt(account: Account): Promise<void> {
     await endSession(claims ? ACCOUNT_DISABLED : 'No access. Ask an administrator to invite you');
 }
 
-/** Keeps the session in step with the ID token. */
+const status = (): Session['status'] => useSessionStore.getState().session.status;
+
+async function follow(account: Account | null): Promise<void> {
+  try {
+    if (account) await adopt(account);
+    else if (status() === 'starting') setSession({ status: 'signedOut', reason: null });
+    else if (status() === 'signedIn') setSession({ status: 'signedOut', reason: SIGN_IN_AGAIN });
+  } catch (error) {
+    if (status() === 'signedIn') return;
+    setSession({ status: 'signedOut', reason: authRefusal(error).message });
+  }
+}
+
+/**
+ * Opens as whoever was signed in last, since Firebase says nothing until its own request has been
+ * answered or has timed out. From then on the session keeps in step with the ID token.
+ */
 export function watchSession(): () => void {
-  const status = (): Session['status'] => useSessionStore.getState().session.status;
-  return onIdTokenChanged(appServices().firebase.auth, account => {
-    if (account) {
-      adopt(account).catch((error: unknown) => {
-        if (status() === 'signedIn') return;
-        setSession({ status: 'signedOut', reason: authRefusal(error).message });
-      });
-    } else if (status() !== 'signedOut') {
-      setSession({ status: 'signedOut', reason: null });
-    }
+  const resumed = readSavedIdentity().then(identity => {
+    if (identity && status() === 'starting') setSession({ status: 'signedIn', identity });
   });
+  return onIdTokenChanged(
+    appServices().firebase.auth,
+    account => void resumed.then(() => follow(account)),
+  );
 }
 
 /** Fetches the current claims, and ends the session if the account no longer allows one. */

@@ -1,21 +1,30 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { finishCheckout, useCart } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { useOrderOfRequest } from '../../orders/hooks/useOrders';
 import { keepCartCopy, readCartCopy } from '../services/cartCopy';
 import { syncCart } from '../services/cartSync';
 
-/** Keeps the signed-in user's cart on the device and on the server. */
-export function useCartSync(): void {
+/**
+ * Keeps the signed-in user's cart on the device and on the server. `showOrder` is given the order
+ * of a submit that was still unanswered when the app last closed.
+ */
+export function useCartSync(showOrder: (orderId: string) => void): void {
   const { id, orgId, role } = useMembership().user;
+  const unanswered = useRef<string | null>(null);
 
   // A change of role ends every listener, so it starts the sync again too.
   useEffect(() => {
     let stops: (() => void)[] | null = [];
-    void readCartCopy(id).then(saved => {
+    void readCartCopy().then(saved => {
       if (!stops) return;
-      useCart.setState(saved);
-      stops = [keepCartCopy(id), syncCart(orgId, id)];
+      unanswered.current = saved.submitRequestId;
+      stops.push(keepCartCopy());
+      useCart.setState(({ unsynced }) => ({
+        ...saved,
+        unsynced: { ...saved.unsynced, ...unsynced },
+      }));
+      stops.push(syncCart(orgId, id));
     });
     return () => {
       stops?.forEach(stop => stop());
@@ -27,6 +36,8 @@ export function useCartSync(): void {
   // Finds the order of a submit whose reply never came, even after a restart.
   const placed = useOrderOfRequest(useCart(cart => cart.submitRequestId));
   useEffect(() => {
-    if (placed) finishCheckout(placed);
-  }, [placed]);
+    if (!placed) return;
+    finishCheckout(placed);
+    if (placed.requestId === unanswered.current) showOrder(placed.id);
+  }, [placed, showOrder]);
 }

@@ -1,21 +1,17 @@
-import noop from 'lodash/noop';
-import { appServices } from '../../../services/appServices';
+import { currentCopy } from '../../../common/offline/currentCopy';
 import { cartStateSchema, useCart, type CartState } from '../../../stores/cartStore';
 
-const copyKey = (userId: string): string => `cart/${userId}`;
+const NAME = 'cart';
 
 /** A missing or damaged copy is an empty cart, which the server's then fills. */
-export async function readCartCopy(userId: string): Promise<CartState> {
-  try {
-    const saved = await appServices().storage.getItem(copyKey(userId));
-    return cartStateSchema.parse(JSON.parse(saved ?? '{}'));
-  } catch {
-    return useCart.getInitialState();
-  }
+export async function readCartCopy(): Promise<CartState> {
+  const saved: unknown = JSON.parse((await currentCopy()?.read(NAME)) ?? '{}');
+  const cart = cartStateSchema.safeParse(saved).data ?? useCart.getInitialState();
+  // That order has been shown already, and an open cart would take it for a new one.
+  return { ...cart, placedOrderId: null };
 }
 
-export function keepCartCopy(userId: string): () => void {
-  return useCart.subscribe(cart => {
-    appServices().storage.setItem(copyKey(userId), JSON.stringify(cart)).catch(noop);
-  });
+export function keepCartCopy(): () => void {
+  const copy = currentCopy();
+  return useCart.subscribe(cart => copy?.write(NAME, () => JSON.stringify(cart)));
 }

@@ -4,6 +4,15 @@ import type { CartEntry } from '../../../../domain/cart/cartEntry';
 import { orgCollection, watchList } from '../../../common/api/firestore';
 import { confirmSynced, forgetLines, receiveServerCart, useCart } from '../../../stores/cartStore';
 
+function dropEditOf(lineId: string): void {
+  const { unsynced, notices, submitRequestId } = useCart.getState();
+  const edit = unsynced[lineId];
+  forgetLines([lineId]);
+  if (!edit || edit.removed || submitRequestId) return;
+  const notice = `${edit.itemName} was ordered or removed on another device, so it has left this cart.`;
+  useCart.setState({ notices: [...notices, notice] });
+}
+
 /** Sends this device's edits and follows those of the user's other devices, line by line. */
 export function syncCart(orgId: string, userId: string): () => void {
   const lines = orgCollection<CartEntry>(orgId, `users/${userId}/cart`);
@@ -16,7 +25,7 @@ export function syncCart(orgId: string, userId: string): () => void {
       confirmSynced(entry);
     } catch {
       // A line removed elsewhere stays removed. Any other refused edit waits for the next start.
-      if ((await getDocFromServer(ref)).data()?.removed) forgetLines([entry.id]);
+      if ((await getDocFromServer(ref)).data()?.removed) dropEditOf(entry.id);
     }
   };
   const sendEdits = (): void => {

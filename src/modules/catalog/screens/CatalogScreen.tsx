@@ -25,6 +25,8 @@ export function CatalogScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<string | null>(null);
 
+  useEffect(() => search.prepare(items), [search, items]);
+
   const categories = useMemo(() => {
     const names = [...new Set(items.map(item => item.category))].filter(Boolean).sort();
     return [{ value: null, label: 'All' }, ...names.map(name => ({ value: name, label: name }))];

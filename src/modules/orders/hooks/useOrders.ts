@@ -7,6 +7,7 @@ import { useMembership } from '../../../stores/membership';
 import type { OrderFilters } from '../services/orderFilters';
 import {
   listedOrders,
+  orderMatcher,
   ordersOf,
   watchLatest,
   watchOrdersOfRequest,
@@ -19,6 +20,7 @@ export function useOrderList(filters: OrderFilters): Paged<Order> {
     records: listedOrders(membership, filters),
     by: 'createdAt',
     direction: 'desc',
+    matches: orderMatcher(filters, membership.organisation.timeZone),
   });
 }
 

@@ -7,9 +7,12 @@ import {
   type Query,
 } from 'firebase/firestore';
 import compact from 'lodash/compact';
+import isMatch from 'lodash/isMatch';
+import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import type { Activity } from '../../../../domain/activity/activity';
 import type { Order } from '../../../../domain/orders/order';
+import type { Instant } from '../../../../domain/records';
 import { addDays, startOfDay } from '../../../../domain/time/calendar';
 import type { User } from '../../../../domain/users/user';
 import { orgCollection, watchList } from '../../../common/api/firestore';
@@ -25,23 +28,38 @@ function ownOrders({ id, orgId }: User): Query<Order> {
   return query(ordersOf(orgId), where('userId', '==', id));
 }
 
+function instantsOf({ from, to }: OrderFilters, zone: string): { start?: Instant; end?: Instant } {
+  return {
+    start: from ? startOfDay(from, zone) : undefined,
+    end: to ? startOfDay(addDays(to, 1), zone) : undefined,
+  };
+}
+
 /** The user's own orders, or everyone's for an admin. */
 export function listedOrders(
   { user, organisation }: Membership,
   filters: OrderFilters,
 ): Query<Order> {
-  const { status, departmentId, locationId, from, to } = filters;
-  const { timeZone } = organisation;
+  const { status, departmentId, locationId } = filters;
+  const { start, end } = instantsOf(filters, organisation.timeZone);
   return query(
     user.role === 'admin' ? ordersOf(user.orgId) : ownOrders(user),
     ...compact([
       status && where('status', '==', status),
       departmentId && where('departmentId', '==', departmentId),
       locationId && where('locationId', '==', locationId),
-      from && where('createdAt', '>=', startOfDay(from, timeZone)),
-      to && where('createdAt', '<', startOfDay(addDays(to, 1), timeZone)),
+      start !== undefined && where('createdAt', '>=', start),
+      end !== undefined && where('createdAt', '<', end),
     ]),
   );
+}
+
+/** The same filters, for the orders on the device. */
+export function orderMatcher(filters: OrderFilters, timeZone: string): (order: Order) => boolean {
+  const { status, departmentId, locationId } = filters;
+  const { start = -Infinity, end = Infinity } = instantsOf(filters, timeZone);
+  const wanted = pickBy({ status, departmentId, locationId });
+  return order => isMatch(order, wanted) && order.createdAt >= start && order.createdAt < end;
 }
 
 export function watchLatest(orders: Query<Order>, count: number): Source<Order[]> {
