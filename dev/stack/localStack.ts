@@ -20,7 +20,8 @@ export async function withLocalStack<T>(
   use: () => Promise<T>,
 ): Promise<T> {
   await checkPrerequisites(ports);
-  const folder = path.join(ROOT, '.cache', `stack-${ports.app}`);
+  // Not under .cache: the emulator does not reload code from a path with a dot-folder in it.
+  const folder = path.join(ROOT, 'dist', `local-${ports.app}`);
   const stoppers: (() => unknown)[] = [];
 
   let stopping: Promise<unknown> | undefined;
