@@ -40,6 +40,10 @@ export const DEFAULT_BILLING: BillingSettings = {
   paymentInstructions: '',
 };
 
+export function namedParty(party: Party, organisationName: string): Party {
+  return { ...party, name: party.name || organisationName };
+}
+
 export function partyLines({ name, addressLines, taxId }: Party): string[] {
   return [name, ...addressLines, taxId && `Tax number ${taxId}`].filter(Boolean);
 }

@@ -2,10 +2,12 @@ import * as z from 'zod';
 import { defineContract, returns } from '../calls/contract';
 import { dayField, idField, optionalNameField } from '../fields';
 import { TAX_RATE_DECIMALS } from '../money/amounts';
+import { sheetFormatField } from '../spreadsheets/table';
 import { ADMINS, ROLES } from '../users/user';
 import { billingFieldsSchema } from './billing';
 
 export const MOST_SETTLED_AT_ONCE = 100;
+export const MOST_EXPORTED = 20_000;
 
 export const saveBillingCall = defineContract({
   name: 'saveBilling',
@@ -40,6 +42,26 @@ export const recordSettlementCall = defineContract({
   }),
   result: returns<null>(),
 });
+
+export const EXPORT_GROUPING_NAMES = { department: 'Department', costCentre: 'Cost centre' };
+export const BACKWARDS_PERIOD = 'This is before the first day';
+
+export const exportInvoicesCall = defineContract({
+  name: 'exportInvoices',
+  endpoint: 'documents',
+  roles: ADMINS,
+  input: z
+    .object({
+      from: dayField,
+      to: dayField,
+      by: z.enum(['department', 'costCentre']),
+      totalsOnly: z.boolean(),
+      format: sheetFormatField,
+    })
+    .refine(({ from, to }) => from <= to, { path: ['to'], message: BACKWARDS_PERIOD }),
+  result: returns<{ fileId: string }>(),
+});
+export type ExportRequest = z.output<typeof exportInvoicesCall.input>;
 
 export const invoicePdfCall = defineContract({
   name: 'invoicePdf',

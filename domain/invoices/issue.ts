@@ -4,7 +4,7 @@ import type { Organisation } from '../organisation/organisation';
 import { standingOf, type Account } from '../payments/account';
 import type { Instant } from '../records';
 import { addDays, dayOf, startOfDay } from '../time/calendar';
-import type { BillingSettings, Party } from './billing';
+import { namedParty, type BillingSettings } from './billing';
 import { chargesOf, type Credit } from './charges';
 import { FROM_THE_ORDER, type CreditNote, type Invoice } from './invoice';
 
@@ -22,7 +22,6 @@ export function invoiceFor(parts: InvoiceParts): Unnumbered<Invoice> {
   const { order, account, organisation, billing, issuedAt } = parts;
   const issuedDay = dayOf(issuedAt, organisation.timeZone);
   const dueDay = addDays(issuedDay, billing.termsDays);
-  const named = (party: Party): Party => ({ ...party, name: party.name || organisation.name });
   return {
     ...pick(order, FROM_THE_ORDER),
     ...chargesOf(order),
@@ -31,8 +30,8 @@ export function invoiceFor(parts: InvoiceParts): Unnumbered<Invoice> {
     orderId: order.id,
     orderNumber: order.number,
     branding: pick(organisation, 'name', 'logoUrl', 'primaryColor', 'accentColor'),
-    seller: named(billing.seller),
-    billTo: named(billing.billTo),
+    seller: namedParty(billing.seller, organisation.name),
+    billTo: namedParty(billing.billTo, organisation.name),
     paymentInstructions: billing.paymentInstructions,
     issuedAt,
     issuedDay,

@@ -12,6 +12,8 @@ import {
 } from '../../domain/cart/cartEntry';
 import type { Item } from '../../domain/catalog/item';
 import { quantityProblem } from '../../domain/catalog/quantity';
+import type { OrderStatus } from '../../domain/orders/status';
+import { PAYMENT_METHODS } from '../../domain/payments/paymentMethod';
 import { announce } from '../common/ui';
 import { newId } from '../common/utils/newId';
 
@@ -19,7 +21,8 @@ const entriesSchema = z.record(z.string(), cartEntrySchema);
 
 const checkoutSchema = z.object({
   locationId: z.string().nullable().default(null),
-  paymentMethod: z.literal('budget').default('budget'),
+  paymentMethod: z.enum(PAYMENT_METHODS).default('budget'),
+  costCentreId: z.string().nullable().default(null),
   neededBy: z.string().nullable().default(null),
   note: z.string().default(''),
 });
@@ -104,11 +107,13 @@ export function forgetLines(ids: string[]): void {
 export function finishCheckout(order: {
   id: string;
   number: string;
+  status: OrderStatus;
   lines: { id: string }[];
 }): void {
   if (useCart.getState().placedOrderId === order.id) return;
   forgetLines(order.lines.map(line => line.id));
   const { checkout, notices, seenPrices, submitRequestId } = useCart.getInitialState();
   useCart.setState({ checkout, notices, seenPrices, submitRequestId, placedOrderId: order.id });
-  announce(`Order ${order.number} was placed`);
+  // A card order arrives as a draft, and its own screen tells how the payment went.
+  if (order.status !== 'draft') announce(`Order ${order.number} was placed`);
 }

@@ -1,8 +1,17 @@
-import { recordSettlementCall, saveBillingCall } from '../../../domain/invoices/contracts';
+import {
+  exportInvoicesCall,
+  recordSettlementCall,
+  saveBillingCall,
+} from '../../../domain/invoices/contracts';
 import { serve, type Feature } from '../common/feature';
+import { exportInvoices } from './exportInvoices';
 import { recordSettlement } from './recordSettlement';
 import { saveBilling } from './saveBilling';
 
 export const invoices: Feature = {
-  useCases: [serve(recordSettlementCall, recordSettlement), serve(saveBillingCall, saveBilling)],
+  useCases: [
+    serve(exportInvoicesCall, exportInvoices),
+    serve(recordSettlementCall, recordSettlement),
+    serve(saveBillingCall, saveBilling),
+  ],
 };

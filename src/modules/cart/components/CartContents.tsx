@@ -10,6 +10,7 @@ import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { useBudget } from '../../budgets/hooks/useBudget';
 import { TotalsTable } from '../../orders/components/TotalsTable';
+import { useMethodInForce } from '../../payments/hooks/useOfferedMethods';
 import type { Submission } from '../hooks/useSubmitOrder';
 import { CartOutlook } from './CartOutlook';
 import { CartRow } from './CartRow';
@@ -22,14 +23,15 @@ interface Props {
 
 export function CartContents({
   quote,
-  submission: { submit, pending, refusal },
+  submission: { submit, pending, refusal, card },
 }: Props): ReactElement {
   const { user, organisation } = useMembership();
   const { currency } = organisation;
   const { wide } = useLayout();
   const entries = useCartEntries();
   const chosen = useCart(cart => cart.checkout);
-  const checkout = { ...chosen, locationId: chosen.locationId ?? user.locationId };
+  const paymentMethod = useMethodInForce(chosen.paymentMethod);
+  const checkout = { ...chosen, paymentMethod, locationId: chosen.locationId ?? user.locationId };
   const budget = useBudget(user.departmentId);
 
   const overBudget = budget.data && budgetRefusal(budget.data, { ...checkout, ...quote, currency });
@@ -60,7 +62,7 @@ export function CartContents({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
           {!wide && <View>{rows}</View>}
           {!wide && outlook}
-          <CheckoutFields checkout={checkout} errors={errors} />
+          <CheckoutFields card={card} checkout={checkout} errors={errors} />
           <TotalsTable totals={quote} currency={currency} />
         </ScrollView>
         <Notice

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { PAYMENT_METHOD_NAMES } from '../../../../domain/payments/paymentMethod';
 import type { Bound } from '../../../common/hooks/useFields';
-import { ChoiceField, DayField, optionsOf, TextField } from '../../../common/ui';
+import { DayField, TextField } from '../../../common/ui';
 import { changeCheckout, type Checkout } from '../../../stores/cartStore';
 import { useToday } from '../../../stores/membership';
 import { LocationPicker } from '../../locations/components/LocationPicker';
+import { PaymentFields } from '../../payments/components/PaymentFields';
+import type { CardEntry } from '../../payments/hooks/useCardEntry';
 
 interface Props {
+  card: CardEntry;
   checkout: Checkout;
   errors: Record<string, string>;
 }
 
-export function CheckoutFields({ checkout, errors }: Props): ReactElement {
+export function CheckoutFields({ card, checkout, errors }: Props): ReactElement {
   const today = useToday();
   const bind = <Name extends keyof Checkout>(name: Name): Bound<Checkout[Name]> => ({
     value: checkout[name],
@@ -21,11 +23,7 @@ export function CheckoutFields({ checkout, errors }: Props): ReactElement {
   return (
     <>
       <LocationPicker label="Ship to" {...bind('locationId')} />
-      <ChoiceField
-        label="Pay by"
-        options={optionsOf<'budget'>(PAYMENT_METHOD_NAMES, ['budget'])}
-        {...bind('paymentMethod')}
-      />
+      <PaymentFields method={bind('paymentMethod')} costCentre={bind('costCentreId')} card={card} />
       <DayField label="Needed by" aside="Optional" earliest={today} {...bind('neededBy')} />
       <TextField label="Note" aside="Optional" {...bind('note')} />
     </>

@@ -3,10 +3,12 @@ import { invalidField, type Refusal } from '../../../../domain/calls/refusal';
 import { selectionSchema } from '../../../../domain/cart/cartEntry';
 import { quoteRefusal, type Quote } from '../../../../domain/cart/quote';
 import { submitOrderCall } from '../../../../domain/orders/contracts';
+import { costCentreNeeded } from '../../../../domain/payments/paymentChoice';
 import { useCall, type Intent } from '../../../common/hooks/useCall';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { newId } from '../../../common/utils/newId';
 import { finishCheckout, useCart, type Checkout } from '../../../stores/cartStore';
+import { useCardEntry, type CardEntry } from '../../payments/hooks/useCardEntry';
 
 /** Kept with the cart, so that a retry after a restart is still the same request. */
 const submitIntent: Intent = {
@@ -22,15 +24,24 @@ export interface Submission {
   submit: (quote: Quote, checkout: Checkout) => void;
   pending: boolean;
   refusal: Refusal | null;
+  card: CardEntry;
 }
 
 export function useSubmitOrder(): Submission {
   const screens = useScreens();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const card = useCardEntry();
+  const [sentLines, setSentLines] = useState<{ id: string }[]>([]);
   const { send, pending } = useCall(submitOrderCall, {
     intent: submitIntent,
-    onRefused: setRefusal,
-    onDone: ({ orderId, number }, { lines }) => finishCheckout({ id: orderId, number, lines }),
+    onDone: ({ orderId, ...order }, { lines }) => finishCheckout({ ...order, id: orderId, lines }),
+    onRefused(refused) {
+      card.noteRefusal(refused);
+      // A card that is turned down leaves the cart's lines in a draft.
+      const { orderId: id, number } = refused.data;
+      if (typeof id !== 'string') return setRefusal(refused);
+      finishCheckout({ id, number: String(number), status: 'draft', lines: sentLines });
+    },
   });
 
   useEffect(
@@ -48,16 +59,17 @@ export function useSubmitOrder(): Submission {
 
   const submit = (quote: Quote, { locationId, ...checkout }: Checkout): void => {
     if (locationId === null) return setRefusal(invalidField('locationId', 'Choose a location'));
-    const problem = quoteRefusal(quote);
+    const uncharged = checkout.paymentMethod === 'costCentre' && !checkout.costCentreId;
+    const problem = uncharged ? costCentreNeeded() : quoteRefusal(quote);
     setRefusal(problem);
     if (problem) return;
-    send({
-      ...checkout,
-      locationId,
-      paymentMethod: 'budget',
-      lines: quote.lines.map(line => ({ ...selectionSchema.parse(line), id: line.id })),
-      expectedTotal: quote.total,
-    });
+
+    const lines = quote.lines.map(line => ({ ...selectionSchema.parse(line), id: line.id }));
+    const input = { ...checkout, locationId, lines, expectedTotal: quote.total };
+    setSentLines(lines);
+    if (checkout.paymentMethod === 'card')
+      card.withToken(cardToken => send({ ...input, cardToken }));
+    else send(input);
   };
-  return { submit, pending, refusal };
+  return { submit, pending: pending || card.pending, refusal, card };
 }

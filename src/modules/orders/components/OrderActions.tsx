@@ -6,6 +6,8 @@ import { canMove } from '../../../../domain/orders/status';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, Row } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
+import { PayOrderButton } from '../../invoices/components/PayOrderButton';
+import { RetryDraftDialog } from '../../payments/components/RetryDraftDialog';
 import { FulfilmentActions } from '../../shipments/components/FulfilmentActions';
 import { useReorder } from '../hooks/useReorder';
 import { CancelOrderDialog } from './CancelOrderDialog';
@@ -14,24 +16,35 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const { user } = useMembership();
   const screens = useScreens();
   const reorder = useReorder();
-  const [cancelling, setCancelling] = useState(false);
+  const [open, setOpen] = useState<'cancel' | 'retry' | null>(null);
+  const close = (): void => setOpen(null);
+  const isDraft = order.status === 'draft';
   const manages = canManageOrder(user, order);
   return (
     <Row wrap>
       {manages && canMove(order, 'cancel') && (
         <Button
-          label="Cancel order"
+          label={isDraft ? 'Discard draft' : 'Cancel order'}
           look="outline"
           grow
           online
-          onPress={() => setCancelling(true)}
+          onPress={() => setOpen('cancel')}
+        />
+      )}
+      {isDraft && order.userId === user.id && (
+        <Button
+          label="Retry payment"
+          grow
+          online
+          disabled={order.cardState === 'authorising'}
+          onPress={() => setOpen('retry')}
         />
       )}
       {manages && (
         <Button
           label="Reorder"
           icon={RotateCcw}
-          look={user.role === 'admin' ? 'outline' : 'solid'}
+          look={user.role === 'admin' || isDraft || order.cardState === 'due' ? 'outline' : 'solid'}
           grow
           disabled={!reorder}
           onPress={() => {
@@ -48,7 +61,11 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
         />
       )}
       {user.role === 'admin' && <FulfilmentActions order={order} />}
-      {cancelling && <CancelOrderDialog order={order} onClose={() => setCancelling(false)} />}
+      {order.cardState === 'due' && order.userId === user.id && (
+        <PayOrderButton orderId={order.id} />
+      )}
+      {open === 'cancel' && <CancelOrderDialog order={order} onClose={close} />}
+      {open === 'retry' && <RetryDraftDialog order={order} onClose={close} />}
     </Row>
   );
 }

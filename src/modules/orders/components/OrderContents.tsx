@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Order } from '../../../../domain/orders/order';
-import { Panel, Rule, Txt } from '../../../common/ui';
+import { formatAmount } from '../../../../domain/money/format';
+import { canManageOrder, type Order } from '../../../../domain/orders/order';
+import { Notice, Panel, Rule, Txt } from '../../../common/ui';
+import { useMembership } from '../../../stores/membership';
+import { OrderInvoice } from '../../invoices/components/OrderInvoice';
 import { OrderLineRow } from './OrderLineRow';
 import { TotalsTable } from './TotalsTable';
 
-/** What was ordered: the lines, the totals and the orderer's note. */
+/** What was ordered: the lines, the totals, the invoice and the orderer's note. */
 export function OrderContents({ order }: { order: Order }): ReactElement {
+  const { user } = useMembership();
+  const invoiced = order.statusAt.approved !== undefined;
+  const credited = formatAmount(order.credited, order.currency);
   return (
     <>
       <View>
@@ -16,6 +22,8 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
         <Rule />
       </View>
       <TotalsTable totals={order} currency={order.currency} />
+      {order.credited > 0 && <Notice mood="info" message={`${credited} of this was credited.`} />}
+      {invoiced && canManageOrder(user, order) && <OrderInvoice orderId={order.id} />}
       {order.note !== '' && (
         <Panel inset gap="xs">
           <Txt kind="label">Note from {order.userName}</Txt>

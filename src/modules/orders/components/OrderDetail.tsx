@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CardNotice } from '../../payments/components/CardNotice';
 import { OrderShipments } from '../../shipments/components/OrderShipments';
 import { OrderActions } from './OrderActions';
 import { OrderPane } from './OrderPane';
@@ -7,7 +8,12 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactElement {
   return (
     <OrderPane
       orderId={orderId}
-      lead={order => <OrderShipments order={order} />}
+      lead={order => (
+        <>
+          <CardNotice order={order} />
+          <OrderShipments order={order} />
+        </>
+      )}
       actions={order => <OrderActions order={order} />}
     />
   );

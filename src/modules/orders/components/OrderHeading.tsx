@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Order } from '../../../../domain/orders/order';
-import { PAYMENT_METHOD_NAMES } from '../../../../domain/payments/paymentMethod';
+import { paymentLabel } from '../../../../domain/payments/paymentChoice';
 import { formatShortDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import { Column, Row, Txt } from '../../../common/ui';
@@ -21,7 +21,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
         </View>
       </Row>
       <Txt kind="small">
-        {dotted(order.userName, order.departmentName, PAYMENT_METHOD_NAMES[order.paymentMethod])}
+        {dotted(order.userName, order.departmentName, paymentLabel(order))}
         {'\n'}
         {dotted(
           `To ${order.locationName}`,

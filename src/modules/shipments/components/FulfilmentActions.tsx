@@ -3,6 +3,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
 import type { Order } from '../../../../domain/orders/order';
 import { canMove } from '../../../../domain/orders/status';
+import { awaitsPayment } from '../../../../domain/payments/cardState';
 import { Button } from '../../../common/ui';
 import { AddShipmentDialog } from './AddShipmentDialog';
 import { StartProductionDialog } from './StartProductionDialog';
@@ -19,6 +20,7 @@ export function FulfilmentActions({ order }: { order: Order }): ReactElement {
           icon={Printer}
           grow
           online
+          disabled={awaitsPayment(order)}
           onPress={() => setOpen('produce')}
         />
       )}

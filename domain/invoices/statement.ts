@@ -1,0 +1,23 @@
+import type { Amount } from '../money/amounts';
+import { formatDay } from '../time/format';
+import { dotted } from '../words';
+import type { Invoice } from './invoice';
+
+export interface StatementRow {
+  title: string;
+  detail: string;
+  /** Its effect on the balance. */
+  change: Amount;
+}
+
+export function transferRows({ transfers }: Invoice): StatementRow[] {
+  return transfers.map(({ kind, amount, day, reference }) => ({
+    title: kind === 'payment' ? 'Payment' : 'Refund',
+    detail: dotted(formatDay(day), reference),
+    change: kind === 'payment' ? -amount : amount,
+  }));
+}
+
+export function balanceLabel({ refundDue }: Invoice): string {
+  return refundDue ? 'Refund due' : 'Balance due';
+}

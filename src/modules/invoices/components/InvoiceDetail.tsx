@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Invoice } from '../../../../domain/invoices/invoice';
+import { formatAmount, formatUnitPrice } from '../../../../domain/money/format';
+import { formatDay } from '../../../../domain/time/format';
+import { dotted, formatCount } from '../../../../domain/words';
+import { Column, ListRow, Loaded, Panel, Row, Rule, Txt } from '../../../common/ui';
+import { space } from '../../../theme';
+import { TotalsTable } from '../../orders/components/TotalsTable';
+import { useInvoice } from '../hooks/useInvoices';
+import { InvoiceActions } from './InvoiceActions';
+import { InvoiceFacts } from './InvoiceFacts';
+import { InvoicePill } from './InvoicePill';
+import { InvoiceStatement } from './InvoiceStatement';
+
+function InvoiceHeading({ invoice }: { invoice: Invoice }): ReactElement {
+  return (
+    <Row align="flex-start">
+      <Column gap="xs" grow>
+        <Txt kind="title" role="heading" aria-level={2}>
+          Invoice {invoice.number}
+        </Txt>
+        <Txt kind="small">
+          {dotted(`Issued ${formatDay(invoice.issuedDay)}`, `Due ${formatDay(invoice.dueDay)}`)}
+        </Txt>
+      </Column>
+      <View role="status" aria-label="Invoice status">
+        <InvoicePill invoice={invoice} />
+      </View>
+    </Row>
+  );
+}
+
+function InvoiceLines({ invoice: { lines, currency } }: { invoice: Invoice }): ReactElement {
+  return (
+    <View>
+      {lines.map(({ id, itemName, sku, qty, unitPrice, amount }) => (
+        <ListRow
+          key={id}
+          title={itemName}
+          subtitle={dotted(sku, `${formatCount(qty)} × ${formatUnitPrice(unitPrice, currency)}`)}
+          after={<Txt kind="strong">{formatAmount(amount, currency)}</Txt>}
+        />
+      ))}
+      <Rule />
+    </View>
+  );
+}
+
+/** One invoice, live. */
+export function InvoiceDetail({ invoiceId }: { invoiceId: string }): ReactElement {
+  return (
+    <Loaded from={useInvoice(invoiceId)} skeleton={{ rows: 5, height: 72 }}>
+      {invoice => (
+        <Column key={invoice.id} role="region" aria-label="Invoice detail" grow>
+          <InvoiceHeading invoice={invoice} />
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+            <InvoiceFacts invoice={invoice} />
+            <InvoiceLines invoice={invoice} />
+            <TotalsTable
+              totals={{ ...invoice, total: invoice.amount }}
+              currency={invoice.currency}
+            />
+            <InvoiceStatement invoice={invoice} />
+            {invoice.status === 'unpaid' && invoice.paymentInstructions !== '' && (
+              <Panel inset gap="xs">
+                <Txt kind="label">How to pay</Txt>
+                <Txt selectable>{invoice.paymentInstructions}</Txt>
+              </Panel>
+            )}
+          </ScrollView>
+          <InvoiceActions invoice={invoice} />
+        </Column>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: space.md } });
