@@ -14,6 +14,7 @@ import type { Item } from '../../domain/catalog/item';
 import { quantityProblem } from '../../domain/catalog/quantity';
 import type { OrderStatus } from '../../domain/orders/status';
 import { PAYMENT_METHODS } from '../../domain/payments/paymentMethod';
+import { isOnline } from '../common/api/connection';
 import { announce } from '../common/ui';
 import { newId } from '../common/utils/newId';
 
@@ -64,7 +65,9 @@ export function putInCart(entry: CartEntry): void {
 /** Joins a line of the same artwork where their sum is an allowed quantity. */
 export function addToCart(selection: Selection, item: Item): void {
   const entries = entriesOf();
-  const twin = entries.find(
+  // Offline, a synced line may be gone already, and would take the addition with it.
+  const joinable = entries.filter(({ id }) => isOnline() || !useCart.getState().synced[id]);
+  const twin = joinable.find(
     entry => isSameArtwork(entry, selection) && !quantityProblem(item, entry.qty + selection.qty),
   );
   const addedAt = Math.max(Date.now(), (entries.at(-1)?.addedAt ?? 0) + 1);
