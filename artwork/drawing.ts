@@ -1,5 +1,4 @@
 import { screenColour } from '../domain/templates/swatches';
-import { bleedBox } from './paths';
 import type { Layout, Mark } from './types';
 
 export type Primitive =
@@ -8,7 +7,12 @@ export type Primitive =
 
 const drawn = new WeakMap<Mark, Primitive>();
 
+export function previewOf(page: Extract<Mark, { kind: 'pdf' }>): Extract<Mark, { kind: 'image' }> {
+  return { kind: 'image', fileId: page.previewFileId, box: page.box, clip: page.clip };
+}
+
 function primitiveOf(mark: Mark): Primitive {
+  if (mark.kind === 'pdf') return previewOf(mark);
   if (mark.kind === 'image') return mark;
   if (mark.kind === 'path') {
     const outline = mark.stroke && {
@@ -41,13 +45,9 @@ function primitiveOf(mark: Mark): Primitive {
 
 /** Bottom layer first. An unchanged element gives the same object, so a view can skip it. */
 export function drawPage(layout: Layout, pageIndex: number): Primitive[] {
-  const { marks = [], background } = layout.pages[pageIndex] ?? {};
-  const primitives = marks.map(mark => {
+  return (layout.pages[pageIndex]?.marks ?? []).map(mark => {
     const primitive = drawn.get(mark) ?? primitiveOf(mark);
     drawn.set(mark, primitive);
     return primitive;
   });
-  if (background?.kind !== 'pdf') return primitives;
-  const box = bleedBox(layout, layout.bleed);
-  return [{ kind: 'image', fileId: background.previewFileId, box, clip: box }, ...primitives];
 }

@@ -1,14 +1,13 @@
-import type { TemplateElement } from '../domain/templates/element';
 import { fieldKeysOf } from '../domain/templates/template';
+import { layOutBackground } from './background';
 import { layOutElement, type ElementLayout } from './layOutElement';
-import { bleedBox } from './paths';
 import type { ArtworkInputs, Layout, Mark, Values } from './types';
 import { readValues } from './values';
 
 /** Each element's last result, so that a keystroke lays out only what uses its field. */
 const latest = new WeakMap<
-  TemplateElement,
-  ElementLayout & { inputs: ArtworkInputs; used: string }
+  object,
+  ElementLayout & { inputs: ArtworkInputs; used: (string | undefined)[] }
 >();
 
 /** The one layout behind proof and print file. Its `problems` are the preflight. */
@@ -16,30 +15,27 @@ export function layOut(inputs: ArtworkInputs, values: Values): Layout {
   const { trim, bleed } = inputs.template;
   const { printed, problems } = readValues(inputs, values);
 
-  function marksOf(element: TemplateElement): Mark[] {
-    const used = JSON.stringify(fieldKeysOf(element).map(key => printed.get(key)));
-    let result = latest.get(element);
-    if (result?.inputs !== inputs || result.used !== used) {
-      result = { ...layOutElement(element, inputs, printed), inputs, used };
-      latest.set(element, result);
+  function markOf(part: object, fieldKeys: string[], work: () => ElementLayout): Mark | null {
+    const used = fieldKeys.map(key => printed.get(key));
+    let result = latest.get(part);
+    if (result?.inputs !== inputs || result.used.some((value, index) => value !== used[index])) {
+      const { mark, problems: found } = work();
+      if (mark) mark.fixed = used.length === 0;
+      result = { mark, problems: found, inputs, used };
+      latest.set(part, result);
     }
     problems.push(...result.problems);
-    return result.mark ? [result.mark] : [];
+    return result.mark;
   }
 
   const pages = inputs.template.pages.map(({ name, background, elements }) => {
-    const ground: TemplateElement[] =
-      background?.kind === 'image'
-        ? [
-            {
-              id: 'background',
-              type: 'image',
-              ...bleedBox(trim, bleed),
-              source: { kind: 'file', fileId: background.fileId },
-            },
-          ]
-        : [];
-    return { name, background, marks: [...ground, ...elements].flatMap(marksOf) };
+    const marks = [
+      background && markOf(background, [], () => layOutBackground(background, inputs)),
+      ...elements.map(element =>
+        markOf(element, fieldKeysOf(element), () => layOutElement(element, inputs, printed)),
+      ),
+    ];
+    return { name, marks: marks.filter(mark => mark !== null) };
   });
   return { width: trim.width, height: trim.height, bleed, pages, problems };
 }

@@ -28,7 +28,17 @@ export interface ArtworkInputs {
 
 export type PathStep = [command: 'M' | 'L' | 'C' | 'Z', ...coordinates: number[]];
 
-export type Mark =
+/** It fills `box`, and shows within `clip`. */
+interface Picture {
+  fileId: string;
+  box: Box;
+  clip: Box;
+}
+
+export type Mark = {
+  /** No field changes it. */
+  fixed?: boolean;
+} & (
   | { kind: 'text'; face: Typeface; size: number; swatch: Swatch; lines: TextLine[] }
   | {
       kind: 'path';
@@ -36,7 +46,9 @@ export type Mark =
       fill: Swatch | null;
       stroke: { swatch: Swatch; width: number } | null;
     }
-  | { kind: 'image'; fileId: string; box: Box; clip: Box };
+  | ({ kind: 'image' } & Picture)
+  | ({ kind: 'pdf'; pageIndex: number; previewFileId: string } & Picture)
+);
 
 export interface Problem {
   /** Null when the fault is the template's. */
@@ -46,10 +58,6 @@ export interface Problem {
 
 export interface Layout extends Size {
   bleed: number;
-  pages: {
-    name: string;
-    background: TemplateDesign['pages'][number]['background'];
-    marks: Mark[];
-  }[];
+  pages: { name: string; marks: Mark[] }[];
   problems: Problem[];
 }

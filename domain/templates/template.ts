@@ -12,6 +12,9 @@ const backgroundSchema = z.discriminatedUnion('kind', [
     fileId: idField,
     pageIndex: z.int().min(0),
     previewFileId: idField,
+    /** Of that page, with its bleed. */
+    width: z.number().positive().max(28_800),
+    height: z.number().positive().max(28_800),
   }),
 ]);
 

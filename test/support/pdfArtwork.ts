@@ -3,7 +3,9 @@ import { drawPage } from '../../artwork/drawing';
 import { Typeface } from '../../artwork/Typeface';
 import { starterTemplates } from '../../domain/templates/starters';
 import { DEFAULT_FONT_IDS, starterSwatches } from '../../domain/templates/swatches';
+import { templateSchema } from '../../domain/templates/template';
 import { defaultFontBytes } from '../../functions/src/fonts/defaultFonts';
+import { writePrintFile } from '../../functions/src/pdf/printFile';
 
 const fonts = new Map(DEFAULT_FONT_IDS.map(id => [id, new Typeface(defaultFontBytes(id))]));
 
@@ -37,6 +39,46 @@ export const starterInputs = (hasLogo = true, primaryColor = '#14594a') =>
     images: new Map([['logo', { width: 400, height: 400 }]]),
     logoFileId: 'logo',
   }));
+
+export const textElement = (changes = {}) => ({
+  id: 'words',
+  type: 'text',
+  ...{ x: 10, y: 10, width: 230, height: 20 },
+  text: '{{words}}',
+  fontId: 'lato',
+  size: 12,
+  minSize: 6,
+  swatchId: 'black',
+  ...changes,
+});
+
+/** A business card of these elements, with the fields `words` and `photo`. */
+export function cardWith(elements, { background = null, morePages = [], design, ...inputs } = {}) {
+  const [card] = starterInputs();
+  const template = templateSchema.parse({
+    ...card.template,
+    lockedElements: [],
+    fields: [
+      { key: 'words', label: 'Words', type: 'text', maxLength: 400, required: false },
+      { key: 'photo', label: 'Photo', type: 'image', maxLength: 1, required: false },
+    ],
+    pages: [elements, ...morePages].map(each => ({ name: 'Page', background, elements: each })),
+    ...design,
+  });
+  return { ...card, ...inputs, template };
+}
+
+export const printRun = (inputs, rows, options = {}) => ({
+  inputs,
+  rows,
+  readFile: readLogo,
+  title: 'Cards',
+  createdAt: new Date(0),
+  profile: null,
+  ...options,
+});
+
+export const print = async (...run) => (await writePrintFile(printRun(...run))).bytes;
 
 /** The trimmed proof, with the logo for every image. */
 export async function proofRaster(layout, pageIndex, scale) {

@@ -24,3 +24,10 @@ export const pdfRaster = (bytes, pageIndex, scale) =>
       .render({ scale, render: 'bitmap' });
     return sharp(data, { raw: { width, height, channels: 4 } });
   });
+
+/** Says whether the picture is dark at shares of its width and height. */
+export async function darkIn(raster) {
+  const { data, info } = await raster.greyscale().raw().toBuffer({ resolveWithObject: true });
+  return (x, y) =>
+    data[Math.floor(y * info.height) * info.width + Math.floor(x * info.width)] < 128;
+}

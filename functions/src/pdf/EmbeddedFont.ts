@@ -56,8 +56,8 @@ export class EmbeddedFont {
       numbers(...units.map(unit => (unit * 1000) / font.unitsPerEm));
     const { minX, minY, maxX, maxY } = font.bbox;
     const embedded = cff
-      ? `/FontFile3 ${file.deflated('/Subtype/CIDFontType0C', program)}`
-      : `/FontFile2 ${file.deflated(`/Length1 ${program.length}`, program)}`;
+      ? `/FontFile3 ${file.packed('/Subtype/CIDFontType0C', program)}`
+      : `/FontFile2 ${file.packed(`/Length1 ${program.length}`, program)}`;
     const descriptor = file.object(
       `<</Type/FontDescriptor/FontName${name}/Flags 4/FontBBox[${scaled(minX, minY, maxX, maxY)}]` +
         `/ItalicAngle ${numbers(font.italicAngle)}/Ascent ${scaled(font.ascent)}/Descent ${scaled(font.descent)}` +
@@ -72,7 +72,7 @@ export class EmbeddedFont {
     );
     return file.object(
       `<</Type/Font/Subtype/Type0/BaseFont${name}/Encoding/Identity-H` +
-        `/DescendantFonts[${descendant}]/ToUnicode ${file.deflated('', this.unicodeMap())}>>`,
+        `/DescendantFonts[${descendant}]/ToUnicode ${file.packed('', this.unicodeMap())}>>`,
     );
   }
 

@@ -1,12 +1,14 @@
 import type { Typeface } from '../../../artwork/Typeface';
-import type { Mark, Size } from '../../../artwork/types';
+import type { Box, Mark, Size } from '../../../artwork/types';
 import type { Swatch } from '../../../domain/templates/brandKit';
+import type { ImportedPdf } from './backgrounds/ImportedPdf';
 import { builtInProfile } from './colourProfiles';
 import { EmbeddedFont } from './EmbeddedFont';
-import { embedImage } from './embedImage';
+import { embedImage, type ImageQuality } from './embedImage';
 import { numbers, PdfFile, pdfName } from './PdfFile';
 
 export type ReadFile = (fileId: string) => Promise<Uint8Array>;
+type MarkOf<Kind> = Extract<Mark, { kind: Kind }>;
 interface Resource {
   kind: 'XObject' | 'ColorSpace';
   name: string;
@@ -17,6 +19,10 @@ const PATH_OPERATORS = { M: 'm', L: 'l', C: 'c', Z: 'h' };
 /** Below this size, black made of four inks blurs when the plates are out of register. */
 const SMALL_TEXT = 24;
 
+export const clipTo = ({ x, y, width, height }: Box): string =>
+  `${numbers(x, y, width, height)} re W n`;
+export const moveTo = (x: number, y: number): string => `1 0 0 1 ${numbers(x, y)} cm`;
+
 /** Turns marks into pages. Fonts, images and inks are stored once, however often they are used. */
 export class PageWriter {
   readonly file = new PdfFile();
@@ -25,36 +31,53 @@ export class PageWriter {
   private readonly pages: string[] = [];
   private readonly fonts = new Map<Typeface, EmbeddedFont>();
   private readonly resources = new Map<string, Resource>();
+  private readonly sharedContents = new Map<string, string>();
+  private readonly imports = new Map<string, ImportedPdf>();
 
-  constructor(private readonly readFile: ReadFile) {}
+  constructor(
+    private readonly readFile: ReadFile,
+    private readonly imageQuality: ImageQuality,
+  ) {}
 
   async paint(marks: Mark[]): Promise<string> {
     let operators = '';
-    for (const mark of marks)
-      operators += `${mark.kind === 'image' ? await this.image(mark) : this.vector(mark)}\n`;
+    for (const mark of marks) {
+      if (mark.kind === 'text') operators += `${this.text(mark)}\n`;
+      else if (mark.kind === 'path') operators += `${this.path(mark)}\n`;
+      else operators += `${await this.picture(mark)}\n`;
+    }
     return operators;
   }
 
-  /** `operators` measure from the page's top left corner. */
-  addPage({ width, height }: Size, operators: string, boxes = ''): void {
-    const contents = this.file.deflated('', `1 0 0 -1 0 ${numbers(height)} cm\n${operators}`);
+  /** Stores operators as one part of a page. */
+  content(operators: string): string {
+    return this.file.packed('', `${operators}\n`);
+  }
+
+  /** The same, for a part that many pages have in common. */
+  sharedContent(operators: string): string {
+    const ref = this.sharedContents.get(operators) ?? this.content(operators);
+    this.sharedContents.set(operators, ref);
+    return ref;
+  }
+
+  /** The `contents` measure from the page's top left corner. */
+  addPage({ width, height }: Size, contents: string[], boxes = ''): void {
+    const downwards = this.sharedContent(`1 0 0 -1 0 ${numbers(height)} cm`);
     this.pages.push(
       this.file.object(
         `<</Type/Page/Parent ${this.treeId} 0 R/Resources ${this.resourcesId} 0 R` +
-          `/MediaBox[0 0 ${numbers(width, height)}]${boxes}/Contents ${contents}>>`,
+          `/MediaBox[0 0 ${numbers(width, height)}]${boxes}` +
+          `/Contents[${downwards} ${contents.join(' ')}]>>`,
       ),
     );
   }
 
+  /** Returns a function that takes back what is painted from now on. Paint nothing after it. */
   checkpoint(): () => void {
-    const [rewind, pages, resources] = [
-      this.file.checkpoint(),
-      this.pages.length,
-      this.resources.size,
-    ];
+    const [rewind, resources] = [this.file.checkpoint(), this.resources.size];
     return () => {
       rewind();
-      this.pages.length = pages;
       for (const key of [...this.resources.keys()].slice(resources)) this.resources.delete(key);
     };
   }
@@ -77,7 +100,9 @@ export class PageWriter {
       `<</Type/Pages/Count ${pages.length}/Kids[${pages.join(' ')}]>>`,
       this.treeId,
     );
-    return file.finish(file.object(`<</Type/Catalog/Pages ${tree}${catalogEntries}>>`));
+    return file.finish(
+      file.object(`<</Type/Catalog/Pages ${tree}${this.layerEntries()}${catalogEntries}>>`),
+    );
   }
 
   ink({ cmyk, spot }: Pick<Swatch, 'cmyk' | 'spot'>, use: 'fill' | 'stroke'): string {
@@ -96,45 +121,81 @@ export class PageWriter {
     return `${name} ${use === 'fill' ? 'cs 1 scn' : 'CS 1 SCN'}`;
   }
 
+  /** Shows text in whatever colour is set. */
+  glyphs({ face, size, lines }: Pick<MarkOf<'text'>, 'face' | 'size' | 'lines'>): string {
+    const font = this.fonts.get(face) ?? new EmbeddedFont(face, `/F${this.fonts.size}`);
+    this.fonts.set(face, font);
+    const shown = lines.map(line => font.show(line, size)).join(' ');
+    return `BT${font.name} ${numbers(size)} Tf ${shown} ET`;
+  }
+
   private keep(key: string, kind: Resource['kind'], ref: string): Resource {
     const resource = { kind, name: `/R${this.resources.size}`, ref };
     this.resources.set(key, resource);
     return resource;
   }
 
-  private vector(mark: Exclude<Mark, { kind: 'image' }>): string {
-    if (mark.kind === 'path') {
-      const fill = mark.fill ? this.ink(mark.fill, 'fill') : '';
-      const stroke = mark.stroke
-        ? `${this.ink(mark.stroke.swatch, 'stroke')} ${numbers(mark.stroke.width)} w`
-        : '';
-      if (!fill && !stroke) return '';
-      const path = mark.steps
-        .map(([command, ...at]) => `${numbers(...at)} ${PATH_OPERATORS[command]}`)
-        .join(' ');
-      return `${fill} ${stroke} ${path} ${fill && stroke ? 'B' : fill ? 'f' : 'S'}`;
-    }
-    const { face, size, swatch, lines } = mark;
-    const font = this.fonts.get(face) ?? new EmbeddedFont(face, `/F${this.fonts.size}`);
-    this.fonts.set(face, font);
+  private text(mark: MarkOf<'text'>): string {
+    const { size, swatch } = mark;
     const smallBlack = size < SMALL_TEXT && !swatch.spot && swatch.cmyk[3] >= 90;
-    const shown = lines.map(line => font.show(line, size)).join(' ');
-    return `${smallBlack ? '0 0 0 1 k' : this.ink(swatch, 'fill')} BT${font.name} ${numbers(size)} Tf ${shown} ET`;
+    return `${smallBlack ? '0 0 0 1 k' : this.ink(swatch, 'fill')} ${this.glyphs(mark)}`;
   }
 
-  private async image({ fileId, box, clip }: Extract<Mark, { kind: 'image' }>): Promise<string> {
+  private path(mark: MarkOf<'path'>): string {
+    const fill = mark.fill ? this.ink(mark.fill, 'fill') : '';
+    const stroke = mark.stroke
+      ? `${this.ink(mark.stroke.swatch, 'stroke')} ${numbers(mark.stroke.width)} w`
+      : '';
+    if (!fill && !stroke) return '';
+    const path = mark.steps
+      .map(([command, ...at]) => `${numbers(...at)} ${PATH_OPERATORS[command]}`)
+      .join(' ');
+    return `${fill} ${stroke} ${path} ${fill && stroke ? 'B' : fill ? 'f' : 'S'}`;
+  }
+
+  private async picture(mark: MarkOf<'image' | 'pdf'>): Promise<string> {
+    const { name } = await (mark.kind === 'pdf' ? this.importedPage(mark) : this.image(mark));
+    const { x, y, width, height } = mark.box;
+    return `q ${clipTo(mark.clip)} ${numbers(width, 0, 0, -height, x, y + height)} cm${name} Do Q`;
+  }
+
+  private async image({ fileId, box }: MarkOf<'image'>): Promise<Resource> {
+    const key = `image:${fileId}:${Math.ceil(box.width)}`;
+    const known = this.resources.get(key);
+    if (known) return known;
     const rgb =
       this.resources.get('rgb') ??
       this.keep(
         'rgb',
         'ColorSpace',
-        this.file.object(`[/ICCBased ${this.file.deflated('/N 3', await builtInProfile('srgb'))}]`),
+        this.file.object(`[/ICCBased ${this.file.packed('/N 3', await builtInProfile('srgb'))}]`),
       );
-    const key = `image:${fileId}`;
-    const { name } =
-      this.resources.get(key) ??
-      this.keep(key, 'XObject', await embedImage(this.file, await this.readFile(fileId), rgb.ref));
-    const matrix = numbers(box.width, 0, 0, -box.height, box.x, box.y + box.height);
-    return `q ${numbers(clip.x, clip.y, clip.width, clip.height)} re W n ${matrix} cm${name} Do Q`;
+    const image = await embedImage(await this.readFile(fileId), box.width, this.imageQuality);
+    // Placed at another size, the same pixels are still stored once.
+    const pixelsKey = `pixels:${fileId}:${image.width}`;
+    const { ref } =
+      this.resources.get(pixelsKey) ??
+      this.keep(pixelsKey, 'XObject', await image.writeTo(this.file, rgb.ref));
+    return this.keep(key, 'XObject', ref);
+  }
+
+  private async importedPage({ fileId, pageIndex }: MarkOf<'pdf'>): Promise<Resource> {
+    const key = `pdf:${fileId}:${pageIndex}`;
+    const known = this.resources.get(key);
+    if (known) return known;
+    const { ImportedPdf } = await import('./backgrounds/ImportedPdf');
+    const source =
+      this.imports.get(fileId) ?? (await ImportedPdf.open(await this.readFile(fileId), this.file));
+    this.imports.set(fileId, source);
+    return this.keep(key, 'XObject', source.importPage(pageIndex));
+  }
+
+  /** Without this, a reader would print the layers that a designer had hidden. */
+  private layerEntries(): string {
+    const layers = [...this.imports.values()].flatMap(source => source.layers);
+    if (layers.length === 0) return '';
+    const all = layers.map(layer => layer.ref).join(' ');
+    const hidden = layers.flatMap(layer => (layer.prints ? [] : layer.ref)).join(' ');
+    return `/OCProperties<</OCGs[${all}]/D<</Name(Print)/Order[${all}]/OFF[${hidden}]>>>>`;
   }
 }

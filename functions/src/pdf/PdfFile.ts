@@ -10,10 +10,15 @@ export const pdfName = (text: string): string =>
     .toString('latin1')
     .replace(/\W/g, byte => `#${byte.charCodeAt(0).toString(16).padStart(2, '0')}`)}`;
 
+/** Below this many bytes, starting zlib costs more than it saves. */
+const WORTH_PACKING = 1_024;
+/** Larger than any print file. The system commits memory only to the part that is written. */
+const FIRST_CAPACITY = 2 ** 25;
+
 /** Writes each object once, in order, and remembers only where it began. */
 export class PdfFile {
   size = 0;
-  private readonly chunks: Uint8Array[] = [];
+  private bytes = Buffer.alloc(FIRST_CAPACITY);
   private readonly offsets: number[] = [];
 
   constructor() {
@@ -34,46 +39,50 @@ export class PdfFile {
     return `${id} 0 R`;
   }
 
-  stream(entries: string, bytes: Uint8Array): string {
-    const id = this.offsets.push(this.size);
-    this.write(`${id} 0 obj\n<<${entries}/Length ${bytes.length}>>\nstream\n`);
-    this.write(bytes);
+  /** A string holds one byte in each character. */
+  stream(entries: string, data: Uint8Array | string, id = this.reserve()): string {
+    this.offsets[id - 1] = this.size;
+    this.write(`${id} 0 obj\n<<${entries}/Length ${data.length}>>\nstream\n`);
+    this.write(data);
     this.write('\nendstream\nendobj\n');
     return `${id} 0 R`;
   }
 
-  deflated(entries: string, data: Uint8Array | string): string {
-    // The copy lets go of the 16 kB block that zlib's result is a slice of.
-    return this.stream(`${entries}/Filter/FlateDecode`, Buffer.from(deflateSync(data)));
+  packed(entries: string, data: Uint8Array | string): string {
+    if (data.length < WORTH_PACKING) return this.stream(entries, data);
+    const bytes = typeof data === 'string' ? Buffer.from(data, 'latin1') : data;
+    return this.stream(`${entries}/Filter/FlateDecode`, deflateSync(bytes));
   }
 
   /** Returns a function that takes back everything written from now on. */
   checkpoint(): () => void {
-    const [size, chunks, objects] = [this.size, this.chunks.length, this.offsets.length];
+    const [size, objects] = [this.size, this.offsets.length];
     return () => {
       this.size = size;
-      this.chunks.length = chunks;
       this.offsets.length = objects;
     };
   }
 
   finish(root: string): Buffer {
-    const id = this.chunks
-      .reduce((hash, chunk) => hash.update(chunk), createHash('md5'))
-      .digest('hex');
-    const count = this.offsets.length + 1;
-    const table = this.offsets
-      .map(offset => `${String(offset).padStart(10, '0')} 00000 n \n`)
-      .join('');
+    const id = createHash('md5').update(this.bytes.subarray(0, this.size)).digest('hex');
+    const [start, count] = [this.size, this.offsets.length + 1];
+    this.write(`xref\n0 ${count}\n0000000000 65535 f \n`);
+    for (const offset of this.offsets) this.write(`${String(offset).padStart(10, '0')} 00000 n \n`);
     this.write(
-      `xref\n0 ${count}\n0000000000 65535 f \n${table}trailer\n<</Size ${count}/Root ${root}/ID[<${id}><${id}>]>>\nstartxref\n${this.size}\n%%EOF\n`,
+      `trailer\n<</Size ${count}/Root ${root}/ID[<${id}><${id}>]>>\nstartxref\n${start}\n%%EOF\n`,
     );
-    return Buffer.concat(this.chunks);
+    return this.bytes.subarray(0, this.size);
   }
 
   private write(data: string | Uint8Array): void {
-    const bytes = typeof data === 'string' ? Buffer.from(data, 'latin1') : data;
-    this.chunks.push(bytes);
-    this.size += bytes.length;
+    const end = this.size + data.length;
+    if (end > this.bytes.length) {
+      const larger = Buffer.alloc(2 * end);
+      this.bytes.copy(larger, 0, 0, this.size);
+      this.bytes = larger;
+    }
+    if (typeof data === 'string') this.bytes.write(data, this.size, 'latin1');
+    else this.bytes.set(data, this.size);
+    this.size = end;
   }
 }

@@ -33,6 +33,6 @@ export async function writePressMetadata(
   return (
     `/Metadata ${file.stream('/Type/Metadata/Subtype/XML', Buffer.from(xmp))}` +
     `/OutputIntents[<</Type/OutputIntent/S/GTS_PDFX/OutputConditionIdentifier(Custom)` +
-    `/Info${condition}/DestOutputProfile ${file.deflated('/N 4', bytes)}>>]`
+    `/Info${condition}/DestOutputProfile ${file.packed('/N 4', bytes)}>>]`
   );
 }

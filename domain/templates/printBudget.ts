@@ -1,0 +1,23 @@
+import sum from 'lodash/sum';
+import { Refusal } from '../calls/refusal';
+
+const MB = 2 ** 20;
+
+/**
+ * Shares of a print file for what cannot be made smaller. They are checked on the way in, and
+ * images are compressed to fit what is left.
+ */
+export const PRINT_BUDGET_MB = { backgrounds: 15, profile: 7 } as const;
+
+export function requireBackgroundsFit(fileSizes: number[]): void {
+  const { backgrounds } = PRINT_BUDGET_MB;
+  if (sum(fileSizes) <= backgrounds * MB) return;
+  const limit = `A template's PDF backgrounds can be at most ${backgrounds} MB in all`;
+  throw new Refusal('overLimit', `${limit}. Export them with images at 300 dpi`);
+}
+
+export function requireProfileFits(packedSize: number): void {
+  const { profile } = PRINT_BUDGET_MB;
+  if (packedSize <= profile * MB) return;
+  throw new Refusal('overLimit', `A profile can take at most ${profile} MB of a print file`);
+}
