@@ -1,8 +1,10 @@
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import lowerCase from 'lodash/lowerCase';
 import { ROLE_NAMES } from '../domain/users/user';
 import { DEV_PORT, localUrl, type Ports } from './addresses';
+import { TEST_CARDS } from './payments/testCards';
 import { ALDER, emailOf, ZEST } from './samples/companies';
 import { SAMPLE_PASSWORD } from './samples/SampleOrg';
 import { connectToEmulators } from './stack/connect';
@@ -30,6 +32,13 @@ function printFirstStep(ports: Ports) {
   ];
   console.log('\nTo create an organisation, run this in another terminal with your own details.');
   console.log(`Its first admin's invitation arrives in the inbox.\n\n  ${command.join(' \\\n  ')}`);
+}
+
+function printTestCards() {
+  console.log('\nTest cards, with any future expiry, security code and name');
+  for (const [outcome, number] of Object.entries(TEST_CARDS)) {
+    console.log(`  ${number}  ${lowerCase(outcome)}`);
+  }
 }
 
 async function seedSamples(ports: Ports) {

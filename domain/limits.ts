@@ -8,6 +8,9 @@ export const LIMITS = {
   /** In minor units. Sums of many such amounts stay exact in a JavaScript number. */
   amount: 1_000_000_000_000,
   approvalSteps: 10,
+  cardAttemptsPerOrder: 20,
+  invoicesSettledAtOnce: 100,
+  invoicesExported: 20_000,
   uploadBytes: 25 * MB,
   imagePixels: 100_000_000,
   unpackedWorkbookBytes: 200 * MB,

@@ -85,8 +85,8 @@ async function seedCompany(
   const people = await addPeopleAndPlaces(sample, company);
   const items = await Promise.all(catalog.map(item => addItem(sample, people.admin, item)));
   const seeded = { company, sample, people, items };
-  await seedBilling(seeded);
   await seedHistory(seeded);
+  await seedBilling(seeded);
   await seedTemplates(seeded);
 
   for (const [turn, [login, daysAgo, worth, status]] of company.orders.entries()) {

@@ -24,7 +24,7 @@ const LINKS: Links = {
 function screensFor(navigation: NativeStackNavigationProp<ParamListBase>): Screens {
   const setParams = (params: object): void => navigation.setParams(params);
   return {
-    open: (...[name, params]) => navigation.navigate(name, params, { pop: true }),
+    open: (...[name, params]) => navigation.navigate<string>(name, params, { pop: true }),
     select: setParams,
     setParams,
     back: () => navigation.goBack(),

@@ -1,6 +1,6 @@
 import type { ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ScreenName, Screens } from '../common/hooks/useScreens';
+import type { Screens } from '../common/hooks/useScreens';
 import type { Route, Tab } from './route';
 import { rootOf, ROUTES } from './routes';
 
@@ -17,7 +17,7 @@ interface Here {
 
 /** The ways on from one screen behind sign-in. */
 export function memberScreens({ navigation, route, params, tab, wide }: Here): Screens {
-  const open = (name: ScreenName, given: object = {}): void => {
+  const open = (name: string, given: object = {}): void => {
     const place = ROUTES.find(each => each.name === name)?.place;
     if (!place || place === 'signedOut')
       throw new Error(`No screen named ${name} is open to members`);
@@ -36,11 +36,11 @@ export function memberScreens({ navigation, route, params, tab, wide }: Here): S
     setParams: changed => navigation.setParams(changed),
     select(changed) {
       if (wide) navigation.setParams(changed);
-      else navigation.push(route.name, { ...params, ...changed });
+      else navigation.push<string>(route.name, { ...params, ...changed });
     },
     back() {
       const root = tab && rootOf(tab);
-      if (root && navigation.getState().index === 0) navigation.replace(root.name);
+      if (root && navigation.getState().index === 0) navigation.replace<string>(root.name);
       else navigation.goBack();
     },
     adminEntries: ROUTES.flatMap(({ admin, title, name }) =>

@@ -1,6 +1,7 @@
 import type { Route, Tab } from '../route';
 import { COMPANY_ROUTES } from './company';
 import { PAYMENT_ROUTES } from './payments';
+import { PERSONALISATION_ROUTES } from './personalisation';
 import { RECORD_ROUTES } from './records';
 import { REPORT_ROUTES } from './reports';
 import { SPREADSHEET_ROUTES } from './spreadsheets';
@@ -15,6 +16,7 @@ export const ROUTES: Route[] = [
   ...SPREADSHEET_ROUTES,
   ...PAYMENT_ROUTES,
   ...TEMPLATE_ROUTES,
+  ...PERSONALISATION_ROUTES,
   ...REPORT_ROUTES,
 ];
 

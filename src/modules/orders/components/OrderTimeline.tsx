@@ -17,7 +17,14 @@ import { useMembership, useToday } from '../../../stores/membership';
 import { useTimeline } from '../hooks/useOrders';
 import { TimelineRail, type Milestone } from './TimelineRail';
 
-const ENDINGS: Activity['type'][] = ['order.rejected', 'order.cancelled'];
+const SETBACKS: Activity['type'][] = [
+  'order.rejected',
+  'order.cancelled',
+  'payment.declined',
+  'payment.unused',
+  'payment.needed',
+  'payment.refundRefused',
+];
 /** What follows each of the spending statuses. */
 const STAGES = ['Production', 'Dispatch', 'Delivery'];
 
@@ -46,7 +53,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const { user, organisation } = useMembership();
   const today = useToday();
   const passed = ({ type, title, detail, actorId, actorName, at }: Activity): Milestone => ({
-    state: ENDINGS.includes(type) ? 'stopped' : 'done',
+    state: SETBACKS.includes(type) ? 'stopped' : 'done',
     title,
     detail,
     caption: dotted(actorId && actorName, formatInstant(at, organisation.timeZone, today)),
@@ -56,7 +63,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
     const at = order.statusAt[status];
     if (at === undefined) return [];
     const caption = formatInstant(at, organisation.timeZone, today);
-    const state = ENDINGS.includes(`order.${status}`) ? 'stopped' : 'done';
+    const state = SETBACKS.includes(`order.${status}`) ? 'stopped' : 'done';
     return [{ state, title: ORDER_STATUS_NAMES[status], caption }];
   });
   const { data, error, refetch } = useTimeline(order);
