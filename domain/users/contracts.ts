@@ -15,6 +15,15 @@ export const userFieldsSchema = z.object({
 });
 export type UserFields = z.output<typeof userFieldsSchema>;
 
+export const USER_LABELS: Record<keyof UserFields, string> = {
+  displayName: 'Name',
+  email: 'Email',
+  role: 'Role',
+  departmentId: 'Department',
+  locationId: 'Location',
+  active: 'Active',
+};
+
 export const LAST_ADMIN = 'The last active administrator cannot be disabled or demoted';
 export const ADDRESS_TAKEN_ELSEWHERE = 'This address belongs to another organisation';
 

@@ -7,6 +7,7 @@ import { locationLabel } from '../../../domain/locations/location';
 import {
   ADDRESS_TAKEN_ELSEWHERE,
   LAST_ADMIN,
+  USER_LABELS,
   type UserEdit,
   type UserFields,
 } from '../../../domain/users/contracts';
@@ -18,9 +19,6 @@ import type { Work } from '../common/work';
 import { addressOwnerRef } from './addresses';
 import { activeAdmins } from './admins';
 import { queueInvitation } from './invitations';
-
-/** The audit log's names for the fields that say whether someone can approve. */
-export const STANDING_FIELDS = ['Role', 'Active'];
 
 async function requireFreeAddress(work: Work, before: User | null, email: string): Promise<void> {
   if (before?.email === email) return;
@@ -77,12 +75,13 @@ async function readPlaces(
   return user => {
     const location = locations.find(({ id }) => id === user.locationId);
     return {
-      Name: user.displayName,
-      Email: user.email,
-      Role: ROLE_NAMES[user.role],
-      Department: departments.find(({ id }) => id === user.departmentId)?.name ?? '',
-      Location: location ? locationLabel(location) : '',
-      Active: user.active ? 'Yes' : 'No',
+      [USER_LABELS.displayName]: user.displayName,
+      [USER_LABELS.email]: user.email,
+      [USER_LABELS.role]: ROLE_NAMES[user.role],
+      [USER_LABELS.departmentId]:
+        departments.find(({ id }) => id === user.departmentId)?.name ?? '',
+      [USER_LABELS.locationId]: location ? locationLabel(location) : '',
+      [USER_LABELS.active]: user.active ? 'Yes' : 'No',
     };
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { editTargetOf, fold } from '../../../../domain/records';
-import { saveUserCall, type UserFields } from '../../../../domain/users/contracts';
+import { saveUserCall, USER_LABELS, type UserFields } from '../../../../domain/users/contracts';
 import { canDecide, ROLE_NAMES, type Role, type User } from '../../../../domain/users/user';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import {
@@ -13,6 +13,7 @@ import {
   Row,
   TextField,
 } from '../../../common/ui';
+import { withFirstError } from '../../../common/utils/withFirstError';
 import { useMembership } from '../../../stores/membership';
 import { EmailField } from '../../auth/components/EmailField';
 import { DepartmentPicker } from '../../departments/components/DepartmentPicker';
@@ -69,31 +70,36 @@ export function UserDialog({
     <FormDialog
       title={user?.displayName ?? 'Invite user'}
       width={620}
-      form={form}
+      form={withFirstError(form, USER_LABELS)}
       submitLabel={!user && values.active ? 'Send invitation' : 'Save'}
       onClose={onClose}
     >
       {user?.invited && user.active && <PendingInvitation user={user} />}
       <Row wrap gap="md" align="flex-start">
-        <TextField label="Name" grow autoCapitalize="words" {...form.bind('displayName')} />
+        <TextField
+          label={USER_LABELS.displayName}
+          grow
+          autoCapitalize="words"
+          {...form.bind('displayName')}
+        />
         <EmailField grow autoComplete="off" {...form.bind('email')} />
       </Row>
       <ChoiceField
-        label="Role"
+        label={USER_LABELS.role}
         hint={ROLE_HINTS[values.role]}
         options={optionsOf(ROLE_NAMES)}
         {...form.bind('role')}
       />
       <Row wrap gap="md" align="flex-start">
         <DepartmentPicker
-          label="Department"
+          label={USER_LABELS.departmentId}
           noneLabel="No department"
           hint={values.departmentId ? 'Pays for their orders.' : 'Needed to place orders.'}
           grow
           {...form.bind('departmentId')}
         />
         <LocationPicker
-          label="Location"
+          label={USER_LABELS.locationId}
           noneLabel="No location"
           hint="Where their orders usually go."
           grow
@@ -101,7 +107,7 @@ export function UserDialog({
         />
       </Row>
       <CheckField
-        label="Active"
+        label={USER_LABELS.active}
         hint="A disabled user is signed out at once. Their orders stay."
         {...form.bind('active')}
       />
