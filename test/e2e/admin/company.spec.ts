@@ -11,7 +11,7 @@ import {
   signIn,
   tab,
 } from '../support/steps';
-import { choose, chooseLogo, logoOf } from './peopleSteps';
+import { choose, chooseLogo, logoOf, searchBox } from './peopleSteps';
 import { expectFilled, fillIn, submitDialog, tickBox } from './recordSteps';
 
 test.describe('head office', { tag: '@admin' }, () => {
@@ -128,7 +128,7 @@ test.describe('head office', { tag: '@admin' }, () => {
       await chip(page, group).click();
       await expect(listed).toHaveCount(count);
       await expect(row(name)).toBeVisible();
-      await field(page, 'Search by name or email').fill('nobody');
+      await searchBox(page).fill('nobody');
       await button(page, 'Show everything').click();
     }
 
@@ -136,7 +136,7 @@ test.describe('head office', { tag: '@admin' }, () => {
     await row('Audit log').click();
     await expect(row('Sam Reed · Created')).toBeVisible();
     await photograph(page, 'audit');
-    await field(page, 'Search by person or record').fill('maya');
+    await searchBox(page).fill('maya');
     await expect(row('Sam Reed')).toHaveCount(0);
     await expect(row('Maya Rep · Changed')).toContainText([
       'Active: Yes → No',
@@ -170,7 +170,7 @@ test.describe('head office', { tag: '@admin' }, () => {
     await org.jobs.doc(id).update({ status: 'failed', error: reason });
 
     const email = button(screen(page), 'Order confirmed · Order 1001');
-    const search = field(page, 'Search by person, address or order');
+    const search = searchBox(page);
     await expect(email).toContainText('Failed');
     await photograph(page, 'emails');
     for (const status of ['All', 'Failed']) {

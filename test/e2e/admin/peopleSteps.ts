@@ -1,12 +1,14 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { flagSvg } from '../../support/pictures';
 import { button, dialog, field } from '../support/steps';
 
 export const NEW_PASSWORD = 'crop marks and bleed';
 
+export const searchBox = (scope: Page | Locator) => scope.getByRole('searchbox');
+
 export async function choose(page: Page, picker: string, choice: string, search = choice) {
   await button(dialog(page), `${picker}:`).click();
-  await field(dialog(page), 'Search').fill(search);
+  await searchBox(dialog(page)).fill(search);
   await button(dialog(page), choice).click();
   await expect(button(dialog(page), `${picker}: ${choice}`)).toBeVisible();
 }
