@@ -1,5 +1,4 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { locationLabel } from '../../../../domain/locations/location';
@@ -10,7 +9,7 @@ import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { OrganisationMark } from '../../organisation/components/OrganisationMark';
 import { ChangePasswordDialog } from '../components/ChangePasswordDialog';
-import { endSession } from '../services/session';
+import { SignOutButton } from '../components/SignOutButton';
 
 export function ProfileScreen(): ReactElement {
   const { user, organisation } = useMembership();
@@ -37,7 +36,7 @@ export function ProfileScreen(): ReactElement {
           online
           onPress={() => setChangingPassword(true)}
         />
-        <Button label="Sign out" icon={LogOut} look="outline" onPress={() => void endSession()} />
+        <SignOutButton />
       </Column>
       {changingPassword && <ChangePasswordDialog onClose={() => setChangingPassword(false)} />}
     </Page>
