@@ -14,6 +14,16 @@ export function cellText(cell: Cell): string {
   return isAmbiguousNumber(text) ? `${text}0` : text;
 }
 
+/** Drops what cannot be seen, and so cannot have been meant. */
+export function tidy(text: string): string {
+  return text
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\u00a0/g, ' ')
+    .trim();
+}
+
 /** Takes in leading apostrophes too, so that guarding can be undone exactly. */
 const FORMULA_START = /^['\s]*[=+\-@＝＋－＠]/;
 

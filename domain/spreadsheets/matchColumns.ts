@@ -20,8 +20,12 @@ export const columnMatchSchema = z
   }, 'Two columns cannot fill the same field');
 export type ColumnMatch = z.infer<typeof columnMatchSchema>;
 
-const lettersOf = (heading: string): string => fold(heading).replace(/[^\p{L}\p{N}]/gu, '');
-const withoutNote = (heading: string): string => heading.replace(/[([][^()[\]]*[)\]]/g, '');
+/** Any other note, such as "(per 1,000)", may change what a column means. */
+const HARMLESS_NOTE = /\(([Rr]equired|[Oo]ptional|[Yy](es)?\/[Nn]o?|[A-Z]{3}|\p{Sc})\)/gu;
+
+const withoutNote = (heading: string): string => heading.replace(HARMLESS_NOTE, '');
+const lettersOf = (heading: string): string =>
+  fold(heading.replace('#', 'number')).replace(/[^\p{L}\p{N}]/gu, '');
 
 /** Ignores case, accents, spacing and punctuation. A label beats an alias wherever it stands. */
 export function matchColumns(headings: string[], targets: readonly ColumnTarget[]): ColumnMatch {

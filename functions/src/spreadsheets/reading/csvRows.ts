@@ -1,18 +1,16 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import Papa from 'papaparse';
 import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
-import { unguard } from '../../../../domain/spreadsheets/cellText';
+import { tidy, unguard } from '../../../../domain/spreadsheets/cellText';
 import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
 import { askAboutSheet, CODE_PAGES } from '../../../../domain/spreadsheets/sheet';
-import { findHeader, OPENING_ROWS, tidy, tooManyRows, type GridRow } from './grid';
+import { findHeader, OPENING_ROWS, tooManyRows, type GridRow } from './grid';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64_000;
-
-const legacyHookDecode = (bytes: Uint8Array, encoding: string): string =>
-  new TextDecoder(encoding).decode(bytes);
 
 /** Shows a few of the file's accented words in each code page, for the user to recognise. */
 function whichCodePage(bytes: Buffer): Refusal {

@@ -12,7 +12,6 @@ export interface GridRow {
 
 /** How far down the header may stand. */
 export const OPENING_ROWS = 30;
-export const MOST_COLUMNS = 200;
 
 export function tooManyRows(): Refusal {
   const limit = formatCount(LIMITS.importRows);
@@ -20,19 +19,10 @@ export function tooManyRows(): Refusal {
 }
 
 export function tooManyColumns(): Refusal {
-  return new Refusal('overLimit', `A file can have at most ${MOST_COLUMNS} columns`);
+  return new Refusal('overLimit', `A file can have at most ${LIMITS.sheetColumns} columns`);
 }
 
-/** Drops what cannot be seen, and so cannot have been meant. */
-export function tidy(text: string): string {
-  return text
-    .normalize()
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u200b\ufeff]/g, '')
-    .trim();
-}
-
-export function filledCount({ cells }: GridRow): number {
+function filledCount({ cells }: GridRow): number {
   return cells.filter(Boolean).length;
 }
 
@@ -43,7 +33,7 @@ export function findHeader(
 ): { header: GridRow; known: number } | undefined {
   const opening = rows.slice(0, OPENING_ROWS);
   const knownIn = ({ cells }: GridRow): number =>
-    matchColumns(cells.slice(0, MOST_COLUMNS), expected).filter(Boolean).length;
+    matchColumns(cells.slice(0, LIMITS.sheetColumns), expected).filter(Boolean).length;
   const widest = Math.max(...opening.map(filledCount));
   const header =
     opening.find(row => knownIn(row) >= 2) ?? opening.find(row => filledCount(row) > widest * 0.7);

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../../domain/limits';
 import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
 import type { Sheet, SheetAnswers } from '../../../../domain/spreadsheets/sheet';
 import { csvRows } from './csvRows';
-import { findHeader, MOST_COLUMNS, tooManyColumns, tooManyRows, type GridRow } from './grid';
+import { findHeader, tooManyColumns, tooManyRows, type GridRow } from './grid';
 import { workbookRows } from './workbookRows';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -36,7 +36,7 @@ export async function parseSheet(
   if (rows.length > LIMITS.importRows) throw tooManyRows();
 
   const width = Math.min(Math.max(widthOf(header), ...rows.map(widthOf)), header.cells.length);
-  if (width > MOST_COLUMNS) throw tooManyColumns();
+  if (width > LIMITS.sheetColumns) throw tooManyColumns();
   const used = range(width).filter(at => header.cells[at] || rows.some(row => row.cells[at]));
 
   return {

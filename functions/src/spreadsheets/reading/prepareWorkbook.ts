@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
-import { MOST_COLUMNS, tooManyColumns, tooManyRows } from './grid';
+import { tooManyColumns, tooManyRows } from './grid';
 
 /** Leaves room for blank rows between the filled ones. */
 const LAST_ROW = 3 * LIMITS.importRows;
@@ -39,7 +39,7 @@ function paddingByStyle(styles: string): number[] {
 function requireWithinLimits(address: string): void {
   const letters = address.replace(/\d/g, '');
   const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
-  if (column > MOST_COLUMNS) throw tooManyColumns();
+  if (column > LIMITS.sheetColumns) throw tooManyColumns();
   if (Number(address.slice(letters.length)) > LAST_ROW) throw tooManyRows();
 }
 

@@ -1,7 +1,8 @@
 import readExcelFile from 'read-excel-file/node';
 import { Refusal } from '../../../../domain/calls/refusal';
+import { tidy } from '../../../../domain/spreadsheets/cellText';
 import { askAboutSheet } from '../../../../domain/spreadsheets/sheet';
-import { tidy, type GridRow } from './grid';
+import type { GridRow } from './grid';
 import { prepareWorkbook } from './prepareWorkbook';
 
 /** Excel shows 15 digits, which hides the binary noise in a formula's result. */

@@ -18,7 +18,9 @@ function csvBytes({ headings, rows }: Table): Buffer {
 
 function workbookCell(cell: Cell): WorkbookCell {
   if (cell === null || typeof cell === 'number') return cell;
-  if (typeof cell === 'string') return { type: String, value: cell, format: TEXT_FORMAT };
+  if (typeof cell === 'string') {
+    return { type: String, value: cell, format: TEXT_FORMAT, wrap: cell.includes('\n') };
+  }
   if ('day' in cell) return { type: Date, value: new Date(cell.day), format: 'yyyy-mm-dd' };
   const text = cellText(cell);
   const decimals = text.replace(/^[^.]*/, '').replace(/\d/g, '0');

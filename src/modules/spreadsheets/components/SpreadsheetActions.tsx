@@ -1,5 +1,32 @@
-import type { FC } from 'react';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { exportRecordsCall } from '../../../../domain/spreadsheets/contracts';
+import { callServer } from '../../../common/api/callServer';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { Button, Row } from '../../../common/ui';
+import { ExportButton } from './ExportButton';
 
-export const SpreadsheetActions: FC<{
-  kind: 'locations' | 'users' | 'departments' | 'items';
-}> = () => null;
+interface Props {
+  /** The name of an import kind on the server: `locations`. */
+  kind: string;
+  exportable?: boolean;
+}
+
+export function SpreadsheetActions({ kind, exportable = true }: Props): ReactElement {
+  const { open } = useScreens();
+  return (
+    <Row gap="sm">
+      <Button
+        label="Import"
+        icon={Upload}
+        look="outline"
+        small
+        online
+        onPress={() => open('Import', { kind })}
+      />
+      {exportable && (
+        <ExportButton small makeFile={format => callServer(exportRecordsCall, { kind, format })} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,106 @@
+import sortBy from 'lodash/sortBy';
+import truncate from 'lodash/truncate';
+import { dotted } from '../../../../domain/words';
+import type { ImportPreview, ImportRequest } from '../../../../domain/spreadsheets/imports';
+import {
+  matchColumns,
+  missingTargets,
+  type ColumnTarget,
+} from '../../../../domain/spreadsheets/matchColumns';
+import {
+  findDecimalMark,
+  type DecimalMark,
+  type WrittenCell,
+} from '../../../../domain/spreadsheets/numbers';
+import {
+  columnsOf,
+  isFormulaError,
+  type Sheet,
+  type SheetRow,
+} from '../../../../domain/spreadsheets/sheet';
+import { derivedId } from '../../common/documents';
+import type { Call } from '../../common/feature';
+import { readSheet } from '../readSheet';
+import {
+  refusedRow,
+  type ImportKind,
+  type MatchedRow,
+  type PlannedRow,
+  type Planner,
+} from './importKind';
+
+export interface ImportPlan extends Omit<ImportPreview, 'rows' | 'consequence'> {
+  rows: PlannedRow[];
+}
+
+/** These keep the report on the largest file inside one response. */
+const LABEL_LENGTH = 80;
+const DETAIL_LENGTH = 400;
+
+function shortened(row: PlannedRow): PlannedRow {
+  const label = truncate(row.label, { length: LABEL_LENGTH, omission: '…' });
+  return { ...row, label, detail: truncate(row.detail, { length: DETAIL_LENGTH, omission: '…' }) };
+}
+
+function matchRow(
+  row: SheetRow,
+  targets: (ColumnTarget | undefined)[],
+  decimalMark: DecimalMark | null,
+): MatchedRow & Pick<SheetRow, 'problem'> {
+  const cells = new Map<string, WrittenCell>();
+  let { problem } = row;
+  row.cells.forEach((text, column) => {
+    const target = targets[column];
+    if (!target) return;
+    cells.set(target.key, { text, decimalMark: row.numeric.includes(column) ? '.' : decimalMark });
+    if (isFormulaError(text)) problem ??= `${target.label}: its formula gives ${text}`;
+  });
+  const required = row.cells.filter((_, column) => targets[column]?.required);
+  const label = dotted(...required) || (row.cells.find(Boolean) ?? '');
+  return { number: row.number, label, cells, problem };
+}
+
+export async function planSheet(
+  planner: Planner<unknown>,
+  sheet: Sheet,
+  chosen: Pick<ImportRequest, 'match' | 'decimalMark'>,
+): Promise<ImportPlan> {
+  const keys = chosen.match ?? matchColumns(sheet.headings, planner.columns);
+  const targets = sheet.headings.map((_, at) =>
+    planner.columns.find(({ key }) => key === keys[at]),
+  );
+  const match = targets.map(target => target?.key ?? null);
+
+  const { decimalMark, ambiguousNumber } = findDecimalMark(
+    sheet.rows.flatMap(({ cells, numeric }) =>
+      cells.filter((_, column) => targets[column]?.numeric && !numeric.includes(column)),
+    ),
+  );
+  const rows =
+    missingTargets(match, planner.columns).length > 0
+      ? []
+      : sheet.rows.map(row => matchRow(row, targets, chosen.decimalMark ?? decimalMark));
+  const sound = rows.filter(row => !row.problem);
+  const planned = sound.length > 0 ? await planner.plan(sound) : [];
+  const unsound = rows.flatMap(row => (row.problem ? [refusedRow(row, row.problem)] : []));
+
+  return {
+    fileName: sheet.fileName,
+    columns: columnsOf(sheet),
+    targets: planner.columns.map(({ key, label, required = false }) => ({ key, label, required })),
+    match,
+    ambiguousNumber,
+    rows: sortBy([...planned, ...unsound], row => row.number).map(shortened),
+    fingerprint: derivedId(JSON.stringify(planned.map(row => row.change))),
+  };
+}
+
+export async function planImport(
+  call: Call,
+  kind: ImportKind,
+  { fileId, encoding, worksheet, ...chosen }: ImportRequest,
+): Promise<ImportPlan> {
+  const planner = await kind.planner(call);
+  const sheet = await readSheet(call, { fileId, encoding, worksheet }, planner.columns);
+  return planSheet(planner, sheet, chosen);
+}

@@ -1,0 +1,108 @@
+import type { Query } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
+import isMatch from 'lodash/isMatch';
+import { Refusal } from '../../../../domain/calls/refusal';
+import { fold, type Editable } from '../../../../domain/records';
+import { found, readAll, rowsOf } from '../../common/documents';
+import type { Call } from '../../common/feature';
+import type { Work } from '../../common/work';
+import type { ImportKind } from '../importing/importKind';
+import { RecordPlanner } from './RecordPlanner';
+import {
+  fieldNamesOf,
+  fieldsOf,
+  type RecordChange,
+  type RecordEdit,
+  type RecordSheet,
+} from './recordSheet';
+import { rehearsal } from './rehearsal';
+
+/** The most values that Firestore's `in` takes. */
+const CODES_PER_QUERY = 30;
+const EXAMPLES_READ = 5;
+
+/** Naming the fields leaves out the search keys, which are most of a record's weight. */
+async function readFields<T>(records: Query<T>, fields: string[]): Promise<T[]> {
+  return rowsOf(await records.select('id', ...fields).get()) as T[];
+}
+
+/** The changes as edits of the records as they are now, unless someone got there first. */
+async function readEdits<T extends Editable, Fields extends object>(
+  sheet: RecordSheet<T, Fields>,
+  { tx, org }: Work,
+  changes: RecordChange<Fields>[],
+): Promise<RecordEdit<T, Fields>[]> {
+  const records = sheet.records(org);
+  const overtaken = (did: string): Refusal =>
+    new Refusal('stale', `This ${sheet.noun} was ${did} after the preview. Import the row again`);
+  const refs = changes.flatMap(({ target }) => (target ? records.doc(target.id) : []));
+  const newCodes = changes.flatMap(({ target, set }) =>
+    target ? [] : fold(String(set[sheet.codeField])),
+  );
+  const [current, ...taken] = await Promise.all([
+    readAll(tx, refs),
+    ...chunk(newCodes, CODES_PER_QUERY).map(codes =>
+      tx.get(records.where('matchKey', 'in', codes).limit(1)),
+    ),
+  ]);
+  if (taken.some(holders => !holders.empty)) throw overtaken('added');
+
+  return changes.map(({ target, set, seen }) => {
+    if (!target) return { before: null, fields: set as Fields };
+    const before = current.find(
+      ({ id, version }) => id === target.id && version === target.version,
+    );
+    const held = before && fieldsOf(sheet, before);
+    // Stock moves without a new version.
+    if (!held || !isMatch(held, seen)) throw overtaken('changed');
+    return { before, fields: { ...held, ...set } };
+  });
+}
+
+/** Imports and exports one sort of record, through its editor's schema and writer. */
+export function recordKind<T extends Editable, Fields extends object>(
+  sheet: RecordSheet<T, Fields>,
+): ImportKind<RecordChange<Fields>> {
+  const open = async (call: Call, most?: number): ReturnType<typeof sheet.open> =>
+    sheet.open({
+      ...call,
+      currency: found(await call.org.ref.get(), 'organisation').currency,
+      list: (records, ...fields) => readFields(most ? records.limit(most) : records, fields),
+    });
+  const stored = ['version', 'matchKey', ...fieldNamesOf(sheet), ...(sheet.derived?.from ?? [])];
+  const readRecords = ({ org }: Call): Promise<T[]> => readFields(sheet.records(org), stored);
+
+  return {
+    rowsPerTransaction: 2 * CODES_PER_QUERY,
+    ...sheet,
+    columns: async call => (await open(call, EXAMPLES_READ)).columns,
+
+    async planner(call) {
+      const { columns, checker } = await open(call);
+      return {
+        columns,
+        async plan(rows) {
+          const planner = new RecordPlanner(sheet, columns, await readRecords(call), rows);
+          return planner.plan(checker ?? (edits => sheet.writer(rehearsal(call), edits)));
+        },
+      };
+    },
+
+    async apply(work, changes) {
+      const edits = await readEdits(sheet, work, changes);
+      const write = await sheet.writer(work, edits);
+      for (const edit of edits) await write(edit);
+    },
+
+    async exportAll(call) {
+      const [{ columns }, records] = await Promise.all([open(call), readRecords(call)]);
+      const exported = columns.filter(column => column.write);
+      const byCode = new Intl.Collator('en', { numeric: true });
+      const rows = records
+        .sort((one, other) => byCode.compare(one.matchKey, other.matchKey))
+        .map(record => fieldsOf(sheet, record))
+        .map(fields => exported.map(({ write }) => write?.(fields) ?? null));
+      return { headings: exported.map(column => column.label), rows };
+    },
+  };
+}
