@@ -6,6 +6,16 @@ export function isAmbiguousNumber(text: string): boolean {
   return /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(text);
 }
 
+/** Excel shows 15 digits, which hides the binary noise in a formula's result. */
+const AS_EXCEL_SHOWS = new Intl.NumberFormat('en', {
+  maximumSignificantDigits: 15,
+  useGrouping: false,
+});
+
+export function numberText(value: number): string {
+  return AS_EXCEL_SHOWS.format(value);
+}
+
 export function cellText(cell: Cell): string {
   if (cell === null) return '';
   if (typeof cell !== 'object') return String(cell);
@@ -18,8 +28,8 @@ export function cellText(cell: Cell): string {
 export function tidy(text: string): string {
   return text
     .normalize()
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\r\n?|\v/g, '\n')
+    .replace(/[\u200b\ufeff]|[^\P{Cc}\t\n]/gu, '')
     .replace(/\u00a0/g, ' ')
     .trim();
 }

@@ -14,7 +14,23 @@ export interface CellType<Value> {
   numeric?: boolean;
 }
 
-export const TEXT: CellType<string> = { read: cell => cell.text, write: text => text, blank: '' };
+export const PROSE: CellType<string> = { read: cell => cell.text, write: text => text, blank: '' };
+
+/** One line, however the cell was wrapped. */
+export const TEXT: CellType<string> = { ...PROSE, read: cell => cell.text.replace(/\s+/g, ' ') };
+
+/** Text that groups records, so "signs" joins "Signs" rather than starting another group. */
+export function groupName(known: string[]): CellType<string> {
+  const spellings = new Map(known.map(name => [fold(name), name]));
+  return {
+    ...TEXT,
+    read(cell) {
+      const spelling = spellings.get(fold(cell.text)) ?? TEXT.read(cell);
+      spellings.set(fold(spelling), spelling);
+      return spelling;
+    },
+  };
+}
 
 export const WHOLE_NUMBER: CellType<number> = {
   read: cell => readNumber(cell, 0),

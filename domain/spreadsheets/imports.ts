@@ -2,12 +2,14 @@ import * as z from 'zod';
 import { idField } from '../fields';
 import type { Instant } from '../records';
 import { columnMatchSchema, type ColumnMatch, type ColumnTarget } from './matchColumns';
-import { DECIMAL_MARKS } from './numbers';
 import { sheetSourceSchema, type SheetColumn } from './sheet';
 
 export const ROW_OUTCOMES = ['created', 'changed', 'unchanged', 'refused'] as const;
 export type RowOutcome = (typeof ROW_OUTCOMES)[number];
 export type OutcomeCounts = Record<RowOutcome, number>;
+
+export const DECIMAL_MARKS = ['.', ','] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 /** A file, and how to read it. What is null is worked out from the file. */
 export const importRequestSchema = sheetSourceSchema.extend({

@@ -2,10 +2,8 @@ import memoize from 'lodash/memoize';
 import { Refusal } from '../calls/refusal';
 import { fromDecimalText } from '../money/decimalText';
 import { fold } from '../records';
-import { isAmbiguousNumber } from './cellText';
-
-export const DECIMAL_MARKS = ['.', ','] as const;
-export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+import { isAmbiguousNumber, numberText } from './cellText';
+import type { DecimalMark } from './imports';
 
 export interface WrittenCell {
   text: string;
@@ -52,13 +50,22 @@ const NUMBER_WITH_SIGNS = /^(\D{0,8}?)((?<!\p{L})[.,]\d+|\d(?:[\d.,'’\s]{0,30}
 /** In threes, or in India's twos and a three. */
 const GROUPED = /^(\d*|[1-9]\d{0,2}(_\d{3})+|[1-9]\d?(_\d{2})+_\d{3})$/;
 
+/** Spells out "3.5E-02", and narrows full-width digits. */
+function inPlainDigits({ text, decimalMark }: WrittenCell): WrittenCell {
+  if (/^\d([.,]\d+)?E[+-]\d{1,2}$/i.test(text)) {
+    return { text: numberText(Number(text.replace(',', '.'))), decimalMark: '.' };
+  }
+  return { text: text.replace(/[０-９．，]/g, wide => wide.normalize('NFKC')), decimalMark };
+}
+
 /** Reads a number of 0 or more, scaled by `decimals`. Only money may carry a currency's sign. */
 export function readNumber(cell: WrittenCell, decimals: number, currency?: string): number {
+  const { text, decimalMark } = inPlainDigits(cell);
   const signs = currency ? signsOf(currency) : [];
   // Excel's accounting format shows zero as "$ -".
-  if (cell.text.includes('-') && signs.includes(plainSign(cell.text.replace('-', '')))) return 0;
+  if (text.includes('-') && signs.includes(plainSign(text.replace('-', '')))) return 0;
 
-  const [, before = '', digits, after = ''] = NUMBER_WITH_SIGNS.exec(cell.text) ?? [];
+  const [, before = '', digits, after = ''] = NUMBER_WITH_SIGNS.exec(text) ?? [];
   if (!digits) throw unreadable(cell, 'is not a number');
   const sign = plainSign(before.replace('+', '') + after);
   if (/[-−–]|^\(.*\)$/.test(sign)) throw unreadable(cell, 'cannot be negative');
@@ -66,7 +73,7 @@ export function readNumber(cell: WrittenCell, decimals: number, currency?: strin
     throw unreadable(cell, currency ? `is not an amount in ${currency}` : 'is not a number');
   }
 
-  const mark = isAmbiguousNumber(digits) ? cell.decimalMark : (markShownBy(digits) ?? '.');
+  const mark = isAmbiguousNumber(digits) ? decimalMark : (markShownBy(digits) ?? '.');
   if (!mark) throw unreadable(cell, 'could have decimals or thousands. Choose the decimal mark');
   const [whole = '', fraction = '', extra] = digits.split(mark);
   const groups = whole.replace(/\D/g, '_');

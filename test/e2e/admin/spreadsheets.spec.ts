@@ -24,7 +24,7 @@ async function download(page: Page, format: string) {
 
 async function importRows(page: Page, label: string, outcome: string) {
   await button(page, label).click();
-  await expect(screen(page).getByText('Import finished')).toBeVisible({ timeout: 60_000 });
+  await expect(screen(page).getByText('Import finished')).toBeVisible();
   await expect(screen(page)).toContainText(outcome);
 }
 
@@ -64,7 +64,7 @@ test('an untidy file is matched, previewed, imported and exported @admin', async
 
   await expect(group(page, 'Row 5')).toContainText('could have decimals or thousands');
   await expect(screen(page)).toContainText('Ignored: Buyer');
-  await chip(page, '1, with three decimals').click();
+  await chip(page, 'Decimals: about 1').click();
   await expect(group(page, 'Row 5')).toContainText('Unit price: 1.25');
   await page.reload();
   await expect(group(page, 'Row 5')).toContainText('007 · Café menu');

@@ -1,23 +1,23 @@
 import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
-import { dotted } from '../../../../domain/words';
-import type { ImportPreview, ImportRequest } from '../../../../domain/spreadsheets/imports';
+import type {
+  DecimalMark,
+  ImportPreview,
+  ImportRequest,
+} from '../../../../domain/spreadsheets/imports';
 import {
   matchColumns,
   missingTargets,
   type ColumnTarget,
 } from '../../../../domain/spreadsheets/matchColumns';
-import {
-  findDecimalMark,
-  type DecimalMark,
-  type WrittenCell,
-} from '../../../../domain/spreadsheets/numbers';
+import { findDecimalMark, type WrittenCell } from '../../../../domain/spreadsheets/numbers';
 import {
   columnsOf,
   isFormulaError,
   type Sheet,
   type SheetRow,
 } from '../../../../domain/spreadsheets/sheet';
+import { dotted } from '../../../../domain/words';
 import { derivedId } from '../../common/documents';
 import type { Call } from '../../common/feature';
 import { readSheet } from '../readSheet';

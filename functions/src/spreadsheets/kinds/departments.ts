@@ -75,6 +75,7 @@ export const departmentsKind = recordKind<Department, DepartmentFields>({
   nameField: 'name',
   schema: departmentFieldsSchema,
   defaults: DEPARTMENT_DEFAULTS,
+  alsoReads: ['approvers'],
 
   open: async ({ org, currency, list }) => ({
     columns: [

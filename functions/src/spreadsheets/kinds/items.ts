@@ -7,6 +7,8 @@ import type { Item, PriceBreak } from '../../../../domain/catalog/item';
 import { cellText } from '../../../../domain/spreadsheets/cellText';
 import {
   entriesOf,
+  groupName,
+  PROSE,
   TEXT,
   unitPriceIn,
   WHOLE_NUMBER,
@@ -54,7 +56,11 @@ function priceBreaksIn(currency: string): CellType<PriceBreak[]> {
   };
 }
 
-function itemColumns(currency: string, template: CellType<string | null>): RecordColumn<ItemRow>[] {
+function itemColumns(
+  currency: string,
+  category: CellType<string>,
+  template: CellType<string | null>,
+): RecordColumn<ItemRow>[] {
   return [
     fieldColumn('sku', TEXT, {
       label: 'SKU',
@@ -69,7 +75,7 @@ function itemColumns(currency: string, template: CellType<string | null>): Recor
       hint: 'A new item needs one',
       example: 'Opening hours flyer',
     }),
-    fieldColumn('category', TEXT, {
+    fieldColumn('category', category, {
       label: 'Category',
       hint: 'A new item needs one',
       example: 'Flyers',
@@ -139,7 +145,7 @@ function itemColumns(currency: string, template: CellType<string | null>): Recor
       example: '',
     }),
     activeColumn('No archives the item'),
-    fieldColumn('description', TEXT, {
+    fieldColumn('description', PROSE, {
       label: 'Description',
       hint: 'Shown on the item’s page',
       example: 'A5, printed on both sides',
@@ -157,14 +163,17 @@ export const itemsKind = recordKind<Item, ItemRow>({
   nameField: 'name',
   schema: rowSchema,
   defaults: { ...ITEM_DEFAULTS, shelf: null },
-  derived: {
-    from: ['stockOnHand', 'reserved', 'shortfall'],
-    fieldsOf: item => ({ shelf: item.stocked ? shelfCount(item) : null }),
-  },
+  derive: item => ({ shelf: item.stocked ? shelfCount(item) : null }),
+  alsoReads: ['stockOnHand', 'reserved', 'shortfall'],
 
   async open({ org, currency, list }) {
-    const templates = new RecordIndex(await list(templatesOf(org), 'name'), ({ name }) => name);
-    return { columns: itemColumns(currency, templates.reference('template')) };
+    const [items, templates] = await Promise.all([
+      list(org.items, 'category'),
+      list(templatesOf(org), 'name'),
+    ]);
+    const category = groupName(items.map(item => item.category));
+    const template = new RecordIndex(templates, ({ name }) => name).reference('template');
+    return { columns: itemColumns(currency, category, template) };
   },
 
   consequence(changes) {

@@ -1,33 +1,23 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import orderBy from 'lodash/orderBy';
-import uniqBy from 'lodash/uniqBy';
 import Papa from 'papaparse';
 import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
 import { tidy, unguard } from '../../../../domain/spreadsheets/cellText';
 import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
-import { askAboutSheet, CODE_PAGES } from '../../../../domain/spreadsheets/sheet';
 import { findHeader, OPENING_ROWS, tooManyRows, type GridRow } from './grid';
+import { UNREADABLE, whichCodePage } from './whichCodePage';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64_000;
 
-/** Shows a few of the file's accented words in each code page, for the user to recognise. */
-function whichCodePage(bytes: Buffer): Refusal {
-  const start = Math.max(bytes.findIndex(byte => byte > 0x7f) - 20, 0);
-  const sample = bytes.subarray(start, start + SAMPLE_LENGTH);
-  const choices = CODE_PAGES.map(value => {
-    const words = legacyHookDecode(sample, value).match(/\w{0,20}\P{ASCII}[^\s,;|"]{0,20}/gu);
-    return { value, label: [...new Set(words)].slice(0, 4).join(', ') };
-  });
-  return askAboutSheet('This file does not say which alphabet it uses. Which of these is right?', {
-    about: 'encoding',
-    choices: uniqBy(choices, 'label'),
-  });
+function gridRow(cells: string[], number: number): GridRow {
+  return { number, cells: cells.map(cell => unguard(tidy(cell)).trim()), numeric: [] };
 }
 
-function gridRow(cells: string[], number: number): GridRow {
-  return { number, cells: cells.map(cell => unguard(tidy(cell))), numeric: [] };
+/** People type a space after a comma, which would hide the quotes that follow from Papa Parse. */
+function closeUpQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
 }
 
 /** Papa Parse's own guess is misled by a title above the header, and by decimal commas. */
@@ -55,12 +45,13 @@ export function csvRows(
     const advice = 'Save it as .xlsx or CSV, without a password';
     throw new Refusal('invalid', `This is not a spreadsheet that can be read. ${advice}`);
   }
-  if (text.includes('\ufffd') && !bytes.includes('\ufffd')) throw whichCodePage(bytes);
+  if (text.includes(UNREADABLE) && !bytes.includes(UNREADABLE)) throw whichCodePage(bytes);
 
+  const delimiter = delimiterOf(text, expected);
   const rows: GridRow[] = [];
   let number = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: delimiterOf(text, expected),
+  Papa.parse<string[]>(closeUpQuotes(text, delimiter), {
+    delimiter,
     newline: '\n',
     step({ data, errors }) {
       const row = gridRow(data, ++number);

@@ -24,7 +24,7 @@ export async function parseSheet(
 ): Promise<Sheet> {
   const grid =
     bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE
-      ? await workbookRows(bytes, worksheet ?? null)
+      ? await workbookRows(bytes, worksheet ?? null, expected)
       : csvRows(bytes, encoding ?? 'utf-8', expected);
 
   const header = findHeader(grid, expected)?.header;

@@ -1,19 +1,14 @@
 import readExcelFile from 'read-excel-file/node';
 import { Refusal } from '../../../../domain/calls/refusal';
-import { tidy } from '../../../../domain/spreadsheets/cellText';
+import { numberText, tidy } from '../../../../domain/spreadsheets/cellText';
+import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
 import { askAboutSheet } from '../../../../domain/spreadsheets/sheet';
-import type { GridRow } from './grid';
+import { findHeader, type GridRow } from './grid';
 import { prepareWorkbook } from './prepareWorkbook';
-
-/** Excel shows 15 digits, which hides the binary noise in a formula's result. */
-const AS_EXCEL_SHOWS = new Intl.NumberFormat('en', {
-  maximumSignificantDigits: 15,
-  useGrouping: false,
-});
 
 function textOf(value: unknown): string {
   if (typeof value === 'string') return tidy(value);
-  if (typeof value === 'number') return AS_EXCEL_SHOWS.format(value);
+  if (typeof value === 'number') return numberText(value);
   if (typeof value === 'boolean') return value ? 'TRUE' : 'FALSE';
   if (!(value instanceof Date)) return '';
   if (Number.isNaN(value.getTime())) return '#VALUE!';
@@ -29,20 +24,31 @@ async function worksheetsIn(bytes: Buffer): Promise<{ sheet: string; data: unkno
   }
 }
 
-export async function workbookRows(bytes: Buffer, worksheet: string | null): Promise<GridRow[]> {
-  const filled = (await worksheetsIn(bytes)).filter(({ data }) => data.length > 0);
-  const chosen = filled.length > 1 ? filled.find(({ sheet }) => sheet === worksheet) : filled[0];
-  if (!chosen && filled.length > 1) {
-    throw askAboutSheet('This workbook has several sheets. Which one should be read?', {
-      about: 'worksheet',
-      choices: filled.map(({ sheet }) => ({ value: sheet, label: sheet })),
-    });
-  }
-  return (chosen?.data ?? [])
+function gridOf(data: unknown[][]): GridRow[] {
+  return data
     .map((values, index) => ({
       number: index + 1,
       cells: values.map(textOf),
       numeric: values.flatMap((value, column) => (typeof value === 'number' ? [column] : [])),
     }))
     .filter(row => row.cells.some(Boolean));
+}
+
+/** Reads the chosen sheet, the only one with anything in it, or the only one with known headings. */
+export async function workbookRows(
+  bytes: Buffer,
+  worksheet: string | null,
+  expected: readonly ColumnTarget[],
+): Promise<GridRow[]> {
+  const filled = (await worksheetsIn(bytes))
+    .map(({ sheet, data }) => ({ name: sheet, rows: gridOf(data) }))
+    .filter(({ rows }) => rows.length > 0);
+  const chosen = filled.filter(({ name }) => name === worksheet);
+  const fitting = filled.filter(({ rows }) => findHeader(rows, expected)?.known);
+  const only = [chosen, filled, fitting].find(sheets => sheets.length === 1)?.[0];
+  if (only || filled.length === 0) return only?.rows ?? [];
+  throw askAboutSheet('This workbook has several sheets. Which one should be read?', {
+    about: 'worksheet',
+    choices: filled.map(({ name }) => ({ value: name, label: name })),
+  });
 }

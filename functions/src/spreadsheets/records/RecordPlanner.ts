@@ -25,6 +25,8 @@ type Draft<T, Fields> = Planned<Fields> & { edit?: RecordEdit<T, Fields> };
 /** What Excel makes of a long code, such as a barcode, in a column that is not text. */
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 
+const TOTAL_LINE = /^(sum|(grand |sub-?)?totals?):?$/i;
+
 /** Works out what one file's rows would do to the records that exist. */
 export class RecordPlanner<T extends Editable, Fields> {
   private readonly existing: RecordIndex<T>;
@@ -85,6 +87,7 @@ export class RecordPlanner<T extends Editable, Fields> {
     const record = this.existing.find(text);
     if (record) return record;
 
+    if (TOTAL_LINE.test(text)) throw unreadable({ text }, 'looks like a row of totals');
     if (ROUNDED_CODE.test(text)) {
       throw unreadable({ text }, 'was rounded by a spreadsheet. Format the column as text');
     }

@@ -69,7 +69,7 @@ export function recordKind<T extends Editable, Fields extends object>(
       currency: found(await call.org.ref.get(), 'organisation').currency,
       list: (records, ...fields) => readFields(most ? records.limit(most) : records, fields),
     });
-  const stored = ['version', 'matchKey', ...fieldNamesOf(sheet), ...(sheet.derived?.from ?? [])];
+  const stored = ['version', 'matchKey', ...fieldNamesOf(sheet), ...(sheet.alsoReads ?? [])];
   const readRecords = ({ org }: Call): Promise<T[]> => readFields(sheet.records(org), stored);
 
   return {

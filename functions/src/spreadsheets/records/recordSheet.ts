@@ -46,8 +46,10 @@ export interface RecordSheet<T extends Editable, Fields> extends Pick<
   /** The editor's own. */
   schema: z.ZodType<Fields> & { shape: object };
   defaults: Partial<Fields>;
-  /** For a field that is worked out from other stored ones. */
-  derived?: { from: (keyof T & string)[]; fieldsOf: (record: T) => Partial<Fields> };
+  /** Fields that are worked out from stored ones. */
+  derive?: (record: T) => Partial<Fields>;
+  /** A preview reads only the schema's fields and these, which `derive` or the writer needs. */
+  alsoReads?: (keyof T & string)[];
   open: (context: SheetContext) => Promise<{
     columns: RecordColumn<Fields>[];
     /** Stands in for the writer in a preview, where that would read too much for each row. */
@@ -69,6 +71,6 @@ export function fieldsOf<T extends Editable, Fields>(
   sheet: RecordSheet<T, Fields>,
   record: T,
 ): Fields {
-  const stored = { ...record, ...sheet.derived?.fieldsOf(record) } as Fields;
+  const stored = { ...record, ...sheet.derive?.(record) } as Fields;
   return Object.fromEntries(fieldNamesOf(sheet).map(name => [name, stored[name]])) as Fields;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DECIMAL_MARKS, type DecimalMark } from '../../../../domain/spreadsheets/numbers';
+import { DECIMAL_MARKS, type DecimalMark } from '../../../../domain/spreadsheets/imports';
 import { Chips, Notice, Panel } from '../../../common/ui';
 
 interface Props {
@@ -13,8 +13,8 @@ export function DecimalMarkQuestion({ number, value, onChange }: Props): ReactEl
   const options = DECIMAL_MARKS.map(mark => ({
     value: mark,
     label: number.includes(mark)
-      ? `${number.split(mark)[0]}, with three decimals`
-      : `${number.replace(/\D/, '')}, a whole number`,
+      ? `Decimals: about ${Math.round(Number(number.replace(mark, '.')))}`
+      : `Thousands: ${number.replace(/\D/, '')}`,
   }));
   return (
     <Panel>
