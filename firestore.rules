@@ -36,8 +36,16 @@ service cloud.firestore {
       return isMember() && request.auth.uid == userId;
     }
 
+    function coversFor(approverId) {
+      let delegation = record('delegations', approverId);
+      return delegation.delegateId == request.auth.uid
+        && delegation.startsAt <= request.time.toMillis()
+        && delegation.endsAt > request.time.toMillis();
+    }
+
     function readsOrder(order) {
-      return isMe(order.userId) || (isApprover() && request.auth.uid in order.readerIds);
+      return isMe(order.userId)
+        || (isApprover() && (request.auth.uid in order.readerIds || coversFor(order.holder)));
     }
 
     function readsOrderNamed(orderId) {
@@ -56,6 +64,10 @@ service cloud.firestore {
         'stockAlerts',
         'orders',
         'topUps',
+        'topUpRequests',
+        'delegations',
+        'campaigns',
+        'storeShares',
         'costCentres',
         'invoices',
         'creditNotes',
@@ -70,9 +82,10 @@ service cloud.firestore {
         'jobs'
       ];
 
-      allow read: if collection in ['invoices', 'creditNotes'] && isMe(resource.data.userId);
+      allow read: if collection in ['invoices', 'creditNotes', 'topUpRequests']
+        && isMe(resource.data.userId);
 
-      allow read: if collection in ['activity', 'approvalActions', 'shipments']
+      allow read: if collection in ['activity', 'approvalActions', 'shipments', 'deliveryProblems']
         && (isAdmin() || readsOrderNamed(resource.data.orderId));
     }
 
@@ -140,6 +153,15 @@ service cloud.firestore {
 
     match /costCentres/{costCentreId} {
       allow read: if isMember() && resource.data.active == true;
+    }
+
+    match /delegations/{approverId} {
+      allow read: if isMe(approverId) || isMe(resource.data.delegateId);
+    }
+
+    // What one store gets of a campaign.
+    match /storeShares/{shareId} {
+      allow read: if isMember() && resource.data.locationId == me().locationId;
     }
 
     match /orders/{orderId} {

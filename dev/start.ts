@@ -70,6 +70,7 @@ async function main() {
     console.log(`\nCropmark  ${localUrl(ports.app)}\nInbox     ${localUrl(ports.inbox)}`);
     if (flags.empty) printFirstStep(ports);
     else printLogins();
+    printTestCards();
     console.log('\nCtrl-C stops everything and keeps the data.');
     await new Promise(() => {});
   });

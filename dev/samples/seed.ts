@@ -14,6 +14,7 @@ import { zestItems, zestLogoSvg } from './catalogs/zest';
 import { ALDER, emailOf, ZEST, type SampleCompany } from './companies';
 import { SampleOrg, type Wanted } from './SampleOrg';
 import { seedBilling } from './seedBilling';
+import { seedCampaign } from './seedCampaign';
 import { seedHistory } from './seedHistory';
 import { seedTemplates } from './seedTemplates';
 
@@ -97,6 +98,7 @@ async function seedCompany(
     const placed = await sample.submit(people[login], basket(items, turn, worth), { neededBy });
     await advanceOrder(sample, people.admin, placed.orderId, status);
   }
+  await seedCampaign(seeded);
 }
 
 export async function seed(services: ServerServices) {

@@ -1,5 +1,9 @@
 import type { Route, Tab } from '../route';
+import { APPROVAL_ROUTES } from './approvals';
+import { CAMPAIGN_ROUTES } from './campaigns';
 import { COMPANY_ROUTES } from './company';
+import { DELIVERY_ROUTES } from './deliveries';
+import { FULFILMENT_ROUTES } from './fulfilment';
 import { PAYMENT_ROUTES } from './payments';
 import { PERSONALISATION_ROUTES } from './personalisation';
 import { RECORD_ROUTES } from './records';
@@ -11,6 +15,10 @@ import { TEMPLATE_ROUTES } from './templates';
 /** Every screen behind sign-in, and who sees it. */
 export const ROUTES: Route[] = [
   ...STOREFRONT_ROUTES,
+  ...FULFILMENT_ROUTES,
+  ...CAMPAIGN_ROUTES,
+  ...APPROVAL_ROUTES,
+  ...DELIVERY_ROUTES,
   ...COMPANY_ROUTES,
   ...RECORD_ROUTES,
   ...SPREADSHEET_ROUTES,

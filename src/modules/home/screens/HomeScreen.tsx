@@ -5,7 +5,9 @@ import { useLayout } from '../../../common/hooks/useLayout';
 import { useNow } from '../../../common/hooks/useNow';
 import { Loaded, Page, Row } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
+import { ApprovalsOnHome } from '../../approvals/components/ApprovalsOnHome';
 import { BudgetBanner } from '../../budgets/components/BudgetBanner';
+import { ComingToStore } from '../../rollout/components/ComingToStore';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
@@ -46,6 +48,8 @@ export function HomeScreen(): ReactElement {
       {user.departmentId !== null && <BudgetBanner departmentId={user.departmentId} />}
       {user.role === 'admin' && <SetupChecklist />}
       <HomeTiles />
+      <ApprovalsOnHome />
+      <ComingToStore />
       {user.role === 'admin' && <OpenStockAlerts />}
       <Loaded from={useLatestOrders(5)} skeleton={{ rows: 1, columns: 2, height: 400 }}>
         {orders => (

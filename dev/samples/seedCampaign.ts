@@ -1,0 +1,3 @@
+import type { SeededCompany } from './SeededCompany';
+
+export const seedCampaign: (seeded: SeededCompany) => Promise<void> = async () => {};
