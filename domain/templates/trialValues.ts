@@ -22,11 +22,13 @@ const SAMPLES: [RegExp, string][] = [
 ];
 const FILLER = 'Wilhelmina Montgomery Hammond Woodward ';
 
+export function examplePhone(country: string): string {
+  const example = isSupportedCountry(country) ? getExampleNumber(country, examples) : undefined;
+  return example?.nationalNumber ?? '';
+}
+
 function trialValue(field: TemplateField, trial: Trial, country: string): string {
-  if (field.type === 'phone') {
-    const example = isSupportedCountry(country) ? getExampleNumber(country, examples) : undefined;
-    return example?.nationalNumber ?? '';
-  }
+  if (field.type === 'phone') return examplePhone(country);
   if (field.type === 'choice') {
     const choices = trial === 'sample' ? field.choices : sortBy(field.choices, 'length');
     return choices.at(trial === 'longest' ? -1 : 0) ?? '';

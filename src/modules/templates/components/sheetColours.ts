@@ -6,8 +6,6 @@ export const SHEET_COLOURS = {
   selection: '#2f6fe0',
   snap: '#e0218a',
   fault: '#d93025',
-  placeholder: '#dfe2e7',
-  placeholderInk: '#566070',
 } as const;
 
 export const SHEET_SHADOW = { boxShadow: '0 1px 6px rgba(16, 20, 28, 0.18)' } as const;

@@ -1,0 +1,94 @@
+import clamp from 'lodash/clamp';
+import Magnet from 'lucide-react-native/icons/magnet';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Size } from '../../../../../artwork/types';
+import type { Trial } from '../../../../../domain/templates/trialValues';
+import type { Bound } from '../../../../common/hooks/useFields';
+import { useLayout } from '../../../../common/hooks/useLayout';
+import { IconButton, Loaded, optionsOf, Row, type Loadable } from '../../../../common/ui';
+import { corner, makeStyles, space } from '../../../../theme';
+import type { DraftArtwork, Review } from '../../hooks/useDraftArtwork';
+import type { Editor } from '../../hooks/useEditor';
+import { MOST_ZOOM } from '../../hooks/useViewport';
+import { Segments, ToggleButton } from '../Segments';
+import { Canvas } from './Canvas';
+import { ChecksButton } from './Checks';
+import { PageTabs } from './PageTabs';
+
+const ZOOM_STEP = 1.45;
+const TRIALS = optionsOf({ sample: 'Sample', longest: 'Longest' });
+
+interface Props {
+  editor: Editor;
+  artwork: Loadable<DraftArtwork>;
+  review: Review | undefined;
+  trial: Bound<Trial>;
+}
+
+/** The page on its grey ground, with the controls for looking at it. */
+export function Stage({ editor, artwork, review, trial }: Props): ReactElement {
+  const styles = useStyles();
+  const { narrow } = useLayout();
+  const [size, setSize] = useState<Size | null>(null);
+  const [zoom, setZoom] = useState(1);
+  const [snapping, setSnapping] = useState(true);
+  const zoomBy = (factor: number): void => setZoom(now => clamp(now * factor, 1, MOST_ZOOM));
+  const edge = narrow ? space.sm : space.ms;
+
+  return (
+    <View style={[styles.stage, { paddingVertical: edge }]}>
+      <Row gap="sm" style={[styles.bar, { paddingHorizontal: edge }]}>
+        <PageTabs editor={editor} />
+        <ChecksButton editor={editor} review={review} />
+      </Row>
+      <GestureHandlerRootView
+        style={styles.canvas}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <Loaded from={artwork} skeleton={{ rows: 1, height: size?.height ?? 0 }}>
+          {loaded =>
+            size && (
+              <Canvas
+                editor={editor}
+                artwork={loaded}
+                size={size}
+                zoom={zoom}
+                zoomBy={zoomBy}
+                snapping={snapping}
+              />
+            )
+          }
+        </Loaded>
+      </GestureHandlerRootView>
+      <Row gap="sm" style={[styles.bar, { paddingHorizontal: edge }]}>
+        <Segments<Trial> label="Preview values" options={TRIALS} look="floating" {...trial} />
+        <Row gap="none" style={styles.cluster}>
+          <ToggleButton label="Snap" icon={Magnet} value={snapping} onChange={setSnapping} />
+          <IconButton
+            label="Zoom out"
+            icon={ZoomOut}
+            disabled={zoom === 1}
+            onPress={() => zoomBy(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            label="Zoom in"
+            icon={ZoomIn}
+            disabled={zoom === MOST_ZOOM}
+            onPress={() => zoomBy(ZOOM_STEP)}
+          />
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  stage: { flex: 1, overflow: 'hidden', borderRadius: corner.lg, backgroundColor: theme.well },
+  bar: { justifyContent: 'space-between' },
+  canvas: { flex: 1 },
+  cluster: { borderRadius: corner.pill, backgroundColor: theme.card },
+}));
