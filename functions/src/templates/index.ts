@@ -8,6 +8,7 @@ import {
   saveTemplateCall,
 } from '../../../domain/templates/contracts';
 import { ofType, onDemand, serve, type Feature } from '../common/feature';
+import type { OrgContext } from '../common/work';
 import { deleteTemplate } from './deleteTemplate';
 import { saveBrandKit } from './saveBrandKit';
 import { saveTemplate } from './saveTemplate';
@@ -18,6 +19,11 @@ const acceptFont = onDemand(async () => (await import('./acceptUploads')).accept
 const acceptProfile = onDemand(async () => (await import('./acceptUploads')).acceptProfile);
 const acceptImage = onDemand(async () => (await import('./acceptUploads')).acceptTemplateImage);
 const followBrand = onDemand(async () => (await import('./followBrand')).followBrand);
+
+/** Without a kit, the reaction to the organisation's creation is still to come, and will see this. */
+async function followChange(context: OrgContext): Promise<void> {
+  if ((await brandKitRef(context.org).get()).exists) await followBrand(context);
+}
 
 export const templates: Feature = {
   useCases: [
@@ -31,12 +37,6 @@ export const templates: Feature = {
   ],
   reactions: [
     { to: ofType('organisation.created'), run: followBrand },
-    {
-      to: ofType('organisation.changed'),
-      // Without a kit, the reaction above is still to come, and it will see this change.
-      async run(context) {
-        if ((await brandKitRef(context.org).get()).exists) await followBrand(context);
-      },
-    },
+    { to: ofType('organisation.changed'), run: followChange },
   ],
 };
