@@ -70,9 +70,11 @@ export function shareOf(order: Order, destinations: Destination[]): OrderShare {
     names: [
       [department, order.departmentName, createdAt],
       ...lines.map((line): NameRow => [rowKey('item', line.itemId), line.itemName, createdAt]),
-      ...destinations.map(
-        (to): NameRow => [rowKey('location', to.id), locationLabel(to.address), createdAt],
-      ),
+      ...destinations.map((to): NameRow => [
+        rowKey('location', to.id),
+        locationLabel(to.address),
+        createdAt,
+      ]),
     ],
   };
 }

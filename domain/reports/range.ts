@@ -95,7 +95,7 @@ export function rangeProblem(range: DayRange): string | null {
 /** Cuts a range at the calendar's edges, so its first and last pieces may be short. */
 export function cutInto(range: DayRange, unit: CalendarUnit): DayRange[] {
   const pieces: DayRange[] = [];
-  for (let from = range.from; ; ) {
+  for (let from = range.from; ;) {
     const { to } = unitAround(from, unit);
     if (daysBetween(to, range.to) <= 0) return [...pieces, { from, to: range.to }];
     pieces.push({ from, to });

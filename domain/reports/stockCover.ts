@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import type { Item } from '../catalog/item';
 import { lineAmount, type Amount } from '../money/amounts';
@@ -52,7 +53,7 @@ export function stockCoverOf(
       item,
       value: item.stocked ? lineAmount(shelfCount(item), item.unitPrice, currency) : 0,
       weeklyUse,
-      weeks: item.stocked && weeklyUse > 0 ? item.stockOnHand / weeklyUse : null,
+      weeks: item.stocked && weeklyUse > 0 ? round(item.stockOnHand / weeklyUse, 1) : null,
     };
   });
   return sortBy(rows, [row => row.weeks ?? Infinity, row => -row.value, row => row.item.sortKey]);

@@ -90,7 +90,9 @@ export function figuresIn(range: DayRange, pages: BookPage[]): Map<RowKey, Figur
     const sign = signs.get(page.book);
     if (sign) tally.add(rowsIn(page), sign);
   }
-  return new Map(tally.rows().map(([key, spend, orders, units]) => [key, { spend, orders, units }]));
+  return new Map(
+    tally.rows().map(([key, spend, orders, units]) => [key, { spend, orders, units }]),
+  );
 }
 
 export function usageBooks(range: DayRange): string[] {

@@ -4,7 +4,13 @@ import { spendOf } from '../../../domain/orders/spend';
 import type { Amount } from '../../../domain/money/amounts';
 import { isCounted, shareOf, type OrderShare } from '../../../domain/reports/orderShare';
 import { monthOfDay } from '../../../domain/reports/range';
-import { latestNames, NAMES_BOOK, rowsIn, Tally, type TotalRow } from '../../../domain/reports/totals';
+import {
+  latestNames,
+  NAMES_BOOK,
+  rowsIn,
+  Tally,
+  type TotalRow,
+} from '../../../domain/reports/totals';
 import type { Day } from '../../../domain/time/calendar';
 import type { OrgStore } from '../common/orgStore';
 import { amendBook, openBooks } from './books';

@@ -21,7 +21,11 @@ async function valuesOf(records: Query, field: string): Promise<string[]> {
   }
 }
 
-function rewriteAsSum(org: OrgStore, name: string, parts: Query<{ rowsJson: string }>): Promise<void> {
+function rewriteAsSum(
+  org: OrgStore,
+  name: string,
+  parts: Query<{ rowsJson: string }>,
+): Promise<void> {
   return commitWithoutLocks(org, async batch => {
     // Opened before its parts are read, so that an order posted in between fails the commit.
     for (const book of await openBooks(org, [name])) {
