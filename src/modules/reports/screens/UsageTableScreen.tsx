@@ -11,7 +11,7 @@ import {
 } from '../../../../domain/reports/usage';
 import { fold } from '../../../../domain/records';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Loaded, NoMatches, Page, SearchField } from '../../../common/ui';
+import { Loaded, NoMatches, Page, SearchBox } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { ExportOnceLoaded } from '../components/ExportOnceLoaded';
 import { FigureTable } from '../components/FigureTable';
@@ -65,7 +65,7 @@ export function UsageTableScreen(given: ScreenParams['UsageTable']): ReactElemen
         />
       }
     >
-      <SearchField label={`Search ${by}s`} value={search} onChange={setSearch} />
+      <SearchBox label={`Search ${by}s`} value={search} onChange={setSearch} />
       <Loaded from={{ ...usage, data: rows }} skeleton={{ rows: 8, height: 60 }}>
         {shown => (
           <FigureTable

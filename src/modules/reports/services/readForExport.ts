@@ -28,7 +28,7 @@ export async function readForExport<T>(sorted: Query<T>): Promise<T[]> {
   const counted = await answered(getCountFromServer(query(sorted, limit(MOST_ROWS + 1))));
   if (counted.data().count > MOST_ROWS) {
     const message = `This export holds at most ${formatCount(MOST_ROWS)} rows. Choose fewer days`;
-    throw new Refusal('invalid', message);
+    throw new Refusal('overLimit', message);
   }
   const rows: T[] = [];
   for (let rest = sorted; ;) {
