@@ -4,10 +4,20 @@ import type { Page } from '@playwright/test';
 import { addDays, dayOf } from '../../../domain/time/calendar';
 import { DAY } from '../../../domain/time/durations';
 import { expect, test } from '../support/fixtures';
-import { button, chip, dialog, orderDetail, photograph, screen, signIn, tab } from '../support/steps';
+import {
+  button,
+  chip,
+  dialog,
+  orderDetail,
+  photograph,
+  screen,
+  signIn,
+  tab,
+} from '../support/steps';
 
 const region = (page: Page, name: string) => page.getByRole('region', { name, exact: true });
-const card = (page: Page, name: string) => page.getByRole('radio', { name: new RegExp(`^${name} `) });
+const card = (page: Page, name: string) =>
+  page.getByRole('radio', { name: new RegExp(`^${name} `) });
 const daysAgo = (days: number) => dayOf(Date.now() - days * DAY, 'America/New_York');
 
 async function exported(page: Page) {
@@ -18,7 +28,11 @@ async function exported(page: Page) {
 }
 
 test.describe('reports', { tag: '@reports' }, () => {
-  test('an order approved in a second browser appears without a reload', async ({ page, device, company }) => {
+  test('an order approved in a second browser appears without a reload', async ({
+    page,
+    device,
+    company,
+  }) => {
     await company.submit(company.brand, [[company.poster, 30]]);
     await signIn(page, company.admin);
     await tab(page, 'Reports').click();
@@ -33,24 +47,42 @@ test.describe('reports', { tag: '@reports' }, () => {
     await expect(card(page, 'Spend')).toContainText('$120.00');
     await expect(card(page, 'Units')).toContainText('12');
     await expect(region(page, 'By department')).toContainText('South region$120.00');
-    await expect(page.getByRole('table', { name: 'Spend by day' }).getByRole('cell', { name: '$120.00' })).toBeAttached();
+    await expect(
+      page.getByRole('table', { name: 'Spend by day' }).getByRole('cell', { name: '$120.00' }),
+    ).toBeAttached();
 
-    for (const [by, name] of [['By item', 'Spring poster'], ['By department', 'South region'], ['By location', '0042']]) {
+    for (const [by, name] of [
+      ['By item', 'Spring poster'],
+      ['By department', 'South region'],
+      ['By location', '0042'],
+    ]) {
       await button(region(page, by), name).click();
-      await expect(button(region(page, 'Orders'), 'Order')).toHaveText([new RegExp(`Order ${number}`)]);
+      await expect(button(region(page, 'Orders'), 'Order')).toHaveText([
+        new RegExp(`Order ${number}`),
+      ]);
       await button(page, 'Back').click();
     }
     await company.advance(orderId, 'cancelled');
     await expect(page.getByText('No orders in these dates')).toBeVisible();
   });
 
-  test('usage compares ranges, shows values on touch, opens orders and exports', async ({ device, company }) => {
+  test('usage compares ranges, shows values on touch, opens orders and exports', async ({
+    device,
+    company,
+  }) => {
     const flyer = await company.addItem({ name: 'Club flyer', sku: 'FL-1', unitPrice: 5_000 });
-    for (const [days, item, qty] of [[40, company.poster, 8], [10, company.poster, 7], [2, flyer, 60]] as const) {
+    for (const [days, item, qty] of [
+      [40, company.poster, 8],
+      [10, company.poster, 7],
+      [2, flyer, 60],
+    ] as const) {
       company.now = Date.now() - days * DAY;
       await company.submit(company.rep, [[item, qty]]);
     }
-    const page = await device(company.admin, '/reports?from=nonsense', { hasTouch: true, timezoneId: 'Asia/Tokyo' });
+    const page = await device(company.admin, '/reports?from=nonsense', {
+      hasTouch: true,
+      timezoneId: 'Asia/Tokyo',
+    });
     await expect(card(page, 'Spend')).toContainText('$100.00Up 25% from $80.00');
     const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
     expect(violations).toEqual([]);
@@ -69,7 +101,10 @@ test.describe('reports', { tag: '@reports' }, () => {
     await expect(page.getByRole('heading', { name: 'Units by day' })).toBeVisible();
     expect(await exported(page)).toContain('Item,Spring poster,70.00,1,7,80.00,1,8');
     await button(page, 'See all by item').click();
-    await expect(region(page, 'Usage by item').getByRole('button')).toHaveText([/^Club flyer\$30.00New/, /^Spring poster\$70.00Down 13%/]);
+    await expect(region(page, 'Usage by item').getByRole('button')).toHaveText([
+      /^Club flyer\$30.00New/,
+      /^Spring poster\$70.00Down 13%/,
+    ]);
     expect(await exported(page)).toContain('Club flyer,30.00,1,60,0.00,0,0');
     await button(page, 'Back').click();
 
@@ -88,11 +123,21 @@ test.describe('reports', { tag: '@reports' }, () => {
     await expect(card(page, 'Spend')).toContainText('$150.00');
   });
 
-  test('tracking, budgets, stock and activity follow orders as they move', async ({ page, company }) => {
-    const banner = await company.addItem({ name: 'Roll-up banner', sku: 'BA-1', stockOnHand: 12, reorderPoint: 5 });
+  test('tracking, budgets, stock and activity follow orders as they move', async ({
+    page,
+    company,
+  }) => {
+    const banner = await company.addItem({
+      name: 'Roll-up banner',
+      sku: 'BA-1',
+      stockOnHand: 12,
+      reorderPoint: 5,
+    });
     await company.addItem({ name: 'Old sticker', sku: 'ST-1' });
     company.now = Date.now() - 6 * DAY;
-    const late = await company.submit(company.rep, [[banner, 8]], { neededBy: addDays(daysAgo(0), -2) });
+    const late = await company.submit(company.rep, [[banner, 8]], {
+      neededBy: addDays(daysAgo(0), -2),
+    });
     company.now = null;
     await company.submit(company.rep, [[company.poster, 5]]);
     const waiting = await company.submit(company.rep, [[company.poster, 20]]);
@@ -103,9 +148,17 @@ test.describe('reports', { tag: '@reports' }, () => {
     await expect(lateRow).toHaveAccessibleName(/Status: Approved.*days late.*Approved 6/);
     await company.advance(late.orderId, 'shipped');
     await expect(lateRow).toHaveAccessibleName(/Status: Shipped.*UPS · 1Z999AA10123451001/);
-    for (const [group, heading] of [['By location', '0042 · Harbour Street'], ['By department', 'North region']]) {
+    for (const [group, heading] of [
+      ['By location', '0042 · Harbour Street'],
+      ['By department', 'North region'],
+    ]) {
       await chip(page, group).click();
-      for (const [shown, count] of [['Late now', '1 order'], ['Open now', '3 orders'], ['Shipments', '1 shipment'], ['Orders', '3 orders']]) {
+      for (const [shown, count] of [
+        ['Late now', '1 order'],
+        ['Open now', '3 orders'],
+        ['Shipments', '1 shipment'],
+        ['Orders', '3 orders'],
+      ]) {
         await chip(page, shown).click();
         await expect(screen(page)).toContainText(heading + count);
       }
@@ -123,7 +176,9 @@ test.describe('reports', { tag: '@reports' }, () => {
     await chip(page, 'Stock').click();
     const items = region(page, 'Stock').getByRole('button');
     await card(page, 'Running out').click();
-    await expect(items).toHaveAccessibleName(/^Roll-up banner.*Free: 4 · Low stock.*Value: \$40.00.*Cover: 0.5 weeks/);
+    await expect(items).toHaveAccessibleName(
+      /^Roll-up banner.*Free: 4 · Low stock.*Value: \$40.00.*Cover: 0.5 weeks/,
+    );
     expect(await exported(page)).toContain('BA-1,Roll-up banner,4,0,40.00,8,0.5');
     await card(page, 'Nobody orders').click();
     await expect(items).toHaveText([/Old sticker/]);

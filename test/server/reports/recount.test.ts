@@ -11,10 +11,26 @@ import { transact } from '../../../functions/src/common/work';
 import { followOrder } from '../../../functions/src/reports/countOrders';
 import type { Company } from '../../support/company';
 import { inProcessCompany } from '../../support/inProcess';
-import { ordersWithDestinations, recount, reportOf, shipOneAndCloseTheRest, summaryOf } from './support';
+import {
+  ordersWithDestinations,
+  recount,
+  reportOf,
+  shipOneAndCloseTheRest,
+  summaryOf,
+} from './support';
 
 /** Month, quarter and year ends, a leap day, and the zones' clock changes. */
-const EDGES = ['2027-10-01', '2027-10-03', '2027-10-31', '2027-11-01', '2027-11-07', '2028-01-01', '2028-03-01', '2028-03-12', '2028-04-02'];
+const EDGES = [
+  '2027-10-01',
+  '2027-10-03',
+  '2027-10-31',
+  '2027-11-01',
+  '2027-11-07',
+  '2028-01-01',
+  '2028-03-01',
+  '2028-03-12',
+  '2028-04-02',
+];
 const ZONES = ['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'America/Santiago'];
 const FATES: (OrderStatus | 'credited')[][] = [
   [],
@@ -30,14 +46,20 @@ const placings = fc.record({
   edge: fc.constantFrom(...EDGES),
   halfHours: fc.integer({ min: -30, max: 30 }),
   who: fc.nat(2),
-  lines: fc.array(fc.tuple(fc.nat(2), fc.integer({ min: 2, max: 25 })), { minLength: 1, maxLength: 3 }),
+  lines: fc.array(fc.tuple(fc.nat(2), fc.integer({ min: 2, max: 25 })), {
+    minLength: 1,
+    maxLength: 3,
+  }),
   fate: fc.constantFrom(...FATES),
   /** Which events so far, counted from the newest, arrive after each step. */
   arrivals: fc.array(fc.nat(5), { maxLength: 2 }),
 });
 const ranges = fc
   .tuple(fc.constantFrom(...EDGES), fc.integer({ min: -25, max: 2 }), fc.nat(220))
-  .map(([edge, start, length]) => ({ from: addDays(edge, start), to: addDays(edge, start + length) }));
+  .map(([edge, start, length]) => ({
+    from: addDays(edge, start),
+    to: addDays(edge, start + length),
+  }));
 const histories = fc.record({
   timeZone: fc.constantFrom(...ZONES),
   orders: fc.array(placings, { minLength: 8, maxLength: 10 }),
@@ -71,7 +93,10 @@ async function live({ timeZone, orders }: History) {
   };
   for (const { edge, halfHours, who, lines, fate, arrivals } of orders) {
     company.now = Date.parse(edge) + halfHours * 30 * MINUTE;
-    const { orderId } = await company.submit(people[who], lines.map(([at, qty]) => [items[at], qty]));
+    const { orderId } = await company.submit(
+      people[who],
+      lines.map(([at, qty]) => [items[at], qty]),
+    );
     for (const step of fate) {
       company.now += 900 * MINUTE;
       if (step === 'credited') await shipOneAndCloseTheRest(company, orderId);
@@ -90,7 +115,10 @@ async function live({ timeZone, orders }: History) {
 
 async function expectRecount(company: Company, orders: any[], range: DayRange, timeZone: string) {
   const usage = await reportOf(company, range);
-  for (const [period, days] of [['current', range], ['previous', previousRange(range)]] as const) {
+  for (const [period, days] of [
+    ['current', range],
+    ['previous', previousRange(range)],
+  ] as const) {
     const { item, ...summary } = summaryOf(usage, period);
     const counts = mapValues(item, figures => ({ ...figures, spend: undefined }));
     expect({ ...summary, item: counts }).toEqual(recount(orders, days, timeZone));
@@ -108,13 +136,19 @@ test.concurrent.each(fc.sample(histories, 6))(
     const orders = await ordersWithDestinations(company);
     const days = orders.map(order => dayOf(order.createdAt, history.timeZone));
     const everything = { from: '2027-09-01', to: '2028-04-30' };
-    for (const range of [everything, ...history.asked, ...days.map(day => unitAround(day, 'day'))]) {
+    for (const range of [
+      everything,
+      ...history.asked,
+      ...days.map(day => unitAround(day, 'day')),
+    ]) {
       await expectRecount(company, orders, range, history.timeZone);
     }
 
     for (const { day, month, departmentId } of orders) {
       const department = departments.find(({ id }) => id === departmentId)!;
-      const budget = await transact(company.context, null, work => readBudgetUse(work, department, month));
+      const budget = await transact(company.context, null, work =>
+        readBudgetUse(work, department, month),
+      );
       const usage = await reportOf(company, unitAround(day, department.budgetPeriod));
       expect(summaryOf(usage).department[departmentId]?.spend ?? 0).toBe(budget.spent);
     }

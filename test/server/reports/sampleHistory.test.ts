@@ -12,7 +12,12 @@ import { ordersWithDestinations, recount, reportOf } from './support';
 test('the sample year agrees with reports, budgets and numbering, and sets off nothing', async () => {
   const sample = await inProcessCompany();
   const { rep, poster } = sample;
-  await seedHistory({ company: { ...ALDER, orders: [] }, sample, people: { rep }, items: [poster] });
+  await seedHistory({
+    company: { ...ALDER, orders: [] },
+    sample,
+    people: { rep },
+    items: [poster],
+  });
   expect([...(await sample.all('activity')), ...(await sample.all('lightTurns'))]).toEqual([]);
 
   const orders = sortBy(await ordersWithDestinations(sample), 'createdAt');

@@ -4,6 +4,11 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import type { DayRange } from '../../../domain/reports/range';
 import { usageBooks, usageOf, type Usage } from '../../../domain/reports/usage';
+import { lineAmount } from '../../../domain/money/amounts';
+import { addShipmentCall } from '../../../domain/shipments/contracts';
+import { leftToShip } from '../../../domain/shipments/shipment';
+import { transact } from '../../../functions/src/common/work';
+import { readOrder, recordOnOrder, writeOrder } from '../../../functions/src/orders/orderStore';
 import type { Company } from '../../support/company';
 
 /** The report as the app works it out, from only the books that the app would read. */
@@ -70,4 +75,25 @@ export function recount(orders: any[], { from, to }: DayRange, timeZone: string)
     location: mapValues(groupBy(places, 'id'), total),
     item: mapValues(groupBy(lines, 'id'), total),
   };
+}
+
+/** Ships one unit of an approved order, then closes and credits what is left. */
+export async function shipOneAndCloseTheRest(company: Company, orderId: string) {
+  const { lines, locationId } = await company.advance(orderId, 'inProduction');
+  await company.call(company.admin, addShipmentCall, {
+    orderId,
+    locationId: locationId!,
+    carrier: 'UPS',
+    trackingNumber: '1Z',
+    quantities: { [lines[0].id]: 1 },
+  });
+  await transact(company.context, company.admin, async work => {
+    const order = await readOrder(work, orderId);
+    const ref = company.org.destinationsOf(orderId).doc(locationId!);
+    const closed = leftToShip((await work.tx.get(ref)).data()!);
+    const credited = order.subtotal - lineAmount(1, lines[0].unitPrice, order.currency);
+    work.tx.update(ref, { closed, credited });
+    recordOnOrder(work, order, { type: 'order.restClosed', title: 'The rest was closed' });
+    writeOrder(work, order, { ...order, credited, openDestinations: 0 });
+  });
 }

@@ -22,7 +22,8 @@ const MARCH = unitAround(DAY, 'month');
 async function companyInMarch() {
   const company = await inProcessCompany({ department: { budgetAmount: null } });
   company.now = Date.parse(`${DAY}T15:00Z`);
-  const place = async (qty: number) => (await company.submit(company.rep, [[company.poster, qty]])).orderId;
+  const place = async (qty: number) =>
+    (await company.submit(company.rep, [[company.poster, qty]])).orderId;
   return { company, place, figures: async () => (await reportOf(company, MARCH)).current };
 }
 
@@ -103,10 +104,12 @@ test('each destination of one order gets its own share', async () => {
 test('20,000 items and 5,000 locations fit in small pages, of which an order touches few', async () => {
   const { company, place } = await companyInMarch();
   const keys = times(25_000, at => rowKey(at < 20_000 ? 'item' : 'location', randomUUID()));
-  for (const some of chunk(keys, 5_000)) {
+  for (const some of chunk(keys.sort(), 5_000)) {
     const totals = some.map((key): TotalRow => [key, 1_234_567, 12, 34_500]);
     const names = some.map((key): NameRow => [key, '春のポスター'.repeat(5), 0]);
-    await commitWithoutLocks(company.org, batch => addToBooks(batch, company.org, [{ day: DAY, totals, names }]));
+    await commitWithoutLocks(company.org, batch =>
+      addToBooks(batch, company.org, [{ day: DAY, totals, names }]),
+    );
   }
   const orderId = await place(5);
   const cost = await countDocuments(() => countOrders(company.org, [orderId]));
@@ -134,12 +137,21 @@ test('the operator’s command repairs wrong, stray and missing totals', async (
   await pages.doc('2027-03_stray').set({ book: '2027-03', rowsJson: '[["item:gone",5,1,1]]' });
   await pages.doc('2027-04-02').set({ book: '2027-04-02', rowsJson: '[["day:2027-04-02",5,1,1]]' });
   await sharesOf(company.org).doc(ids[0]).delete();
-  await sharesOf(company.org).doc(ids[1]).update({ rowsJson: `[["day:${DAY}",7,7,7]]` });
+  await sharesOf(company.org)
+    .doc(ids[1])
+    .update({ rowsJson: `[["day:${DAY}",7,7,7]]` });
 
   const env = { ...process.env, GCLOUD_PROJECT: QUIET_PROJECT };
-  const rebuild = (id: string) => promisify(execFile)('npm', ['run', '-s', 'reports:rebuild', '--', id], { env });
-  const [done, refused] = await Promise.all([rebuild(company.id), rebuild('nobody').catch(error => error)]);
+  const rebuild = (id: string) =>
+    promisify(execFile)('npm', ['run', '-s', 'reports:rebuild', '--', id], { env });
+  const [done, refused] = await Promise.all([
+    rebuild(company.id),
+    rebuild('nobody').catch(error => error),
+  ]);
   expect(done.stdout).toBe('Rebuilt the reports of Fernhill Stores from 2 orders.\n');
-  expect(refused).toMatchObject({ code: 1, stderr: expect.stringContaining('That organisation does not exist') });
+  expect(refused).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('That organisation does not exist'),
+  });
   expect(await reportOf(company, spring)).toEqual(right);
 });

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { paceOf } from '../../../domain/reports/pace';
-import { booksFor, cutInto, lastDays, presetRange, previousRange, rangeProblem, unitAround } from '../../../domain/reports/range';
+import {
+  booksFor,
+  cutInto,
+  lastDays,
+  presetRange,
+  previousRange,
+  rangeProblem,
+  unitAround,
+} from '../../../domain/reports/range';
 import { stockCoverOf } from '../../../domain/reports/stockCover';
 import { latestNames } from '../../../domain/reports/totals';
 import { daysInState, daysLate, OPEN_STATUSES } from '../../../domain/reports/tracking';
@@ -35,13 +43,18 @@ describe('ranges', () => {
     const february = presetRange('lastMonth', '2028-03-31');
     expect(february).toEqual({ from: '2028-02-01', to: '2028-02-29' });
     expect(previousRange(february)).toEqual({ from: '2028-01-01', to: '2028-01-31' });
-    expect(previousRange(presetRange('last30', '2027-01-07'))).toEqual({ from: '2026-11-09', to: '2026-12-08' });
+    expect(previousRange(presetRange('last30', '2027-01-07'))).toEqual({
+      from: '2026-11-09',
+      to: '2026-12-08',
+    });
     expect(presetRange('last12Months', '2027-01-07').from).toBe('2026-01-08');
     expect(presetRange('thisQuarter', '2027-05-20').from).toBe('2027-04-01');
   });
 
   test('a backward or overlong range is named as such', () => {
-    expect(rangeProblem({ from: '2027-01-02', to: '2027-01-01' })).toBe('This is before the first day');
+    expect(rangeProblem({ from: '2027-01-02', to: '2027-01-01' })).toBe(
+      'This is before the first day',
+    );
     expect(rangeProblem({ from: '2027-01-01', to: '2028-12-31' })).toBeNull();
     expect(rangeProblem({ from: '2027-01-01', to: '2029-01-01' })).toBe('Choose at most two years');
   });
@@ -54,8 +67,12 @@ describe('ranges', () => {
 });
 
 test('a name from an older order does not replace a newer one', () => {
-  expect(latestNames([['item:a', 'New', 2]], [['item:a', 'Old', 1]])).toEqual([['item:a', 'New', 2]]);
-  expect(latestNames([['item:a', 'Old', 1]], [['item:a', 'New', 2]])).toEqual([['item:a', 'New', 2]]);
+  expect(latestNames([['item:a', 'New', 2]], [['item:a', 'Old', 1]])).toEqual([
+    ['item:a', 'New', 2],
+  ]);
+  expect(latestNames([['item:a', 'Old', 1]], [['item:a', 'New', 2]])).toEqual([
+    ['item:a', 'New', 2],
+  ]);
 });
 
 describe('tracking', () => {
@@ -72,7 +89,9 @@ describe('tracking', () => {
     expect(daysLate(order, at, 'America/New_York')).toBe(0);
     expect(daysLate(order, at, 'Europe/London')).toBe(1);
     expect(daysLate({ ...order, status: 'cancelled' }, at, 'UTC')).toBe(0);
-    expect(daysLate({ ...order, status: 'delivered', statusAt: { delivered: at } }, at + 9 * DAY, 'UTC')).toBe(1);
+    expect(
+      daysLate({ ...order, status: 'delivered', statusAt: { delivered: at } }, at + 9 * DAY, 'UTC'),
+    ).toBe(1);
   });
 });
 
@@ -90,13 +109,34 @@ test.each([
 });
 
 test('cover is free stock over weekly use, in the weeks that the organisation has existed', () => {
-  const item = (id, more = {}): any => ({ id, stocked: true, stockOnHand: 60, reserved: 40, shortfall: 0, unitPrice: 350, ...more });
+  const item = (id, more = {}): any => ({
+    id,
+    stocked: true,
+    stockOnHand: 60,
+    reserved: 40,
+    shortfall: 0,
+    unitPrice: 350,
+    ...more,
+  });
   const items = [item('idle'), item('slow'), item('fast'), item('made', { stocked: false })];
   const recent = new Map(
-    Object.entries({ slow: 12, fast: 240, made: 12 }).map(([id, units]) => [`item:${id}`, { spend: 0, orders: 1, units }]),
+    Object.entries({ slow: 12, fast: 240, made: 12 }).map(([id, units]) => [
+      `item:${id}`,
+      { spend: 0, orders: 1, units },
+    ]),
   );
   const covers = (since: string) =>
-    stockCoverOf(items, recent, { createdAt: Date.parse(since), timeZone: 'UTC', currency: 'USD' }, '2027-04-14').map(({ id, weeks, value }) => [id, weeks, value]);
-  expect(covers('2026-01-01')).toEqual([['fast', 3, 3_50], ['slow', 60, 3_50], ['idle', null, 3_50], ['made', null, 0]]);
+    stockCoverOf(
+      items,
+      recent,
+      { createdAt: Date.parse(since), timeZone: 'UTC', currency: 'USD' },
+      '2027-04-14',
+    ).map(({ id, weeks, value }) => [id, weeks, value]);
+  expect(covers('2026-01-01')).toEqual([
+    ['fast', 3, 3_50],
+    ['slow', 60, 3_50],
+    ['idle', null, 3_50],
+    ['made', null, 0],
+  ]);
   expect(covers('2027-04-01')[0]).toEqual(['fast', 0.5, 3_50]);
 });

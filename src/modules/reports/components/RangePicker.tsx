@@ -30,10 +30,11 @@ import { USUAL_PRESET, type RangeChoice } from '../services/reportParams';
 interface Props {
   range: DayRange;
   preset?: Preset;
+  onClose: () => void;
 }
 
-function RangeDialog(props: Props & { onClose: () => void }): ReactElement {
-  const { range, preset = USUAL_PRESET, onClose } = props;
+/** Keeps its choice in the screen's parameters. */
+export function RangeDialog({ range, preset = USUAL_PRESET, onClose }: Props): ReactElement {
   const { setParams } = useScreens();
   const { timeZone } = useMembership().organisation;
   const today = useToday();
@@ -85,23 +86,18 @@ function RangeDialog(props: Props & { onClose: () => void }): ReactElement {
   );
 }
 
-/** Keeps its choice in the screen's parameters. */
-export function RangePicker({ range, preset }: Props): ReactElement {
+export function RangeButton(props: { range: DayRange; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const [choosing, setChoosing] = useState(false);
-  const shown = formatRange(range);
+  const shown = formatRange(props.range);
   return (
-    <>
-      <Tap aria-label={`Dates, ${shown}`} onPress={() => setChoosing(true)} style={styles.button}>
-        <Calendar size={20} color={theme.text} />
-        <Txt numberOfLines={1} style={styles.dates}>
-          {shown}
-        </Txt>
-        <ChevronDown size={18} color={theme.text} />
-      </Tap>
-      {choosing && <RangeDialog range={range} preset={preset} onClose={() => setChoosing(false)} />}
-    </>
+    <Tap aria-label={`Dates, ${shown}`} onPress={props.onPress} style={styles.button}>
+      <Calendar size={20} color={theme.text} />
+      <Txt numberOfLines={1} style={styles.dates}>
+        {shown}
+      </Txt>
+      <ChevronDown size={18} color={theme.text} />
+    </Tap>
   );
 }
 

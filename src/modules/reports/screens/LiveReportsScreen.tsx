@@ -1,10 +1,11 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useOnline } from '../../../common/api/connection';
+import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Chips, optionsOf, Page, Pill } from '../../../common/ui';
 import { ActivityExport, ActivityView } from '../components/ActivityView';
 import { BudgetsExport, BudgetsView } from '../components/BudgetsView';
-import { RangePicker } from '../components/RangePicker';
+import { RangeButton, RangeDialog } from '../components/RangePicker';
 import { StockExport, StockView } from '../components/StockView';
 import { TrackingExport, TrackingView } from '../components/TrackingView';
 import { UsageExport, UsageView } from '../components/UsageView';
@@ -15,7 +16,6 @@ import {
   type ReportParams,
   type ViewProps,
 } from '../services/reportParams';
-import { useLayout } from '../../../common/hooks/useLayout';
 
 const VIEWS: Record<ReportParams['view'], Record<'Body' | 'Export', ComponentType<ViewProps>>> = {
   usage: { Body: UsageView, Export: UsageExport },
@@ -36,8 +36,11 @@ export function LiveReportsScreen(given: ScreenParams['Reports']): ReactElement 
   const range = useRange(params);
   const { setParams } = useScreens();
   const { narrow } = useLayout();
+  const [choosing, setChoosing] = useState(false);
   const { Body, Export } = VIEWS[params.view];
-  const dates = followsDates(params) && <RangePicker range={range} preset={params.preset} />;
+  const dates = followsDates(params) && (
+    <RangeButton range={range} onPress={() => setChoosing(true)} />
+  );
   return (
     <Page
       title="Reports"
@@ -58,6 +61,9 @@ export function LiveReportsScreen(given: ScreenParams['Reports']): ReactElement 
       />
       {narrow && dates}
       <Body {...params} range={range} />
+      {choosing && (
+        <RangeDialog range={range} preset={params.preset} onClose={() => setChoosing(false)} />
+      )}
     </Page>
   );
 }
