@@ -132,3 +132,5 @@ export function deliveredBy(
   };
   return { order, destination: { ...destination, shipped: destination.quantities }, shipment };
 }
+
+export type PastOrder = ReturnType<typeof deliveredBy>;

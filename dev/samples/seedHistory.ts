@@ -1,5 +1,3 @@
-import chunk from 'lodash/chunk';
-import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
@@ -11,23 +9,15 @@ import type { Order } from '../../domain/orders/order';
 import { holds, lengthOf, unitAround } from '../../domain/reports/range';
 import { addDays, dayOf, startOfDay } from '../../domain/time/calendar';
 import { DAY, HOUR } from '../../domain/time/durations';
-import { addToMonth } from '../../functions/src/budgets/monthSpend';
 import { rowsOf } from '../../functions/src/common/documents';
-import { transact } from '../../functions/src/common/work';
-import { commitWithoutLocks } from '../../functions/src/reports/optimistic';
-import { postShares, sharesOf, type Standing } from '../../functions/src/reports/postShares';
-import { deliveredBy, draftedAt, seededChance, type Chance } from './pastOrder';
-import type { SampleOrg } from './SampleOrg';
+import { deliveredBy, draftedAt, seededChance, type Chance, type PastOrder } from './pastOrder';
 import type { SeededCompany } from './SeededCompany';
+import { nextOrderNumber, storeHistory } from './storeHistory';
 
-type PastOrder = ReturnType<typeof deliveredBy>;
-
-const FIRST_NUMBER = 1001;
 /** Every past order has arrived, so none is younger than this. */
 const QUICKEST_DELIVERY = 2 * DAY;
 /** Orders on a working day, by month: spring, summer and the holidays are busy. */
 const SEASON = [1.8, 1.3, 2.2, 2.5, 2.1, 1.7, 1.4, 1.9, 2.1, 1.7, 2.7, 3];
-const ORDERS_PER_COMMIT = 100;
 
 function orderTimes(since: number, until: number, timeZone: string, chance: Chance) {
   const instants: number[] = [];
@@ -61,27 +51,6 @@ function allowance({ company, people }: SeededCompany, department: Department, d
   return (0.85 * department.budgetAmount - 1.2 * toCome) * elapsed;
 }
 
-async function store({ org, context }: SampleOrg, history: PastOrder[]) {
-  for (const some of chunk(history, ORDERS_PER_COMMIT)) {
-    await commitWithoutLocks(org, async batch => {
-      const posted = await context.db.getAll(...some.map(past => sharesOf(org).doc(past.order.id)));
-      const standings = some.map(({ order, destination, shipment }, index) => {
-        batch.set(org.orders.doc(order.id), order);
-        batch.set(org.destinationsOf(order.id).doc(destination.id), destination);
-        batch.set(org.shipments.doc(shipment.id), shipment);
-        return { order, destinations: [destination], posted: posted[index] as Standing['posted'] };
-      });
-      await postShares(batch, org, standings);
-    });
-  }
-  const orders = history.map(past => past.order);
-  await transact(context, null, work => {
-    for (const group of Object.values(groupBy(orders, each => [each.departmentId, each.month]))) {
-      addToMonth(work, group[0].departmentId, group[0].month, { spent: sumBy(group, 'total') });
-    }
-  });
-}
-
 /**
  * Fills the time from `since` to the sample's clock with delivered orders. They are written
  * directly and without activity records, so they set off no triggers and no email.
@@ -92,10 +61,9 @@ export async function seedHistory(seeded: SeededCompany, since = Date.now() - 36
   const until = Math.min(sample.context.clock.now(), Date.now() - QUICKEST_DELIVERY);
   if (until <= since) return;
 
-  const counter = org.collection<{ next: number }>('counters').doc('orders');
-  const [orgDoc, counted, departments, locations, catalog] = await Promise.all([
+  const [orgDoc, firstNumber, departments, locations, catalog] = await Promise.all([
     org.ref.get(),
-    counter.get(),
+    nextOrderNumber(org),
     org.departments.get().then(rowsOf),
     org.locations.get().then(rowsOf),
     org.items.orderBy('sku').get().then(rowsOf),
@@ -115,13 +83,13 @@ export async function seedHistory(seeded: SeededCompany, since = Date.now() - 36
   const orderers = Object.values(people).filter(user => user.role !== 'approver');
   const chance = seededChance(Math.round((Date.now() - since) / DAY));
   const history: PastOrder[] = [];
-  let number = counted.data()?.next ?? FIRST_NUMBER;
 
   for (const at of orderTimes(since, until, organisation.timeZone, chance)) {
     const user = chance.pick(orderers);
     const department = departments.find(({ id }) => id === user.departmentId)!;
     const location = chance.pick(locations.filter(each => canShipTo(user, each)));
     const basket = basketOf(items, chance);
+    const number = firstNumber + history.length;
     const drafted = draftedAt({ organisation, user, department, location, basket, number, at });
     const { day, total } = drafted.order;
     const period = unitAround(day, department.budgetPeriod);
@@ -134,10 +102,8 @@ export async function seedHistory(seeded: SeededCompany, since = Date.now() - 36
     const arrival = Math.min(at + Math.round(chance.between(3, 9) * DAY), Date.now() - HOUR);
     history.push(deliveredBy(arrival, drafted, department, chance));
     spent.push(drafted.order);
-    number++;
   }
 
-  await store(sample, history);
-  await counter.set({ next: number });
+  if (history.length > 0) await storeHistory(sample.context, organisation, history);
   if (since < organisation.createdAt) await org.ref.update({ createdAt: since });
 }

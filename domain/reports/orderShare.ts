@@ -31,8 +31,8 @@ function apportion(amount: Amount, weights: number[]): Amount[] {
   });
 }
 
-function unitsKept({ quantities, closed }: Destination, lineId: string): number {
-  return unitsOf(quantities, lineId) - unitsOf(closed, lineId);
+function unitsKept({ quantities, creditedUnits }: Destination, lineId: string): number {
+  return unitsOf(quantities, lineId) - unitsOf(creditedUnits, lineId);
 }
 
 /** Items carry shipping and tax in proportion to their goods, so they add up to the spend too. */

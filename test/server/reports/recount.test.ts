@@ -11,13 +11,7 @@ import { transact } from '../../../functions/src/common/work';
 import { followOrder } from '../../../functions/src/reports/countOrders';
 import type { Company } from '../../support/company';
 import { inProcessCompany } from '../../support/inProcess';
-import {
-  ordersWithDestinations,
-  recount,
-  reportOf,
-  shipOneAndCloseTheRest,
-  summaryOf,
-} from './support';
+import { ordersWithDestinations, recount, reportOf, creditMostOfALine, summaryOf } from './support';
 
 /** Month, quarter and year ends, a leap day, and the zones' clock changes. */
 const EDGES = [
@@ -99,7 +93,7 @@ async function live({ timeZone, orders }: History) {
     );
     for (const step of fate) {
       company.now += 900 * MINUTE;
-      if (step === 'credited') await shipOneAndCloseTheRest(company, orderId);
+      if (step === 'credited') await creditMostOfALine(company, orderId);
       else await company.advance(orderId, step);
       const soFar = await newestFirst();
       for (const event of arrivals.map(back => soFar[back % soFar.length])) {

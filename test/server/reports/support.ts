@@ -4,11 +4,9 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import type { DayRange } from '../../../domain/reports/range';
 import { usageBooks, usageOf, type Usage } from '../../../domain/reports/usage';
-import { lineAmount } from '../../../domain/money/amounts';
-import { addShipmentCall } from '../../../domain/shipments/contracts';
-import { leftToShip } from '../../../domain/shipments/shipment';
 import { transact } from '../../../functions/src/common/work';
-import { readOrder, recordOnOrder, writeOrder } from '../../../functions/src/orders/orderStore';
+import { creditOrder } from '../../../functions/src/invoices/creditOrder';
+import { readOrder, recordOnOrder } from '../../../functions/src/orders/orderStore';
 import type { Company } from '../../support/company';
 
 /** The report as the app works it out, from only the books that the app would read. */
@@ -42,7 +40,8 @@ export function recount(orders: any[], { from, to }: DayRange, timeZone: string)
     const spending = ['approved', 'inProduction', 'shipped', 'delivered'].includes(status);
     return spending && from <= day && day <= to;
   });
-  const unitsTo = (to: any) => sum(Object.values(to.quantities)) - sum(Object.values(to.closed));
+  const unitsTo = (to: any) =>
+    sum(Object.values(to.quantities)) - sum(Object.values(to.creditedUnits));
   const total = (parts: any[]) => ({
     spend: sumBy(parts, 'spend'),
     orders: new Set(parts.map(part => part.order)).size,
@@ -66,7 +65,7 @@ export function recount(orders: any[], { from, to }: DayRange, timeZone: string)
     order.lines.map((line: any) => ({
       order,
       id: line.itemId,
-      units: line.qty - sumBy(order.destinations, (to: any) => to.closed[line.id] ?? 0),
+      units: line.qty - sumBy(order.destinations, (to: any) => to.creditedUnits[line.id] ?? 0),
     })),
   );
   return {
@@ -77,23 +76,15 @@ export function recount(orders: any[], { from, to }: DayRange, timeZone: string)
   };
 }
 
-/** Ships one unit of an approved order, then closes and credits what is left. */
-export async function shipOneAndCloseTheRest(company: Company, orderId: string) {
+/** Takes an approved order into production, and credits all but one unit of its first line. */
+export async function creditMostOfALine(company: Company, orderId: string) {
   const { lines, locationId } = await company.advance(orderId, 'inProduction');
-  await company.call(company.admin, addShipmentCall, {
-    orderId,
-    locationId: locationId!,
-    carrier: 'UPS',
-    trackingNumber: '1Z',
-    quantities: { [lines[0].id]: 1 },
-  });
   await transact(company.context, company.admin, async work => {
     const order = await readOrder(work, orderId);
     const ref = company.org.destinationsOf(orderId).doc(locationId!);
-    const closed = leftToShip((await work.tx.get(ref)).data()!);
-    const credited = order.subtotal - lineAmount(1, lines[0].unitPrice, order.currency);
-    work.tx.update(ref, { closed, credited });
+    const destination = (await work.tx.get(ref)).data()!;
+    const quantities = { [lines[0].id]: lines[0].qty - 1 };
     recordOnOrder(work, order, { type: 'order.restClosed', title: 'The rest was closed' });
-    writeOrder(work, order, { ...order, credited, openDestinations: 0 });
+    creditOrder(work, { order, destination, quantities, reason: 'Out of stock' });
   });
 }

@@ -14,7 +14,7 @@ import { commitWithoutLocks } from '../../../functions/src/reports/optimistic';
 import { addToBooks, sharesOf } from '../../../functions/src/reports/postShares';
 import { rebuildTotals } from '../../../functions/src/reports/rebuildTotals';
 import { inProcessCompany, QUIET_PROJECT } from '../../support/inProcess';
-import { reportOf, shipOneAndCloseTheRest, summaryOf } from './support';
+import { reportOf, creditMostOfALine, summaryOf } from './support';
 
 const DAY = '2027-03-10';
 const MARCH = unitAround(DAY, 'month');
@@ -38,12 +38,12 @@ test('an order counts once approved, once only, less its credits, and not when c
   expect(await figures()).toEqual({ spend: 380_00, orders: 2, units: 38 });
 
   await company.advance(small, 'cancelled');
-  await shipOneAndCloseTheRest(company, large);
+  await creditMostOfALine(company, large);
   await company.settle({ times: 2 });
   expect(await figures()).toEqual({ spend: 10_00, orders: 1, units: 1 });
 
-  const shipped = (await company.all('activity')).find(({ type }) => type === 'order.shipped');
-  const cost = await countDocuments(() => followOrder(company.context, shipped));
+  const produced = (await company.all('activity')).find(({ type }) => type === 'order.inProduction');
+  const cost = await countDocuments(() => followOrder(company.context, produced));
   expect(cost).toEqual({ reads: 2, writes: 0 });
 });
 
@@ -86,7 +86,7 @@ test('each destination of one order gets its own share', async () => {
     ...whole,
     id: 'mill',
     quantities: { [line]: 6 },
-    closed: { [line]: 2 },
+    creditedUnits: { [line]: 2 },
     value: 60_00,
     credited: 20_00,
   });
