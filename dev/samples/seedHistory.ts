@@ -55,7 +55,7 @@ function allowance({ company, people }: SeededCompany, department: Department, d
  * Fills the time from `since` to the sample's clock with delivered orders. They are written
  * directly and without activity records, so they set off no triggers and no email.
  */
-export async function seedHistory(seeded: SeededCompany, since = Date.now() - 366 * DAY) {
+export async function seedHistory(seeded: SeededCompany, since = Date.now() - 364 * DAY) {
   const { sample, people } = seeded;
   const { org } = sample;
   const until = Math.min(sample.context.clock.now(), Date.now() - QUICKEST_DELIVERY);

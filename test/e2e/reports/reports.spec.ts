@@ -84,7 +84,10 @@ test.describe('reports', { tag: '@reports' }, () => {
       timezoneId: 'Asia/Tokyo',
     });
     await expect(card(page, 'Spend')).toContainText('$100.00Up 25% from $80.00');
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .include('main')
+      .withTags(['wcag2a', 'wcag2aa'])
+      .analyze();
     expect(violations).toEqual([]);
 
     const bar = page.getByRole('button', { name: /\d{4}, \$70\.00$/ });

@@ -42,7 +42,9 @@ test('an order counts once approved, once only, less its credits, and not when c
   await company.settle({ times: 2 });
   expect(await figures()).toEqual({ spend: 10_00, orders: 1, units: 1 });
 
-  const produced = (await company.all('activity')).find(({ type }) => type === 'order.inProduction');
+  const produced = (await company.all('activity')).find(
+    ({ type }) => type === 'order.inProduction',
+  );
   const cost = await countDocuments(() => followOrder(company.context, produced));
   expect(cost).toEqual({ reads: 2, writes: 0 });
 });

@@ -26,7 +26,7 @@ interface Props {
   formatValue: (value: number) => string;
 }
 
-const HEIGHT = 190;
+const HEIGHT = 200;
 const TOP = 10;
 const BASELINE = HEIGHT - 24;
 const TICK_COUNT = 3;
@@ -99,7 +99,7 @@ function Plot({
         {bars.map((bar, index) => (
           <G key={bar.title}>
             <G opacity={touched && touched !== bar ? 0.45 : 1}>
-              {column(bar, bar.previous, -barWidth * 0.22, theme.fieldBorder)}
+              {column(bar, bar.previous, -barWidth * 0.22, theme.border)}
               {column(bar, bar.value, 0, bar.running ? theme.accent : theme.brandText)}
             </G>
             {index % labelEvery === 0 && (

@@ -60,7 +60,7 @@ export function UsageOverTime({
         {bars.some(bar => bar.running) && (
           <Key colour={theme.accent} label={RUNNING_NAMES[grain]} />
         )}
-        <Key colour={theme.fieldBorder} label={`Previous: ${formatRange(usage.previousRange)}`} />
+        <Key colour={theme.border} label={`Previous: ${formatRange(usage.previousRange)}`} />
       </Row>
       <ColumnChart
         bars={bars}

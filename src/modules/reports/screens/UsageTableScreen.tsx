@@ -21,7 +21,7 @@ import { useRange, useUsage } from '../hooks/useReports';
 import { changeWords, formatMeasure } from '../services/figureWords';
 import { reportParamsSchema } from '../services/reportParams';
 
-function usageColumns(by: Dimension, currency: string): TableColumn<UsageRow>[] {
+function usageColumns(by: Dimension, currency: string, compared: boolean): TableColumn<UsageRow>[] {
   return [
     { title: DIMENSION_NAMES[by], weight: 5, cell: row => ({ text: row.name }) },
     ...MEASURES.map(measure => ({
@@ -30,7 +30,7 @@ function usageColumns(by: Dimension, currency: string): TableColumn<UsageRow>[] 
       figures: true,
       cell: (row: UsageRow) => ({
         text: formatMeasure(measureOf(row.current, measure), measure, currency),
-        note: changeWords(row, measure),
+        note: compared ? changeWords(row, measure) : undefined,
       }),
     })),
   ];
@@ -50,13 +50,14 @@ export function UsageTableScreen(given: ScreenParams['UsageTable']): ReactElemen
     () => all && rankedBy(all, measure).map(row => ({ ...row, folded: fold(row.name) })),
     [all, measure],
   );
+  const compared = Boolean(usage.data?.previous.orders);
   const wanted = fold(search);
   const rows = ranked?.filter(row => row.folded.includes(wanted));
 
   return (
     <Page
       title={`Usage by ${by}`}
-      subtitle={`${formatRange(range)}, against the period before`}
+      subtitle={formatRange(range) + (compared ? ', against the period before' : '')}
       back
       actions={
         <ExportOnceLoaded
@@ -71,7 +72,7 @@ export function UsageTableScreen(given: ScreenParams['UsageTable']): ReactElemen
           <FigureTable
             label={`Usage by ${by}`}
             rows={shown}
-            columns={usageColumns(by, organisation.currency)}
+            columns={usageColumns(by, organisation.currency, compared)}
             onPress={({ id, name }) => open('OrdersBehind', { ...range, by, id, name })}
             empty={wanted ? <NoMatches onClear={() => setSearch('')} /> : <NothingOrdered />}
           />
