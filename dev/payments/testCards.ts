@@ -14,6 +14,11 @@ export function testToken(card: TestCard, lastFour = TEST_CARDS[card].slice(-4))
   return `test_${card}_${lastFour}_${Math.random().toString(36).slice(2)}`;
 }
 
+/** The payment fields of an order that is paid with a test card. */
+export function byCard(card: TestCard) {
+  return { paymentMethod: 'card' as const, cardToken: testToken(card) };
+}
+
 export function readTestToken(token: string) {
   const [, card, lastFour] = token.split('_');
   return { card: (Object.hasOwn(TEST_CARDS, card) ? card : 'decline') as TestCard, lastFour };

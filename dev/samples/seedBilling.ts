@@ -2,7 +2,7 @@ import { saveBillingCall } from '../../domain/invoices/contracts';
 import { saveCostCentreCall } from '../../domain/payments/contracts';
 import { PAYMENT_METHODS } from '../../domain/payments/paymentMethod';
 import { DAY } from '../../domain/time/durations';
-import { testToken, type TestCard } from '../payments/testCards';
+import { byCard } from '../payments/testCards';
 import { advanceOrder } from './advanceOrder';
 import type { Wanted } from './SampleOrg';
 import type { SeededCompany } from './SeededCompany';
@@ -51,7 +51,6 @@ export async function seedBilling(seeded: SeededCompany) {
     sample.now = Date.now() - daysAgo * DAY;
     return sample.submit(people.rep, wanted, payment);
   };
-  const byCard = (card: TestCard) => ({ paymentMethod: 'card', cardToken: testToken(card) });
 
   const charged = await submit(28, { paymentMethod: 'costCentre', costCentreId });
   await advanceOrder(sample, people.admin, charged.orderId, 'delivered');
