@@ -1,13 +1,17 @@
 import type { Amount } from '../money/amounts';
 import { formatDay } from '../time/format';
 import { dotted } from '../words';
-import type { Invoice } from './invoice';
+import type { CreditNote, Invoice } from './invoice';
 
 export interface StatementRow {
   title: string;
   detail: string;
   /** Its effect on the balance. */
   change: Amount;
+}
+
+export function creditRow({ number, issuedDay, reason, amount }: CreditNote): StatementRow {
+  return { title: `Credit note ${number}`, detail: dotted(formatDay(issuedDay), reason), change: -amount };
 }
 
 export function transferRows({ transfers }: Invoice): StatementRow[] {

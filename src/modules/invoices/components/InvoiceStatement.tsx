@@ -2,10 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CreditNote, Invoice } from '../../../../domain/invoices/invoice';
-import { balanceLabel, transferRows } from '../../../../domain/invoices/statement';
+import { balanceLabel, creditRow, transferRows } from '../../../../domain/invoices/statement';
 import { formatAmount } from '../../../../domain/money/format';
-import { formatDay } from '../../../../domain/time/format';
-import { dotted } from '../../../../domain/words';
 import { ListRow, Loaded, Txt } from '../../../common/ui';
 import { useTheme } from '../../../theme';
 import { useCreditNotes } from '../hooks/useInvoices';
@@ -21,8 +19,8 @@ function CreditNoteRows({ orderId }: { orderId: string }): ReactElement {
           notes.map(note => (
             <ListRow
               key={note.id}
-              title={`Credit note ${note.number}`}
-              subtitle={dotted(formatDay(note.issuedDay), note.reason)}
+              title={creditRow(note).title}
+              subtitle={creditRow(note).detail}
               after={
                 <>
                   <FileText size={20} color={theme.brandText} />
@@ -36,7 +34,7 @@ function CreditNoteRows({ orderId }: { orderId: string }): ReactElement {
       </Loaded>
       {opened && (
         <PdfDialog
-          title={`Credit note ${opened.number}`}
+          title={creditRow(opened).title}
           request={{ kind: 'creditNote', id: opened.id }}
           onClose={() => setOpened(null)}
         />

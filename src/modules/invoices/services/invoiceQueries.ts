@@ -5,9 +5,10 @@ import {
   where,
   type CollectionReference,
   type Query,
-  type QueryConstraint,
 } from 'firebase/firestore';
 import compact from 'lodash/compact';
+import get from 'lodash/get';
+import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import {
   BILLING_SETTINGS_ID,
@@ -32,36 +33,45 @@ function readableBy<T>(user: User, records: CollectionReference<T>): Query<T> {
   return user.role === 'admin' ? records : query(records, where('userId', '==', user.id));
 }
 
-function withStatus(status: NonNullable<InvoiceFilters['status']>): QueryConstraint {
-  if (status === 'refundDue') return where('refundDue', '==', true);
-  return where('status', '==', status === 'overdue' ? 'unpaid' : status);
+/** The fields that an invoice must have to pass these filters. */
+function wantedValues({ status, departmentId, costCentreId }: InvoiceFilters): [string, unknown][] {
+  const state =
+    status === 'refundDue' ? { refundDue: true } : { status: status === 'overdue' ? 'unpaid' : status };
+  const wanted = { ...state, departmentId, 'costCentre.id': costCentreId };
+  return Object.entries(wanted).filter(([, value]) => value !== undefined);
 }
 
 /** Newest first. Overdue invoices go by their due date instead, longest overdue first. */
 export function listedInvoices(
   { user, organisation: { timeZone } }: Membership,
-  { status, departmentId, costCentreId, from, to }: InvoiceFilters,
+  filters: InvoiceFilters,
   today: Day,
 ): Listing<Invoice> {
-  const overdue = status === 'overdue';
+  const overdue = filters.status === 'overdue';
   const by = overdue ? 'dueAt' : 'issuedAt';
-  const records = query(
-    readableBy(user, invoicesOf(user.orgId)),
-    ...compact([
-      status && withStatus(status),
-      overdue && where('dueAt', '<', startOfDay(today, timeZone)),
-      departmentId && where('departmentId', '==', departmentId),
-      costCentreId && where('costCentre.id', '==', costCentreId),
-      from && where(by, '>=', startOfDay(from, timeZone)),
-      to && where(by, '<', startOfDay(addDays(to, 1), timeZone)),
-    ]),
-  );
-  return { records, by, direction: overdue ? 'asc' : 'desc' };
+  const wanted = wantedValues(filters);
+  const endDay = min(compact([filters.to && addDays(filters.to, 1), overdue && today]));
+  const start = filters.from ? startOfDay(filters.from, timeZone) : 0;
+  const end = endDay ? startOfDay(endDay, timeZone) : Number.MAX_SAFE_INTEGER;
+  return {
+    by,
+    direction: overdue ? 'asc' : 'desc',
+    records: query(
+      readableBy(user, invoicesOf(user.orgId)),
+      ...wanted.map(([path, value]) => where(path, '==', value)),
+      where(by, '>=', start),
+      where(by, '<', end),
+    ),
+    matches: invoice =>
+      invoice[by] >= start &&
+      invoice[by] < end &&
+      wanted.every(([path, value]) => get(invoice, path) === value),
+  };
 }
 
 export function watchSoonestDue(user: User, count: number): Source<Invoice[]> {
   const invoices = readableBy(user, invoicesOf(user.orgId));
-  return watchList(query(invoices, withStatus('unpaid'), orderBy('dueAt'), limit(count)));
+  return watchList(query(invoices, where('status', '==', 'unpaid'), orderBy('dueAt'), limit(count)));
 }
 
 function watchOfOrder<T>(user: User, records: CollectionReference<T>, id: string): Source<T[]> {
