@@ -1,13 +1,11 @@
 import * as z from 'zod';
 import { defineContract, returns } from '../calls/contract';
 import { dayField, idField, optionalNameField } from '../fields';
+import { LIMITS } from '../limits';
 import { TAX_RATE_DECIMALS } from '../money/amounts';
 import { sheetFormatField } from '../spreadsheets/table';
 import { ADMINS, ROLES } from '../users/user';
 import { billingFieldsSchema } from './billing';
-
-export const MOST_SETTLED_AT_ONCE = 100;
-export const MOST_EXPORTED = 20_000;
 
 export const saveBillingCall = defineContract({
   name: 'saveBilling',
@@ -32,7 +30,10 @@ export const recordSettlementCall = defineContract({
     invoices: z
       .array(z.object({ id: idField, expectedBalance: z.int() }))
       .min(1, 'Choose at least one invoice')
-      .max(MOST_SETTLED_AT_ONCE, `Settle at most ${MOST_SETTLED_AT_ONCE} invoices at once`)
+      .max(
+        LIMITS.invoicesSettledAtOnce,
+        `Settle at most ${LIMITS.invoicesSettledAtOnce} invoices at once`,
+      )
       .refine(
         invoices => new Set(invoices.map(({ id }) => id)).size === invoices.length,
         'An invoice is listed twice',

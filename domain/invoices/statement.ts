@@ -11,7 +11,11 @@ export interface StatementRow {
 }
 
 export function creditRow({ number, issuedDay, reason, amount }: CreditNote): StatementRow {
-  return { title: `Credit note ${number}`, detail: dotted(formatDay(issuedDay), reason), change: -amount };
+  return {
+    title: `Credit note ${number}`,
+    detail: dotted(formatDay(issuedDay), reason),
+    change: -amount,
+  };
 }
 
 export function transferRows({ transfers }: Invoice): StatementRow[] {
@@ -22,6 +26,7 @@ export function transferRows({ transfers }: Invoice): StatementRow[] {
   }));
 }
 
-export function balanceLabel({ refundDue }: Invoice): string {
-  return refundDue ? 'Refund due' : 'Balance due';
+export function balanceLabel({ balance }: Invoice): string {
+  if (balance === 0) return 'Balance';
+  return balance < 0 ? 'Refund due' : 'Balance due';
 }

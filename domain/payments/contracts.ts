@@ -5,8 +5,6 @@ import { editTargetField } from '../records';
 import { ADMINS, ROLES } from '../users/user';
 import { cardTokenField } from './paymentChoice';
 
-export const MOST_CARD_ATTEMPTS = 20;
-
 export const cardSupportCall = defineContract({
   name: 'cardSupport',
   endpoint: 'actions',

@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import { Refusal } from '../../../domain/calls/refusal';
-import { MOST_EXPORTED, type exportInvoicesCall } from '../../../domain/invoices/contracts';
+import type { exportInvoicesCall } from '../../../domain/invoices/contracts';
 import { billingTable, EXPORTED_FIELDS, type Exported } from '../../../domain/invoices/exportTable';
+import { LIMITS } from '../../../domain/limits';
 import { formatCount } from '../../../domain/words';
 import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
@@ -13,9 +14,9 @@ export const exportInvoices: Handler<typeof exportInvoicesCall> = async (call, r
     documents.where('issuedDay', '>=', request.from).where('issuedDay', '<=', request.to),
   );
   const counts = await Promise.all(queries.map(query => query.count().get()));
-  if (sumBy(counts, count => count.data().count) > MOST_EXPORTED) {
-    const limit = `An export holds at most ${formatCount(MOST_EXPORTED)} invoices and credit notes`;
-    throw new Refusal('overLimit', `${limit}. Choose a shorter period`);
+  if (sumBy(counts, count => count.data().count) > LIMITS.invoicesExported) {
+    const most = `${formatCount(LIMITS.invoicesExported)} invoices and credit notes`;
+    throw new Refusal('overLimit', `An export holds at most ${most}. Choose a shorter period`);
   }
 
   const lists = await Promise.all(queries.map(query => query.select(...EXPORTED_FIELDS).get()));

@@ -65,10 +65,9 @@ function standingBlocks(invoice: Invoice, notes: CreditNote[]): Block[] {
     return [{ kind: 'paragraph', text }];
   }
   const money = (figure: number): string => formatAmount(figure, invoice.currency);
-  const rows = [...notes.map(creditRow), ...transferRows(invoice)].map(({ title, detail, change }) => [
-    { text: title, detail },
-    money(change),
-  ]);
+  const rows = [...notes.map(creditRow), ...transferRows(invoice)].map(
+    ({ title, detail, change }) => [{ text: title, detail }, money(change)],
+  );
   const instructions = invoice.status === 'unpaid' && invoice.paymentInstructions;
   return compact<Block>([
     rows.length > 0 && {
@@ -81,7 +80,9 @@ function standingBlocks(invoice: Invoice, notes: CreditNote[]): Block[] {
     },
     {
       kind: 'totals',
-      rows: [{ label: balanceLabel(invoice), value: money(Math.abs(invoice.balance)), strong: true }],
+      rows: [
+        { label: balanceLabel(invoice), value: money(Math.abs(invoice.balance)), strong: true },
+      ],
     },
     instructions && { kind: 'heading', text: 'How to pay' },
     instructions && { kind: 'paragraph', text: instructions },

@@ -1,7 +1,7 @@
 import { Refusal } from '../../../domain/calls/refusal';
+import { LIMITS } from '../../../domain/limits';
 import type { Amount } from '../../../domain/money/amounts';
 import type { CardAttempt } from '../../../domain/payments/account';
-import { MOST_CARD_ATTEMPTS } from '../../../domain/payments/contracts';
 import { attemptOf } from '../../../domain/payments/operations';
 import { derivedId } from '../common/documents';
 import type { Call } from '../common/feature';
@@ -24,8 +24,8 @@ async function begin(work: Work, id: string, use: CardUse): Promise<void> {
 
   const { books, amount } = await use.prepare(work);
   const { attempts } = books.account;
-  if (attempts.length >= MOST_CARD_ATTEMPTS) {
-    const limit = `Cards can be tried at most ${MOST_CARD_ATTEMPTS} times for one order`;
+  if (attempts.length >= LIMITS.cardAttemptsPerOrder) {
+    const limit = `Cards can be tried at most ${LIMITS.cardAttemptsPerOrder} times for one order`;
     throw new Refusal('overLimit', `${limit}. Ask an administrator`);
   }
   const attempt: CardAttempt = {

@@ -1,4 +1,5 @@
 import { formatAmount } from '../../../domain/money/format';
+import type { Order } from '../../../domain/orders/order';
 import type { CardAttempt, Operation } from '../../../domain/payments/account';
 import { PAYMENT_DECLINED } from '../../../domain/payments/cardState';
 import { dotted } from '../../../domain/words';
@@ -25,9 +26,10 @@ export function outcomeWords(
   { kind, amount }: Operation,
   accepted: boolean,
   attempt: CardAttempt,
-  currency: string,
+  { currency, status }: Order,
 ): Words | null {
   const detail = dotted(formatAmount(amount, currency), attempt.cardLabel);
+  if (kind === 'capture' && !accepted && status === 'cancelled') return null;
   // Paying an invoice is one step to the payer, though it takes a hold and a capture.
   if (attempt.purpose === 'invoice' && kind !== 'refund') {
     if (kind === 'void' || (kind === 'authorise' && accepted)) return null;

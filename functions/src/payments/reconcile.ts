@@ -37,7 +37,7 @@ async function advance(
     const { operation, outcome, day } = answer;
     account = afterOutcome(account, operation, outcome, day);
     const attempt = attemptOf(account, operation.attemptId);
-    const words = outcomeWords(operation, outcome.accepted, attempt, order.currency);
+    const words = outcomeWords(operation, outcome.accepted, attempt, order);
     if (words) recordOnOrder(work, order, words);
   }
   if (order.status === 'cancelled' && account.transfers.length > 0) {

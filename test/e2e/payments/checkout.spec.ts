@@ -103,7 +103,7 @@ test.describe('paying for an order', { tag: '@payments' }, () => {
     await button(dialog(page), 'Submit').click();
     await expect(dialog(page).getByRole('alert')).toHaveText('Choose a cost centre');
     await button(dialog(page), 'Cost centre: Choose').click();
-    await field(page, 'Search').fill('41');
+    await dialog(page).getByRole('searchbox').fill('41');
     await button(dialog(page), 'Retail marketing').click();
     await button(dialog(page), 'Submit · $87.10').click();
     await expect(orderDetail(page)).toContainText('Cost centre 4100 · Retail marketing');

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { DAY } from '../../../domain/time/durations';
+import { pdfText } from '../../support/pdfReader';
 import { expect, test } from '../support/fixtures';
 import { button, chip, dialog, field, photograph, screen, signIn } from '../support/steps';
 import { enterCard, EVERY_METHOD, invoiceDetail, invoiceStatus } from './steps';
@@ -30,6 +31,15 @@ test.describe('invoices', { tag: '@payments' }, () => {
     await expect(invoiceStatus(page)).toHaveText('Paid');
     await expect(invoiceDetail(page)).toContainText('Visa ending 4242');
     await expect(button(page, 'Pay by card')).toHaveCount(0);
+
+    await button(page, 'PDF').click();
+    await expect(dialog(page).getByRole('document').locator('canvas')).toBeVisible();
+    await photograph(page, 'pdf');
+    const download = page.waitForEvent('download');
+    await button(dialog(page), 'Download').click();
+    expect((await download).suggestedFilename()).toBe('INV-1001.pdf');
+    const [text] = await pdfText(await readFile(await (await download).path()));
+    expect(text).toContain('Visa ending 4242');
   });
 
   test('an admin finds what is overdue, settles several and exports the period', async ({

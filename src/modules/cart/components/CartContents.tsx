@@ -36,12 +36,17 @@ export function CartContents({
 
   const overBudget = budget.data && budgetRefusal(budget.data, { ...checkout, ...quote, currency });
   const errors = refusal?.fields ?? {};
-  const shownByField = Object.keys(errors).some(name => name in checkout);
+  // In one column the fields can be scrolled out of view, so their errors are repeated by Submit.
+  const shownByField = wide && Object.keys(errors).some(name => name in checkout);
+  const byCard = paymentMethod === 'card';
+  const problem =
+    (byCard && card.problem) || (shownByField ? overBudget : (refusal ?? overBudget))?.message;
 
   const rows = quote.lines.map((line, index) => {
     const entry = entries[index];
     return entry && <CartRow key={line.id} entry={entry} line={line} />;
   });
+  const totals = <TotalsTable totals={quote} currency={currency} />;
   const outlook = user.departmentId ? (
     <Loaded from={budget} skeleton={{ rows: 1, height: 104 }}>
       {loaded => <CartOutlook budget={loaded} total={quote.total} />}
@@ -55,6 +60,7 @@ export function CartContents({
       {wide && (
         <Column grow>
           <ScrollView keyboardShouldPersistTaps="handled">{rows}</ScrollView>
+          {byCard && totals}
           {outlook}
         </Column>
       )}
@@ -63,12 +69,9 @@ export function CartContents({
           {!wide && <View>{rows}</View>}
           {!wide && outlook}
           <CheckoutFields card={card} checkout={checkout} errors={errors} />
-          <TotalsTable totals={quote} currency={currency} />
+          {!(wide && byCard) && totals}
         </ScrollView>
-        <Notice
-          mood="danger"
-          message={(shownByField ? overBudget : (refusal ?? overBudget))?.message}
-        />
+        <Notice mood="danger" message={problem} />
         <OfflineNotice />
         <Button
           label={`${refusal?.retryable ? 'Retry' : 'Submit'} · ${formatAmount(quote.total, currency)}`}

@@ -2,7 +2,6 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import type { Invoice } from '../../../../domain/invoices/invoice';
-import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, Row } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useOfferedMethods } from '../../payments/hooks/useOfferedMethods';
@@ -12,18 +11,11 @@ import { SettlementDialog } from './SettlementDialog';
 
 export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactElement {
   const isAdmin = useMembership().user.role === 'admin';
-  const screens = useScreens();
   const takesCards = useOfferedMethods().includes('card');
   const [open, setOpen] = useState<'pdf' | 'pay' | 'settle' | null>(null);
   const close = (): void => setOpen(null);
   return (
     <Row wrap gap="sm">
-      <Button
-        label={`Order ${invoice.orderNumber}`}
-        look="outline"
-        grow
-        onPress={() => screens.open('Order', { orderId: invoice.orderId })}
-      />
       <Button
         label="PDF"
         icon={FileText}

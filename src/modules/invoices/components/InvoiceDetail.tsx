@@ -1,9 +1,11 @@
+import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Invoice } from '../../../../domain/invoices/invoice';
 import { formatAmount, formatUnitPrice } from '../../../../domain/money/format';
 import { formatDay } from '../../../../domain/time/format';
 import { dotted, formatCount } from '../../../../domain/words';
+import { useScreens } from '../../../common/hooks/useScreens';
 import { Column, ListRow, Loaded, Panel, Row, Rule, Txt } from '../../../common/ui';
 import { space } from '../../../theme';
 import { TotalsTable } from '../../orders/components/TotalsTable';
@@ -12,22 +14,23 @@ import { InvoiceActions } from './InvoiceActions';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoicePill } from './InvoicePill';
 import { InvoiceStatement } from './InvoiceStatement';
+import { LinkCard } from './LinkCard';
 
 function InvoiceHeading({ invoice }: { invoice: Invoice }): ReactElement {
   return (
-    <Row align="flex-start">
-      <Column gap="xs" grow>
-        <Txt kind="title" role="heading" aria-level={2}>
+    <Column gap="xs">
+      <Row>
+        <Txt kind="title" role="heading" aria-level={2} grow>
           Invoice {invoice.number}
         </Txt>
-        <Txt kind="small">
-          {dotted(`Issued ${formatDay(invoice.issuedDay)}`, `Due ${formatDay(invoice.dueDay)}`)}
-        </Txt>
-      </Column>
-      <View role="status" aria-label="Invoice status">
-        <InvoicePill invoice={invoice} />
-      </View>
-    </Row>
+        <View role="status" aria-label="Invoice status">
+          <InvoicePill invoice={invoice} />
+        </View>
+      </Row>
+      <Txt kind="small">
+        {dotted(`Issued ${formatDay(invoice.issuedDay)}`, `Due ${formatDay(invoice.dueDay)}`)}
+      </Txt>
+    </Column>
   );
 }
 
@@ -49,13 +52,13 @@ function InvoiceLines({ invoice: { lines, currency } }: { invoice: Invoice }): R
 
 /** One invoice, live. */
 export function InvoiceDetail({ invoiceId }: { invoiceId: string }): ReactElement {
+  const screens = useScreens();
   return (
     <Loaded from={useInvoice(invoiceId)} skeleton={{ rows: 5, height: 72 }}>
       {invoice => (
         <Column key={invoice.id} role="region" aria-label="Invoice detail" grow>
           <InvoiceHeading invoice={invoice} />
           <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
-            <InvoiceFacts invoice={invoice} />
             <InvoiceLines invoice={invoice} />
             <TotalsTable
               totals={{ ...invoice, total: invoice.amount }}
@@ -68,6 +71,12 @@ export function InvoiceDetail({ invoiceId }: { invoiceId: string }): ReactElemen
                 <Txt selectable>{invoice.paymentInstructions}</Txt>
               </Panel>
             )}
+            <InvoiceFacts invoice={invoice} />
+            <LinkCard
+              icon={Package}
+              title={`Order ${invoice.orderNumber}`}
+              onPress={() => screens.open('Order', { orderId: invoice.orderId })}
+            />
           </ScrollView>
           <InvoiceActions invoice={invoice} />
         </Column>

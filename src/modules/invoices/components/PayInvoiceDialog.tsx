@@ -36,7 +36,7 @@ export function PayInvoiceDialog({ invoice, onClose }: Props): ReactElement {
         submit,
         pending: pending || card.pending,
         dirty: card.dirty,
-        problem: refusal?.message,
+        problem: card.problem ?? refusal?.message,
       }}
       submitLabel={`Pay ${formatAmount(expectedBalance, invoice.currency)}`}
       onClose={onClose}

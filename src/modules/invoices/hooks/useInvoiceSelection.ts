@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { MOST_SETTLED_AT_ONCE } from '../../../../domain/invoices/contracts';
 import type { Invoice } from '../../../../domain/invoices/invoice';
+import { LIMITS } from '../../../../domain/limits';
 
 export interface InvoiceSelection {
   selecting: boolean;
@@ -25,6 +25,7 @@ export function useInvoiceSelection(listed: Invoice[] = []): InvoiceSelection {
       if (!changed.delete(id)) changed.add(id);
       setIds(changed);
     },
-    selectShown: () => setIds(new Set(unpaid.slice(0, MOST_SETTLED_AT_ONCE).map(({ id }) => id))),
+    selectShown: () =>
+      setIds(new Set(unpaid.slice(0, LIMITS.invoicesSettledAtOnce).map(({ id }) => id))),
   };
 }

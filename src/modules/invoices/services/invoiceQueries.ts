@@ -36,7 +36,9 @@ function readableBy<T>(user: User, records: CollectionReference<T>): Query<T> {
 /** The fields that an invoice must have to pass these filters. */
 function wantedValues({ status, departmentId, costCentreId }: InvoiceFilters): [string, unknown][] {
   const state =
-    status === 'refundDue' ? { refundDue: true } : { status: status === 'overdue' ? 'unpaid' : status };
+    status === 'refundDue'
+      ? { refundDue: true }
+      : { status: status === 'overdue' ? 'unpaid' : status };
   const wanted = { ...state, departmentId, 'costCentre.id': costCentreId };
   return Object.entries(wanted).filter(([, value]) => value !== undefined);
 }
@@ -71,7 +73,9 @@ export function listedInvoices(
 
 export function watchSoonestDue(user: User, count: number): Source<Invoice[]> {
   const invoices = readableBy(user, invoicesOf(user.orgId));
-  return watchList(query(invoices, where('status', '==', 'unpaid'), orderBy('dueAt'), limit(count)));
+  return watchList(
+    query(invoices, where('status', '==', 'unpaid'), orderBy('dueAt'), limit(count)),
+  );
 }
 
 function watchOfOrder<T>(user: User, records: CollectionReference<T>, id: string): Source<T[]> {

@@ -31,15 +31,6 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           onPress={() => setOpen('cancel')}
         />
       )}
-      {isDraft && order.userId === user.id && (
-        <Button
-          label="Retry payment"
-          grow
-          online
-          disabled={order.cardState === 'authorising'}
-          onPress={() => setOpen('retry')}
-        />
-      )}
       {manages && (
         <Button
           label="Reorder"
@@ -51,6 +42,15 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
             reorder?.(order);
             screens.open('Cart');
           }}
+        />
+      )}
+      {isDraft && order.userId === user.id && (
+        <Button
+          label="Retry payment"
+          grow
+          online
+          disabled={order.cardState === 'authorising'}
+          onPress={() => setOpen('retry')}
         />
       )}
       {holdsCurrentStep(user, order) && (

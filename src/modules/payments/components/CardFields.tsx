@@ -1,7 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import type { Bound } from '../../../common/hooks/useFields';
-import { Column, Notice, Row, TextField } from '../../../common/ui';
+import { Column, Row, TextField } from '../../../common/ui';
 import { useTheme } from '../../../theme';
 import type { CardEntry } from '../hooks/useCardEntry';
 import {
@@ -55,7 +55,6 @@ export function CardFields({ card }: { card: CardEntry }): ReactElement {
         autoCorrect={false}
         {...card.bind('holderName')}
       />
-      <Notice mood="danger" message={card.problem} />
     </Column>
   );
 }

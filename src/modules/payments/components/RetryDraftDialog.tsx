@@ -42,7 +42,8 @@ export function RetryDraftDialog({ order, onClose }: OrderDialogProps): ReactEle
     else send(input);
   };
   const costCentreError = refusal?.fields.costCentreId;
-  const problem = costCentreError ? undefined : refusal?.message;
+  const cardProblem = paymentMethod === 'card' ? card.problem : undefined;
+  const problem = cardProblem ?? (costCentreError ? undefined : refusal?.message);
 
   return (
     <FormDialog

@@ -14,6 +14,7 @@ export interface CardEntry extends Pick<Fields<TypedCard>, 'bind' | 'dirty'> {
   /** A token is used once, and kept only to repeat a request that got no answer. */
   noteRefusal: (refusal: Refusal) => void;
   pending: boolean;
+  /** Why the card was not sent, to show beside the button that sends it. */
   problem: string | undefined;
 }
 
@@ -44,11 +45,13 @@ export function useCardEntry(): CardEntry {
     setPending(false);
   };
 
+  const mistyped = (Object.keys(BLANK) as (keyof TypedCard)[]).some(name => bind(name).error);
+
   return {
     bind,
     dirty,
     pending,
-    problem,
+    problem: mistyped ? 'Check the card’s details' : problem,
     withToken: send => check(typed => void sendToken(typed, send)),
     noteRefusal(refusal) {
       if (!refusal.retryable) kept.current = null;
