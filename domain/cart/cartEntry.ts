@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import * as z from 'zod';
 import { idField, nameField, quantityField } from '../fields';
@@ -22,6 +23,10 @@ export const cartEntrySchema = selectionSchema.extend({
   removed: z.boolean(),
 });
 export type CartEntry = z.infer<typeof cartEntrySchema>;
+
+export function hasArtwork({ personalisation, dataRunId }: Selection): boolean {
+  return Boolean(dataRunId) || !isEmpty(personalisation);
+}
 
 /** Two selections of the same artwork share a line. */
 export function isSameArtwork(a: Selection, b: Selection): boolean {

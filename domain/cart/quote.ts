@@ -6,7 +6,7 @@ import { lineAmount, type Amount, type UnitPrice } from '../money/amounts';
 import { totalsOf, type Totals } from '../orders/totals';
 import type { PricingSettings } from '../organisation/organisation';
 import type { Role } from '../users/user';
-import { quantitiesByItem, type Selection } from './cartEntry';
+import { hasArtwork, quantitiesByItem, type Selection } from './cartEntry';
 
 export interface QuotedLine extends Selection {
   id: string;
@@ -50,7 +50,10 @@ export function quoteCart(
       item,
       unitPrice,
       amount: lineAmount(selection.qty, unitPrice, settings.currency),
-      problem: lineProblem(item, selection.qty, itemQty),
+      problem:
+        item.templateId === null && hasArtwork(selection)
+          ? { code: 'invalid', message: 'No longer personalised. Remove it and add it again' }
+          : lineProblem(item, selection.qty, itemQty),
     };
   });
   const destinations = lines.length > 0 ? [sumBy(lines, line => line.amount)] : [];
@@ -58,7 +61,7 @@ export function quoteCart(
 }
 
 /** Names the first line that cannot be ordered, and lists them all by field. */
-export function quoteRefusal({ lines }: Quote): Refusal | null {
+export function quoteRefusal({ lines }: Pick<Quote, 'lines'>): Refusal | null {
   const first = lines.find(line => line.problem);
   if (!first?.problem) return null;
   const fields = Object.fromEntries(

@@ -1,0 +1,64 @@
+import type { Activity } from '../../../domain/activity/activity';
+import { isPersonalised } from '../../../domain/orders/orderLine';
+import { SPENDING_STATUSES } from '../../../domain/orders/status';
+import type { PrintFile, PrintOptions } from '../../../domain/personalisation/printFile';
+import { derivedId, found } from '../common/documents';
+import { onDemand, type JobKind } from '../common/feature';
+import { transact, type OrgContext } from '../common/work';
+import { startJob } from '../jobs/queue';
+import { personalisedLineOf, type OrderedLine } from './frozenArtwork';
+
+const writeNextPart = onDemand(async () => (await import('./printPart')).writeNextPart);
+
+function printFileRef({ org }: OrgContext, id: string) {
+  return org.collection<PrintFile>('printFiles').doc(id);
+}
+
+/** Each step adds one part, so a retry carries on after the last that was finished. */
+export const printJob: JobKind<PrintFile> = {
+  name: 'printFile',
+  lane: 'heavy',
+  async step(context, { state: before }) {
+    const order = found(await context.org.orders.doc(before.orderId).get(), 'order');
+    const part = await writeNextPart(context, personalisedLineOf(order, before.lineId), before);
+    const complete = part.lastPiece === before.pieces;
+    const state = { ...before, parts: [...before.parts, part], complete };
+    await printFileRef(context, state.id).set(state);
+    return { state, progress: { done: part.lastPiece, total: state.pieces }, finished: complete };
+  },
+};
+
+/** Starts a line's print file, unless it has one with these options. Returns the file's id. */
+export async function startPrintJob(
+  context: OrgContext,
+  { order, line }: OrderedLine,
+  { sheet }: PrintOptions = { sheet: null },
+): Promise<string> {
+  const id = derivedId('print', order.id, line.id, sheet ?? '');
+  await transact(context, null, async work => {
+    const ref = printFileRef(context, id);
+    if ((await work.tx.get(ref)).exists) return;
+    const state: PrintFile = {
+      id,
+      orderId: order.id,
+      lineId: line.id,
+      sheet,
+      pieces: line.artwork.run?.setSize ?? 1,
+      parts: [],
+      complete: false,
+      createdAt: work.now,
+    };
+    work.tx.create(ref, state);
+    const title = `Print file for order ${order.number}: ${line.itemName}`;
+    startJob(work, printJob, { id, title, state, total: state.pieces });
+  });
+  return id;
+}
+
+export async function printOnApproval(context: OrgContext, { subject }: Activity): Promise<void> {
+  const order = found(await context.org.orders.doc(subject.id).get(), 'order');
+  if (!SPENDING_STATUSES.includes(order.status)) return;
+  for (const line of order.lines.filter(isPersonalised)) {
+    await startPrintJob(context, { order, line });
+  }
+}
