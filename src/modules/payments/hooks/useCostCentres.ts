@@ -16,5 +16,6 @@ export function useCostCentres(filter: ArchiveFilter): Paged<CostCentre> {
 }
 
 export function useOpenCostCentres(search: string): Paged<CostCentre> {
-  return useCostCentres({ search, active: true });
+  const open = activeOnly(costCentresOf(useMembership().user.orgId));
+  return usePaged(['openCostCentres', search], alphabetical(open, search));
 }
