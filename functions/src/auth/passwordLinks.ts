@@ -14,7 +14,7 @@ import { found, rowsOf } from '../common/documents';
 import type { OrgStore } from '../common/orgStore';
 import type { ServerServices } from '../common/services';
 import { orgContext, transact, type OrgContext, type Work } from '../common/work';
-import { requireReachable } from '../emails/queueEmail';
+import { requireStillAddressed } from '../emails/queueEmail';
 
 /** How long the request that spent a link may be sent again, if its answer was lost. */
 const TIME_TO_FINISH = 10 * MINUTE;
@@ -60,11 +60,7 @@ export async function issuePasswordLink(
   // Hex, because mail programs drop a dash or underscore from the end of a link.
   const token = randomBytes(32).toString('hex');
   await transact(context, null, async ({ tx, org, now }) => {
-    const user = found(await tx.get(org.users.doc(userId)), 'user');
-    requireReachable(user);
-    if (user.email !== to) {
-      throw new Refusal('wrongState', `${user.displayName} no longer has this address`);
-    }
+    requireStillAddressed(found(await tx.get(org.users.doc(userId)), 'user'), { to });
     tx.set(linkOf(org, userId), {
       orgId: org.id,
       userId,

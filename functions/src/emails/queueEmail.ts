@@ -17,6 +17,14 @@ export function requireReachable(user: User): void {
   if (!user.active) throw new Refusal('wrongState', `${user.displayName}’s account is disabled`);
 }
 
+/** An email can wait minutes for an attempt, or days for Retry, and its user may have changed. */
+export function requireStillAddressed(user: User, { to }: Pick<EmailLog, 'to'>): void {
+  requireReachable(user);
+  if (user.email === to) return;
+  const advice = 'Resend it from the email log';
+  throw new Refusal('wrongState', `${user.displayName} has a new address. ${advice}`);
+}
+
 export function addressedTo(
   user: User,
   { type, about }: Pick<EmailLog, 'type' | 'about'>,

@@ -9,7 +9,7 @@ import type { Email } from '../common/mailer';
 import type { OrgContext } from '../common/work';
 import { readFile } from '../files/fileStore';
 import { emailHtml, emailText, LOGO_CID } from './layout';
-import { EMAIL_JOB } from './queueEmail';
+import { EMAIL_JOB, requireStillAddressed } from './queueEmail';
 
 type Writers = NonNullable<Feature['emails']>;
 
@@ -23,7 +23,10 @@ async function inlineLogo(context: OrgContext, logoUrl: string): Promise<Email['
 async function deliver(context: OrgContext, writers: Writers, log: EmailLog): Promise<void> {
   const write = writers[log.type];
   if (!write) throw new Error(`No feature writes ${log.type} emails`);
-  const organisation = found(await context.org.ref.get(), 'organisation');
+  const { ref, users } = context.org;
+  const [orgDoc, userDoc] = await Promise.all([ref.get(), users.doc(log.userId).get()]);
+  requireStillAddressed(found(userDoc, 'user'), log);
+  const organisation = found(orgDoc, 'organisation');
   const content = await write(context, log, organisation);
   const url = `${context.appUrl.replace(/\/$/, '')}/${content.link.path}`;
   await context.mailer.send({

@@ -57,6 +57,11 @@ test.describe('head office', { tag: '@admin' }, () => {
     await choose(page, 'Currency', 'Kuwaiti Dinar (KWD)', 'kwd');
     await choose(page, 'Time zone', 'Los Angeles, America', 'los an');
     await expectFilled(page, shipping);
+    await tickBox(page, 'Budget charge').click();
+    await button(page, 'Save').click();
+    await expect(page.getByText('Allowed payments: Allow at least one')).toBeInViewport();
+    await tickBox(page, 'Budget charge').click();
+    await tickBox(page, 'Cost centre').click();
     await photograph(page, 'settings-editor');
     await submitDialog(page);
     await expect(screen(page)).toContainText('Kuwaiti Dinar');
@@ -66,6 +71,8 @@ test.describe('head office', { tag: '@admin' }, () => {
     await button(page, 'Edit settings').click();
     await expectFilled(page, { ...shipping, Currency: 'Kuwaiti Dinar (KWD)' });
     await expect(field(page, 'Currency')).not.toBeEditable();
+    await expect(tickBox(page, 'Cost centre')).toBeChecked();
+    await expect(tickBox(page, 'Card')).not.toBeChecked();
     await expect(button(page, 'Time zone: Los Angeles, America')).toBeVisible();
 
     await company.org.ref.update({ version: 99 });

@@ -135,7 +135,17 @@ test.describe('getting in', { tag: '@admin' }, () => {
     await field(page, 'Current password').fill(NEW_PASSWORD);
     await submitDialog(page);
 
+    await tab(page, 'Catalog').click();
+    await button(screen(page), 'Spring poster').click();
+    await expect(button(page, 'Add to cart')).toBeVisible();
+    await page.context().setOffline(true);
+    await button(page, 'Add to cart').click();
+    await tab(page, 'Account').click();
     await button(page, 'Sign out').click();
+    await photograph(page, 'sign-out');
+    await button(page, 'Sign out anyway').click();
+    await page.context().setOffline(false);
+
     await submitSignIn(page, rep.email, NEW_PASSWORD);
     await expect(page.getByRole('alert')).toHaveText('Wrong email or password');
     await signIn(page, rep);

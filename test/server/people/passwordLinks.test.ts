@@ -6,6 +6,7 @@ import {
 } from '../../../domain/auth/contracts';
 import { Refusal } from '../../../domain/calls/refusal';
 import { resendEmailCall } from '../../../domain/emails/emailLog';
+import { retryJobCall } from '../../../domain/jobs/job';
 import { DAY, HOUR } from '../../../domain/time/durations';
 import { inviteAgainCall } from '../../../domain/users/contracts';
 import { definiteAnswer, refusalOf } from '../../support/inProcess';
@@ -105,6 +106,10 @@ test.concurrent(
 
     const email = `maya@${company.id}.test`;
     await company.edit(company.rep, { email });
+    await company.call(company.admin, retryJobCall, { jobId: failed.id });
+    await company.settle();
+    expect((await company.org.jobs.doc(failed.id).get()).get('error')).toMatch(/has a new address/);
+
     const resend = () => company.call(company.admin, resendEmailCall, { emailId: failed.id });
     await resend();
     expect((await refusalOf(resend())).message).toBe('This email is still being sent');

@@ -28,7 +28,7 @@ export function AuditRow({
   return (
     <ListRow
       title={headingOf(entry)}
-      subtitle={dotted(entry.actorName, when(entry.at), entry.detail)}
+      subtitle={dotted(`By ${entry.actorName}`, when(entry.at), entry.detail)}
       after={
         <Row>
           <Pill label={upperFirst(lowerCase(entry.subject.kind))} />

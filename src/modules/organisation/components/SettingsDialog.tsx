@@ -18,10 +18,19 @@ import {
   Row,
   TextField,
 } from '../../../common/ui';
+import { withFirstError } from '../../../common/utils/withFirstError';
 import { useMembership } from '../../../stores/membership';
 import { AllowedPaymentsField } from '../../payments/components/AllowedPaymentsField';
 import { useHasRecords } from '../hooks/useHasRecords';
 import { OptionPicker } from './OptionPicker';
+
+const LABELS = {
+  currency: 'Currency',
+  timeZone: 'Time zone',
+  shippingFee: 'Shipping fee',
+  freeShippingOver: 'Free shipping from',
+  allowedPayments: 'Allowed payments',
+};
 
 export function SettingsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { organisation } = useMembership();
@@ -50,11 +59,11 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactEleme
   };
 
   return (
-    <FormDialog title="Settings" width={620} form={form} onClose={onClose}>
+    <FormDialog title="Settings" width={620} form={withFirstError(form, LABELS)} onClose={onClose}>
       <Row wrap gap="md" align="flex-start">
         {hasOrders && chosen.value === currency ? (
           <TextField
-            label="Currency"
+            label={LABELS.currency}
             hint={`${CURRENCY_IS_FIXED}.`}
             grow
             editable={false}
@@ -63,7 +72,7 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactEleme
           />
         ) : (
           <OptionPicker
-            label="Currency"
+            label={LABELS.currency}
             hint="Can be changed until the first order."
             grow
             values={() => [...CURRENCY_NAMES.keys()]}
@@ -73,7 +82,7 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactEleme
           />
         )}
         <OptionPicker
-          label="Time zone"
+          label={LABELS.timeZone}
           hint="Sets when days and budget periods start."
           grow
           values={placeTimeZones}
@@ -90,14 +99,14 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactEleme
       )}
       <Row wrap gap="md" align="flex-start">
         <MoneyField
-          label="Shipping fee"
+          label={LABELS.shippingFee}
           hint="Charged once per destination."
           grow
           currency={chosen.value}
           {...fee}
         />
         <OptionalMoneyField
-          label="Free shipping from"
+          label={LABELS.freeShippingOver}
           hint="Goods of this value or more ship free."
           placeholder="Never free"
           grow

@@ -20,7 +20,7 @@ export function UserRow({ user, onPress }: { user: User; onPress: () => void }):
   return (
     <ListRow
       title={user.displayName}
-      subtitle={dotted(narrow && role, user.email, department?.name)}
+      subtitle={dotted(narrow ? role : user.email, department?.name)}
       onPress={onPress}
       before={
         <View aria-hidden style={styles.initials}>
