@@ -7,10 +7,6 @@ export function operatorServices(): ServerServices {
   const { env } = process;
   const projectId = env.GCLOUD_PROJECT || env.GOOGLE_CLOUD_PROJECT;
   if (!projectId) throw new Refusal('invalid', 'Set GCLOUD_PROJECT to the Firebase project’s id');
-  if (Boolean(env.FIRESTORE_EMULATOR_HOST) !== Boolean(env.FIREBASE_AUTH_EMULATOR_HOST)) {
-    const names = 'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST';
-    throw new Refusal('invalid', `Set both ${names} for the emulators, or neither`);
-  }
   return {
     ...firebaseServices(initializeApp({ projectId })),
     clock: systemClock,

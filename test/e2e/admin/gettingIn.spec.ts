@@ -140,7 +140,7 @@ test.describe('getting in', { tag: '@admin' }, () => {
     await expect(button(page, 'Add to cart')).toBeVisible();
     await page.context().setOffline(true);
     await button(page, 'Add to cart').click();
-    await tab(page, 'Account').click();
+    await tab(page, 'Maya Rep').click();
     await button(page, 'Sign out').click();
     await photograph(page, 'sign-out');
     await button(page, 'Sign out anyway').click();
