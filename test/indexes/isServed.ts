@@ -21,6 +21,10 @@ const includes = (fields: IndexField[], field: IndexField) =>
  */
 export function isServed(needed: Index, declared: Index[]) {
   const filters = needed.fields.slice(0, -1);
+  // Merging is documented for equality filters alone.
+  if (filters.some(field => field.order !== 'ASCENDING')) {
+    return declared.some(index => isEqual(index, needed));
+  }
   const covered = declared
     .filter(
       ({ collectionGroup, queryScope, fields }) =>

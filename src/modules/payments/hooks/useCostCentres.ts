@@ -1,8 +1,9 @@
 import type { CostCentre } from '../../../../domain/payments/costCentre';
 import { watchDoc } from '../../../common/api/firestore';
+import { activeOnly, alphabetical } from '../../../common/api/pages';
 import { useArchivable, type ArchiveFilter } from '../../../common/hooks/useArchivable';
 import { useLive, type Live } from '../../../common/hooks/useLive';
-import type { Paged } from '../../../common/hooks/usePaged';
+import { usePaged, type Paged } from '../../../common/hooks/usePaged';
 import { useMembership } from '../../../stores/membership';
 import { costCentresOf } from '../services/costCentreQueries';
 
