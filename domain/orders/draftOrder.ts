@@ -19,6 +19,7 @@ export interface OrderParts extends Pick<Order, Given> {
   user: User;
   department: Department;
   shipTo: Pick<Order, 'locationId' | 'locationIds' | 'locationName'>;
+  campaign?: Order['campaign'];
   totals: Totals;
   costCentre?: Order['costCentre'];
   now: Instant;
@@ -50,6 +51,7 @@ export function draftOrder(parts: OrderParts): Order {
   }
 
   return {
+    campaign: null,
     ...given,
     orgId: organisation.id,
     userId: user.id,

@@ -38,6 +38,8 @@ export interface Order extends Totals {
   /** The gateway's name for the hold taken at submit. */
   paymentRef: string | null;
   cardState: CardState | null;
+  /** The campaign that it carries out, whose in-store date is `neededBy`. */
+  campaign: { id: string; name: string } | null;
   neededBy: Day | null;
   note: string;
 

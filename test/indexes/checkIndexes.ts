@@ -1,11 +1,11 @@
+import isEqual from 'lodash/isEqual';
 import { localUrl, PROJECT_ID } from '../../dev/addresses';
 import { SetupProblem } from '../../dev/stack/settings';
 import declared from '../../firestore.indexes.json';
 import { QUIET_PROJECT } from '../support/inProcess';
 import { ports } from '../support/ports';
-import { isServed, type Index } from './isServed';
 
-async function indexesUsedIn(project: string): Promise<Index[]> {
+async function indexesUsedIn(project: string): Promise<any[]> {
   const database = `projects/${project}/databases/(default)`;
   const url = `${localUrl(ports.firestore)}/emulator/v1/projects/${project}:indexUsage?database=${database}`;
   const { reports = [] } = await (await fetch(url)).json();
@@ -18,7 +18,10 @@ async function indexesUsedIn(project: string): Promise<Index[]> {
 
 export async function indexUsage() {
   const used = (await Promise.all([PROJECT_ID, QUIET_PROJECT].map(indexesUsedIn))).flat();
-  return { used, missing: used.filter(index => !isServed(index, declared.indexes)) };
+  return {
+    used,
+    missing: used.filter(index => !declared.indexes.some(each => isEqual(each, index))),
+  };
 }
 
 /** The emulator needs no indexes and production does, so the queries that ran are checked here. */
