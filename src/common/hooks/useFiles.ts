@@ -7,7 +7,7 @@ import type { Loadable } from '../ui';
 
 type Named = readonly [id: string, file: OutgoingFile];
 
-async function loadFile(id: string, orderId: string | null): Promise<Named> {
+export async function loadFile(id: string, orderId: string | null): Promise<Named> {
   const { base64, ...file } = await keptOrFetched(['file', id], async () => {
     const { bytes, ...downloaded } = await downloadFile(id, { orderId });
     return { ...downloaded, base64: fromByteArray(bytes) };

@@ -52,7 +52,7 @@ function openOnce<Opened>(
   );
 }
 
-function previewIdsOf(source: ArtworkSource, photos: readonly ImageAsset[]): string[] {
+export function previewIdsOf(source: ArtworkSource, photos: readonly ImageAsset[]): string[] {
   const pdfPages = source.design.pages.flatMap(({ background }) =>
     background?.kind === 'pdf' ? [background] : [],
   );

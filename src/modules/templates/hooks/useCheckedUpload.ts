@@ -16,7 +16,7 @@ const CHECKING = 0.15;
 
 /** Picks a file, uploads it, and has `accept` ask the server whether it will print. */
 export function useCheckedUpload<Accepted>(
-  kind: DocumentKind,
+  kind: DocumentKind | 'photo',
   accept: (fileId: string) => Promise<Accepted>,
   onAccepted: (accepted: Accepted) => void,
   onRefused?: (reason: string) => void,
@@ -34,6 +34,9 @@ export function useCheckedUpload<Accepted>(
     onError: ({ message }) => onRefused?.(message),
     onSettled: () => setProgress(null),
   });
-  const pick = (): void => mutate(appServices().files.pickDocument(kind));
+  const pick = (): void => {
+    const { pickImages, pickDocument } = appServices().files;
+    mutate(kind === 'photo' ? pickImages().then(([photo]) => photo ?? null) : pickDocument(kind));
+  };
   return { pick, progress, problem: error?.message };
 }
