@@ -1,6 +1,6 @@
 import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import noop from 'lodash/noop';
 import { hasStatus } from './documents';
+import { inTurn } from './inTurn';
 
 const PASSING_STATUSES = [
   GrpcStatus.ABORTED,
@@ -21,8 +21,6 @@ export function isPassingFault(error: unknown): boolean {
   return lapsed || hasStatus(error, ...PASSING_STATUSES);
 }
 
-const lastInLine = new Map<string, Promise<void>>();
-
 /**
  * Transactions that collided would collide again if they all retried together, so after a first
  * attempt those of one `line` in this process take turns.
@@ -37,7 +35,5 @@ export async function runContendedTransaction<T>(
   } catch (error) {
     if (!isPassingFault(error)) throw error;
   }
-  const result = Promise.resolve(lastInLine.get(line)).then(() => db.runTransaction(attempt));
-  lastInLine.set(line, result.then(noop, noop));
-  return result;
+  return inTurn(line, () => db.runTransaction(attempt));
 }

@@ -1,4 +1,5 @@
 import type { DocumentData, DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import { inTurn } from '../common/inTurn';
 import type { OrgStore } from '../common/orgStore';
 import { untilRaceIsWon } from '../orders/counters';
 
@@ -11,9 +12,6 @@ export function writeIfUnchanged<T extends DocumentData>(
   if (seen.updateTime) batch.update(seen.ref, data, { lastUpdateTime: seen.updateTime });
   else batch.create(seen.ref, data);
 }
-
-/** The end of each organisation's line of commits in this process. */
-const lines = new Map<string, Promise<void>>();
 
 /**
  * Reads, then commits if nothing that it relied on has changed, or else starts again. A
@@ -30,11 +28,5 @@ export async function commitWithoutLocks(
       await prepare(batch);
       await batch.commit();
     });
-  const turn = lines.get(org.id)?.then(commit, commit) ?? commit();
-  lines.set(org.id, turn);
-  try {
-    return await turn;
-  } finally {
-    if (lines.get(org.id) === turn) lines.delete(org.id);
-  }
+  await inTurn(`reports ${org.id}`, commit);
 }
