@@ -1,7 +1,7 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { MINUTE } from '../../../domain/time/durations';
 import { forgetKept, keep, readKept } from '../offline/queryCopy';
-import { asRefusal, withTimeout } from './failures';
+import { asRefusal, TIMEOUT_MS, unreachable } from './failures';
 import { queryCache } from './queryCache';
 import type { Source } from './source';
 
@@ -51,8 +51,14 @@ export function listenInto<T>(queryKey: QueryKey, source: Source<T>): Promise<T>
   const hash = hashKey(queryKey);
   stopListening(hash);
   void lastKnown(queryKey);
+  let timeout: ReturnType<typeof setTimeout> | undefined;
   const first = new Promise<T>((resolve, reject) => {
     let answered = false;
+    const restartTimeout = (): void => {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => reject(unreachable()), TIMEOUT_MS);
+    };
+    restartTimeout();
     const stop = source(
       data => {
         answered = true;
@@ -67,10 +73,11 @@ export function listenInto<T>(queryKey: QueryKey, source: Source<T>): Promise<T>
         if (refusal.code === 'noAccess') forget(queryKey);
         reject(refusal);
       },
+      restartTimeout,
     );
     listeners.set(hash, { stop });
   });
-  return withTimeout(first);
+  return first.finally(() => clearTimeout(timeout));
 }
 
 queryCache.getQueryCache().subscribe(({ type, query }) => {

@@ -2,19 +2,21 @@
 export type Source<T> = (
   onData: (data: T) => void,
   onError: (error: unknown) => void,
+  /** Part of a long first answer has arrived. */
+  onProgress?: () => void,
 ) => () => void;
 
 export function mapSource<T, U>(source: Source<T>, map: (data: T) => U): Source<U> {
-  return (onData, onError) => source(data => onData(map(data)), onError);
+  return (onData, ...others) => source(data => onData(map(data)), ...others);
 }
 
 /** A source that takes a moment to make. */
 export function awaitedSource<T>(make: () => Promise<Source<T>>): Source<T> {
-  return (onData, onError) => {
+  return (onData, onError, onProgress) => {
     let stopped = false;
     let stop: (() => void) | undefined;
     make()
-      .then(source => (stop = stopped ? undefined : source(onData, onError)))
+      .then(source => (stop = stopped ? undefined : source(onData, onError, onProgress)))
       .catch(onError);
     return () => {
       stopped = true;
@@ -33,14 +35,17 @@ export function firstOf<T>(source: Source<T>): Promise<T> {
 
 /** Gives the latest of each source, once all have answered. */
 export function allSources<T>(sources: Source<T>[]): Source<T[]> {
-  return (onData, onError) => {
+  return (onData, ...others) => {
     const latest: T[] = [];
     const answered = new Set<number>();
     const stops = sources.map((source, index) =>
-      source(data => {
-        latest[index] = data;
-        if (answered.add(index).size === sources.length) onData([...latest]);
-      }, onError),
+      source(
+        data => {
+          latest[index] = data;
+          if (answered.add(index).size === sources.length) onData([...latest]);
+        },
+        ...others,
+      ),
     );
     if (sources.length === 0) onData([]);
     return () => stops.forEach(stop => stop());

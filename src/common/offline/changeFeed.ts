@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 import type { Instant } from '../../../domain/records';
 import { MINUTE } from '../../../domain/time/durations';
@@ -7,7 +8,7 @@ import type { Source } from '../api/source';
  * `updatedAt` is taken when a transaction starts, and Firestore lets one run for 270 seconds. So a
  * change can land this long after its stamp, behind changes with later stamps.
  */
-export const LATEST_LANDING_MS = 5 * MINUTE;
+const LATEST_LANDING_MS = 5 * MINUTE;
 
 /** A tally is billed one read for each thousand rows. Their stamps must also sum below 2^53. */
 const ROWS_PER_TALLY = 2_000;
@@ -43,6 +44,8 @@ export interface Changes<T> {
   gone: string[];
   /** The server's clock had reached this before it answered. */
   serverTime: Instant;
+  /** A page is full. More follows, and nothing before it is listened to any longer. */
+  pageEnded: boolean;
 }
 
 export interface FeedServer<T> {
@@ -53,6 +56,8 @@ export interface FeedServer<T> {
 }
 
 export const EMPTY_FEED: Feed<never> = { rows: [], newest: -1, doubts: [] };
+
+const isClosed = ({ closesAt }: Doubt): boolean => Date.now() >= closesAt;
 
 const isIn = ({ after, upTo }: Span, { updatedAt }: Stamped): boolean =>
   updatedAt > after && updatedAt <= upTo;
@@ -65,23 +70,25 @@ export function followChanges<T extends Stamped>(
   server: FeedServer<T>,
   start: Feed<T>,
 ): Source<Feed<T>> {
-  return (onData, onError) => {
+  return (onData, onError, onProgress) => {
     const rows = new Map(start.rows.map(row => [row.id, row]));
-    /** What the listener has reported is newer than anything that a span holds. */
-    const reported = new Set<string>();
     let { newest, doubts } = start;
-    let newDoubts: Doubt[] = [];
-    let answered = false;
+    let listensAfter = newest;
+    /** What will be in doubt once the listener stops. */
+    let listened: Doubt[] = [];
+    let whole = false;
+    let settling = false;
     let stopped = false;
     let nextTally: ReturnType<typeof setTimeout> | undefined;
 
     const heldIn = (span: Span): T[] => [...rows.values()].filter(row => isIn(span, row));
     const publish = (): void => {
-      if (!stopped) onData({ rows: [...rows.values()], newest, doubts: [...newDoubts, ...doubts] });
+      if (stopped || !whole) return;
+      onData({ rows: [...rows.values()], newest, doubts: [...listened, ...doubts] });
     };
 
     async function settle(doubt: Doubt): Promise<void> {
-      const closed = Date.now() >= doubt.closesAt;
+      const closed = isClosed(doubt);
       const stamps = heldIn(doubt).map(row => row.updatedAt);
       const beyond = stamps.sort((a, b) => b - a)[ROWS_PER_TALLY] ?? doubt.after;
       const slice = { after: Math.min(beyond, doubt.upTo - 1), upTo: doubt.upTo };
@@ -90,7 +97,9 @@ export function followChanges<T extends Stamped>(
       if (!agrees) {
         const found = await server.read(slice);
         for (const { id } of heldIn(slice)) rows.delete(id);
-        for (const row of found) if (!reported.has(row.id)) rows.set(row.id, row);
+        for (const row of found) {
+          if (row.updatedAt > (rows.get(row.id)?.updatedAt ?? -1)) rows.set(row.id, row);
+        }
       }
       if (closed) {
         const rest = slice.after > doubt.after ? [{ ...doubt, upTo: slice.after }] : [];
@@ -100,36 +109,35 @@ export function followChanges<T extends Stamped>(
     }
 
     async function keepSettling(doubt: Doubt | undefined): Promise<void> {
+      settling = true;
       // A doubt whose tally fails is still there for the next turn.
       if (doubt) await settle(doubt).catch(() => undefined);
-      if (stopped || doubts.length === 0) return;
-      nextTally = setTimeout(
-        () => void keepSettling(doubts.find(({ closesAt }) => Date.now() >= closesAt)),
-        TALLY_EVERY_MS,
-      );
+      settling = !stopped && doubts.length > 0;
+      if (!settling) return;
+      nextTally = setTimeout(() => void keepSettling(doubts.find(isClosed)), TALLY_EVERY_MS);
     }
 
-    const stopWatching = server.watchAfter(start.newest)(({ changed, gone, serverTime }) => {
-      const before = newest;
-      for (const id of gone) {
-        rows.delete(id);
-        reported.add(id);
-      }
-      for (const row of changed) {
-        rows.set(row.id, row);
-        reported.add(row.id);
-        newest = Math.max(newest, row.updatedAt);
-      }
-      if (newest > before) {
-        const after = Math.max(start.newest, Math.max(newest, serverTime) - LATEST_LANDING_MS);
+    function take({ changed, gone, serverTime, pageEnded }: Changes<T>): void {
+      for (const id of gone) rows.delete(id);
+      for (const row of changed) rows.set(row.id, row);
+      const latest = maxBy(changed, row => row.updatedAt)?.updatedAt ?? newest;
+      if (latest > newest) {
+        newest = latest;
+        const after = Math.max(listensAfter, Math.max(newest, serverTime) - LATEST_LANDING_MS);
         const closesAt = Date.now() + LATEST_LANDING_MS;
-        newDoubts = after < newest ? [{ after, upTo: newest, closesAt }] : [];
+        listened = after < newest ? [{ after, upTo: newest, closesAt }] : [];
+      }
+
+      whole = !pageEnded;
+      if (pageEnded) {
+        [doubts, listened, listensAfter] = [[...listened, ...doubts], [], newest];
+        return onProgress?.();
       }
       publish();
-      if (!answered) void keepSettling(doubts[0]);
-      answered = true;
-    }, onError);
+      if (!settling) void keepSettling(doubts[0]);
+    }
 
+    const stopWatching = server.watchAfter(start.newest)(take, onError);
     return () => {
       stopped = true;
       clearTimeout(nextTally);

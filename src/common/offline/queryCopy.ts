@@ -64,7 +64,8 @@ export async function forgetKept(key: QueryKey): Promise<void> {
   if (keepingOf(key)) await currentCopy()?.remove(name => name === unwanted);
 }
 
-export async function forgetRowsExcept(kind: string, ids: (string | null)[]): Promise<void> {
+export async function forgetRowsExcept(listKey: QueryKey, ids: (string | null)[]): Promise<void> {
+  const kind = keepingOf(listKey)?.rows;
   const wanted = new Set(ids.map(id => nameOf([kind, id])));
   await currentCopy()?.remove(name => name.startsWith(folderOf(kind)) && !wanted.has(name));
 }

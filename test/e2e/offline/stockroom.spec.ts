@@ -53,7 +53,12 @@ test.describe('with no signal', { tag: '@offline' }, () => {
 
     // Only Home is opened, and the ID token has expired by the next start.
     await signIn(page, rep);
-    await readyForOffline(page, `/shipments/["${shipped.orderId}"]`, 'data:image/webp');
+    await readyForOffline(
+      page,
+      `/shipments/["${shipped.orderId}"]`,
+      'data:image/webp',
+      '/invoice/',
+    );
     await signal.lose();
     await page.clock.setSystemTime(Date.now() + 3 * HOUR + MINUTE);
     await page.reload();
@@ -68,6 +73,12 @@ test.describe('with no signal', { tag: '@offline' }, () => {
     await expect(button(screen(page), 'Spring poster')).toBeHidden();
     const thumbnail = button(screen(page), 'Window banner').locator('img');
     await expect(thumbnail).toHaveJSProperty('naturalWidth', 300);
+
+    await page.goto('/invoices?status=unpaid');
+    await expect(page.getByRole('region', { name: 'Invoice detail' })).toContainText('2 × $10.00');
+    await photograph(page, 'offline-invoices');
+    await chip(page, 'Paid').click();
+    await expect(screen(page)).toContainText('No matches');
 
     const listed = screen(page).getByRole('button', { name: /^Order 100\d/ });
     await page.goto(`/orders?from=${dayOf(Date.now() - 2 * DAY, 'America/New_York')}`);

@@ -3,6 +3,9 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../../../domain/catalog/item';
+import { SECOND } from '../../../../domain/time/durations';
+import { useOnline } from '../../../common/api/connection';
+import { useElapsed } from '../../../common/hooks/useElapsed';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Chips, Loaded, NoMatches, Page, SearchBox, StateMessage } from '../../../common/ui';
@@ -21,6 +24,8 @@ export function CatalogScreen(): ReactElement {
   const screens = useScreens();
   const catalog = useCatalog();
   const items = catalog.data ?? NO_ITEMS;
+  const online = useOnline();
+  const slowFirstLoad = useElapsed(3 * SECOND) && online && !catalog.data && !catalog.error;
   const [search] = useState(() => new CatalogSearch());
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<string | null>(null);
@@ -49,6 +54,7 @@ export function CatalogScreen(): ReactElement {
   return (
     <Page
       title="Catalog"
+      subtitle={slowFirstLoad ? 'Fetching every item, which this device does only once' : undefined}
       actions={
         <SearchBox
           label="Search name or SKU"

@@ -4,6 +4,7 @@ import { trimKept } from '../../../common/offline/queryCopy';
 import { useMembership, useToday } from '../../../stores/membership';
 import { useBudget } from '../../budgets/hooks/useBudget';
 import { useCatalog } from '../../catalog/hooks/useCatalog';
+import { useInvoiceList } from '../../invoices/hooks/useInvoices';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useOrderList } from '../../orders/hooks/useOrders';
 import { keepDailyLists, keepOrderDetails, keepThumbnails } from '../services/readAhead';
@@ -29,6 +30,7 @@ export function useReadAhead(): void {
 
   useBudget(membership.user.departmentId);
   useLocation(membership.user.locationId);
+  useInvoiceList({});
   useWhileOnline(useOrderList({}).pages.data?.rows, keepOrderDetails);
   useWhileOnline(useCatalog().data, keepThumbnails);
   useEffect(() => {

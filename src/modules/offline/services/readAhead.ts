@@ -1,23 +1,26 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { limit, orderBy, query } from 'firebase/firestore';
+import { limit, orderBy, query, type Query } from 'firebase/firestore';
 import noop from 'lodash/noop';
 import type { Item } from '../../../../domain/catalog/item';
 import type { Order } from '../../../../domain/orders/order';
+import type { Editable } from '../../../../domain/records';
 import type { Day } from '../../../../domain/time/calendar';
-import type { User } from '../../../../domain/users/user';
 import { withTimeout } from '../../../common/api/failures';
 import { watchList } from '../../../common/api/firestore';
+import { activeOnly, alphabetical, type Listing } from '../../../common/api/pages';
 import { firstOf, type Source } from '../../../common/api/source';
 import { currentCopy } from '../../../common/offline/currentCopy';
 import { loadPicture } from '../../../common/offline/pictures';
 import { forgetRowsExcept, keep, notKept, readKept } from '../../../common/offline/queryCopy';
 import type { Membership } from '../../../stores/membership';
+import { listedInvoices } from '../../invoices/services/invoiceQueries';
 import { locationsOpenTo } from '../../locations/services/locationQueries';
 import { listedOrders, watchLatest, watchTimeline } from '../../orders/services/orderQueries';
+import { costCentresOf } from '../../payments/services/costCentreQueries';
 import { watchShipments } from '../../shipments/services/shipmentQueries';
 
 /** How much is fetched before anyone asks for it. */
-const AHEAD = { orders: 100, orderDetails: 10, locations: 100, thumbnails: 2_000 };
+const AHEAD = { rows: 100, orderDetails: 10, thumbnails: 2_000 };
 
 /** Reads a query into the copy and returns it, unless that was done for this `edition` already. */
 async function keepOnce<T>(
@@ -35,18 +38,24 @@ async function keepOnce<T>(
   return data;
 }
 
-async function keepLocations(user: User, today: Day): Promise<void> {
-  const open = query(locationsOpenTo(user), orderBy('sortKey'), limit(AHEAD.locations));
-  const locations = await keepOnce(['openLocations'], today, watchList(open));
-  if (!locations || locations.length === AHEAD.locations) return;
-  // The list is whole, so any other location on the device has been archived or moved.
-  await forgetRowsExcept('location', [user.locationId, ...locations.map(({ id }) => id)]);
+function watchFirstRows<T>({ records, by, direction }: Listing<T>): Source<T[]> {
+  return watchList(query(records, orderBy(by, direction), limit(AHEAD.rows)));
 }
 
 export async function keepDailyLists(membership: Membership, today: Day): Promise<void> {
+  const { user, organisation } = membership;
+  const keepChoices = async <T extends Editable>(list: string, open: Query<T>): Promise<void> => {
+    const choices = await keepOnce([list], today, watchFirstRows(alphabetical(open, '')));
+    if (!choices || choices.length === AHEAD.rows) return;
+    // The list is whole, so whatever else the device holds has been archived or moved.
+    await forgetRowsExcept([list], [user.locationId, ...choices.map(({ id }) => id)]);
+  };
   await Promise.all([
-    keepOnce(['latestOrders'], today, watchLatest(listedOrders(membership, {}), AHEAD.orders)),
-    keepLocations(membership.user, today),
+    keepOnce(['orders'], today, watchLatest(listedOrders(membership, {}), AHEAD.rows)),
+    keepOnce(['invoices'], today, watchFirstRows(listedInvoices(membership, {}, today))),
+    keepChoices('openLocations', locationsOpenTo(user)),
+    organisation.allowedPayments.includes('costCentre') &&
+      keepChoices('openCostCentres', activeOnly(costCentresOf(user.orgId))),
   ]);
 }
 
