@@ -4,7 +4,14 @@ import { useSessionStore } from '../stores/sessionStore';
 import { loadedOnDemand } from './loadedOnDemand';
 import { SignedOutArea } from './SignedOutArea';
 
-const MemberArea = loadedOnDemand(async () => (await import('./MemberArea')).MemberArea);
+const MemberArea = loadedOnDemand(async () => {
+  // Nearly every visit reaches the catalog, so its code comes now rather than a trip later.
+  const [area] = await Promise.all([
+    import('./MemberArea'),
+    import('../modules/catalog/screens/CatalogScreen'),
+  ]);
+  return area.MemberArea;
+});
 
 export function AppNavigator(): ReactElement {
   const session = useSessionStore(state => state.session);

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { thumbnailOf } from '../../../domain/files/storedFile';
 import { MINUTE } from '../../../domain/time/durations';
@@ -24,11 +24,7 @@ export function loadPicture(size: Size, url: string): Promise<string> {
   });
 }
 
-/** A public image as a data URI, once it has loaded. */
-export function usePicture(size: Size, url: string | null | undefined): string | undefined {
-  return useQuery({
-    queryKey: [size, url],
-    queryFn: url ? () => loadPicture(size, url) : skipToken,
-    gcTime: MINUTE,
-  }).data;
+/** A public image as a data URI. */
+export function usePicture(size: Size, url: string): UseQueryResult<string> {
+  return useQuery({ queryKey: [size, url], queryFn: () => loadPicture(size, url), gcTime: MINUTE });
 }

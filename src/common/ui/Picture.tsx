@@ -1,8 +1,7 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, makeStyles, useTheme } from '../../theme';
-import { useOnline } from '../api/connection';
 import { usePicture } from '../offline/pictures';
 
 interface Props {
@@ -13,21 +12,32 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+type ImageProps = Pick<Props, 'label'> & { url: string };
+
+function NoImage(): ReactElement {
+  return <ImageIcon size={24} color={useTheme().quiet} />;
+}
+
+function SmallImage({ url, label, sharper }: ImageProps & { sharper?: string }): ReactNode {
+  const styles = useStyles();
+  const { data, isError } = usePicture('thumbnail', url);
+  const uri = sharper ?? data;
+  if (!uri) return isError && <NoImage />;
+  return <Image source={{ uri }} aria-label={label} resizeMode="contain" style={styles.image} />;
+}
+
+/** The thumbnail stands in until the full size arrives, which offline it may not. */
+function FullImage(props: ImageProps): ReactElement {
+  return <SmallImage {...props} sharper={usePicture('picture', props.url).data} />;
+}
+
 /** A catalog image or logo, whole, on a neutral ground. */
 export function Picture({ url, label, fullSize, style }: Props): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
-  const thumbnail = usePicture('thumbnail', url);
-  // The thumbnail stands in until the full size arrives, which offline it may not.
-  const uri = usePicture('picture', fullSize ? url : null) ?? thumbnail;
-  const expected = useOnline() && Boolean(url);
+  const Shown = fullSize ? FullImage : SmallImage;
   return (
     <View aria-hidden={!label} style={[styles.well, style]}>
-      {uri ? (
-        <Image source={{ uri }} aria-label={label} resizeMode="contain" style={styles.image} />
-      ) : (
-        !expected && <ImageIcon size={24} color={theme.quiet} />
-      )}
+      {url ? <Shown url={url} label={label} /> : <NoImage />}
     </View>
   );
 }

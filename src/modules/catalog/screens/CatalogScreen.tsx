@@ -18,6 +18,9 @@ import { CatalogSearch } from '../services/CatalogSearch';
 
 const NO_ITEMS: Item[] = [];
 
+/** Each keystroke redraws every card, so only about one row is drawn beyond the screen. */
+const DRAWN_AHEAD = 150;
+
 export function CatalogScreen(): ReactElement {
   const { currency } = useMembership().organisation;
   const { wide, narrow } = useLayout();
@@ -86,6 +89,7 @@ export function CatalogScreen(): ReactElement {
                   ref={grid}
                   data={shown}
                   numColumns={columns}
+                  drawDistance={DRAWN_AHEAD}
                   keyExtractor={item => item.id}
                   renderItem={({ item }) => (
                     <ItemCard item={item} currency={currency} onOpen={open} />
