@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
+import { addPicture } from '../../support/addPicture';
 import {
   addToCart,
   button,
@@ -13,7 +14,7 @@ import {
   submitSignIn,
   tab,
 } from '../support/steps';
-import { addPicture, banner, expect, readyForOffline, storage, storedText, test } from './tablet';
+import { banner, expect, readyForOffline, storage, storedText, test } from './tablet';
 
 test.describe('the tablet', { tag: '@offline' }, () => {
   test('keeps nothing of someone who signs out or is disabled', async ({

@@ -2,6 +2,7 @@ import type { Item } from '../../../domain/catalog/item';
 import { dayOf } from '../../../domain/time/calendar';
 import { DAY, HOUR, MINUTE } from '../../../domain/time/durations';
 import type { Company } from '../../support/company';
+import { addPicture } from '../../support/addPicture';
 import {
   addToCart,
   button,
@@ -16,7 +17,7 @@ import {
   submitCart,
   tab,
 } from '../support/steps';
-import { addPicture, banner, expect, readyForOffline, storedText, test } from './tablet';
+import { banner, expect, readyForOffline, storedText, test } from './tablet';
 
 async function changeItem(company: Company, { id }: Item, change: Partial<Item>) {
   const updatedAt = Date.now();

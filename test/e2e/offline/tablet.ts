@@ -1,7 +1,4 @@
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
-import { storePublicImage } from '../../../functions/src/files/publicImages';
-import type { Company } from '../../support/company';
 import { Wifi } from '../../support/Wifi';
 import { test as base, expect } from '../support/fixtures';
 
@@ -66,9 +63,4 @@ export async function readyForOffline(page: Page, ...mentions: string[]) {
   };
   await expect.poll(missing).toEqual([]);
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
-}
-
-export async function addPicture(company: Company, use: 'item' | 'logo', background: string) {
-  const image = sharp({ create: { width: 300, height: 400, channels: 3, background } });
-  return storePublicImage(company.context, use, await image.png().toBuffer());
 }

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Item } from '../../../../domain/catalog/item';
 import { fold } from '../../../../domain/records';
@@ -7,12 +8,15 @@ const SLICE_MS = 8;
 
 const MATCH_SCORES = { typo: 1, start: 2, whole: 3 };
 const TITLE_WEIGHT = 4;
+const OPENING_LENGTH = 3;
 
 /** The entries that have a word in their name or SKU, and in their description. */
 interface Uses {
   titles: number[];
   descriptions: number[];
 }
+
+const noUses = (): Uses => ({ titles: [], descriptions: [] });
 
 function wordsOf(text: string): string[] {
   return fold(text)
@@ -32,7 +36,13 @@ function typosAllowed(term: string): number {
  */
 export class CatalogSearch {
   private readonly words = new SearchableMap<Uses>();
+  /** Words by their first letters alone, since thousands of SKUs can share those. */
+  private readonly openings = new SearchableMap<Uses>();
   private readonly known = new Map<string, { version: number; entry: number }>();
+  private readonly usesOf = memoize((word: string) => [
+    this.words.fetch(word, noUses),
+    this.openings.fetch(word.slice(0, OPENING_LENGTH), noUses),
+  ]);
   private entryCount = 0;
   private items: Item[] = [];
   /** The entry of each of `items`, as far as they have been indexed. */
@@ -78,7 +88,9 @@ export class CatalogSearch {
     };
 
     credit(this.words.get(term), MATCH_SCORES.whole);
-    for (const uses of this.words.atPrefix(term).values()) credit(uses, MATCH_SCORES.start);
+    const starts =
+      term.length > OPENING_LENGTH ? this.words.atPrefix(term) : this.openings.atPrefix(term);
+    for (const uses of starts.values()) credit(uses, MATCH_SCORES.start);
     for (const [uses] of this.words.fuzzyGet(term, typosAllowed(term)).values()) {
       credit(uses, MATCH_SCORES.typo);
     }
@@ -99,12 +111,14 @@ export class CatalogSearch {
 
   private add({ id, version, name, sku, description }: Item): number {
     const entry = this.entryCount++;
-    const usesOf = (word: string): Uses =>
-      this.words.fetch(word, () => ({ titles: [], descriptions: [] }));
+    const note = (text: string, place: keyof Uses): void => {
+      for (const word of new Set(wordsOf(text))) {
+        for (const uses of this.usesOf(word)) uses[place].push(entry);
+      }
+    };
     // People type a SKU with or without its punctuation.
-    const title = `${name} ${sku} ${sku.replace(/[\s\-_./]/g, '')}`;
-    for (const word of new Set(wordsOf(title))) usesOf(word).titles.push(entry);
-    for (const word of new Set(wordsOf(description))) usesOf(word).descriptions.push(entry);
+    note(`${name} ${sku} ${sku.replace(/[\s\-_./]/g, '')}`, 'titles');
+    note(description, 'descriptions');
     this.known.set(id, { version, entry });
     return entry;
   }
