@@ -1,7 +1,7 @@
-import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { locationLabel } from '../locations/location';
 import { scaleHalfUp, type Amount } from '../money/amounts';
+import { apportion } from '../money/apportion';
 import type { Destination, Order } from '../orders/order';
 import { spendOf } from '../orders/spend';
 import { SPENDING_STATUSES } from '../orders/status';
@@ -16,19 +16,6 @@ export interface OrderShare {
 
 export function isCounted({ status }: Order): boolean {
   return SPENDING_STATUSES.includes(status);
-}
-
-/** Rounds the running sum rather than each part, so the parts add up exactly. */
-function apportion(amount: Amount, weights: number[]): Amount[] {
-  const usable = weights.some(weight => weight > 0) ? weights : weights.map(() => 1);
-  const whole = sum(usable);
-  let [weighed, given] = [0, 0];
-  return usable.map(weight => {
-    weighed += weight;
-    const part = scaleHalfUp(amount, weighed, whole) - given;
-    given += part;
-    return part;
-  });
 }
 
 function unitsKept({ quantities, creditedUnits }: Destination, lineId: string): number {

@@ -1,11 +1,13 @@
-import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/v2/firestore';
 import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/v2/https';
 import once from 'lodash/once';
 import type { Activity } from '../../domain/activity/activity';
 import { ENDPOINTS, type Endpoint } from '../../domain/calls/contract';
+import { STAGED_ORDERS, sweepStaged } from './campaigns/stagedOrder';
 import type { JobLane } from './common/feature';
 import { toHttpsError } from './common/httpsError';
 import type { ServerServices } from './common/services';
+import { orgContext } from './common/work';
 import { servePublicFile } from './files/servePublicFile';
 import { turnsCollection, type Turn } from './jobs/queue';
 import { createServer } from './server';
@@ -79,6 +81,18 @@ export function createFunctions(
     ),
     onActivity: onCreated<Activity>('activity', {}, (orgId, activity) =>
       server().react(orgId, activity),
+    ),
+    // TTL deletes only the staged order itself, and its deletes raise this event too.
+    onStagingEnded: onDocumentDeleted<string>(
+      {
+        memory: '512MiB',
+        document: `orgs/{orgId}/${STAGED_ORDERS}/{id}`,
+        timeoutSeconds: TRIGGER_SECONDS,
+        retry: true,
+      },
+      async ({ params: { orgId, id } }) => {
+        if (orgId && id) await sweepStaged(orgContext(services(), orgId), id);
+      },
     ),
     runLightJobs: jobRunner('light', { secrets: [...mail, ...gateway] }),
     runHeavyJobs: jobRunner('heavy', HEAVY),
