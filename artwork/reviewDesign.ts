@@ -2,7 +2,7 @@ import { elementsOf } from '../domain/templates/artworkSource';
 import type { TemplateElement } from '../domain/templates/element';
 import { fieldKeysOf, type TemplateDesign } from '../domain/templates/template';
 import { trialValues, type Trial } from '../domain/templates/trialValues';
-import { layOut } from './layOut';
+import { backgroundCautions, layOutBackground } from './background';
 import { layOutElement } from './layOutElement';
 import type { ArtworkInputs } from './types';
 import { readValues } from './values';
@@ -32,6 +32,19 @@ function onEachElement(
   );
 }
 
+function onEachBackground(
+  { pages }: TemplateDesign,
+  check: (background: Parameters<typeof layOutBackground>[0]) => string[],
+): Finding[] {
+  return pages.flatMap(({ name, background }) =>
+    (background ? check(background) : []).map(message => ({
+      place: `${name} background`,
+      elementId: null,
+      message,
+    })),
+  );
+}
+
 function tryOut(inputs: ArtworkInputs, trial: Trial): Finding[] {
   const { fields } = inputs.template;
   const values = readValues(inputs, trialValues(fields, trial, inputs.kit.phoneFormat));
@@ -52,12 +65,9 @@ export function faultsIn(inputs: ArtworkInputs): Finding[] {
   if (template.pages.every(page => !page.background && page.elements.length === 0)) {
     return [{ place: template.name, elementId: null, message: 'There is nothing to print yet' }];
   }
-  const ofBackgrounds = template.pages.flatMap(page => {
-    const bare = { ...template, fields: [], pages: [{ ...page, elements: [] }] };
-    const { problems } = layOut({ ...inputs, template: bare }, {});
-    const place = `${page.name} background`;
-    return problems.map(({ message }) => ({ place, elementId: null, message }));
-  });
+  const ofBackgrounds = onEachBackground(template, background =>
+    layOutBackground(background, inputs).problems.map(problem => problem.message),
+  );
   return [...ofBackgrounds, ...tryOut(inputs, 'shortest')];
 }
 
@@ -81,6 +91,7 @@ export function cautionsFor(inputs: ArtworkInputs, faults: Finding[]): Finding[]
     ...tryOut(inputs, 'longest')
       .filter(finding => !faulty.has(finding.elementId))
       .map(finding => ({ ...finding, message: `${finding.message} with the longest values` })),
+    ...onEachBackground(template, background => backgroundCautions(template, background)),
     ...onEachElement(template, element => trimmingRisks(element, template)),
     ...template.fields
       .filter(field => !placed.has(field.key))

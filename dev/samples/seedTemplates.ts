@@ -2,6 +2,7 @@ import { drawPage } from '../../artwork/drawing';
 import { layOut } from '../../artwork/layOut';
 import type { Layout } from '../../artwork/types';
 import type { Item } from '../../domain/catalog/item';
+import { publishTemplateCall } from '../../domain/templates/contracts';
 import { STARTER_IDS } from '../../domain/templates/starterIds';
 import { trialValues } from '../../domain/templates/trialValues';
 import { formatTrim } from '../../domain/templates/trimWords';
@@ -10,6 +11,7 @@ import { storePublicImage } from '../../functions/src/files/publicImages';
 import { followBrand } from '../../functions/src/templates/followBrand';
 import { openArtwork } from '../../functions/src/templates/openArtwork';
 import { readPublished } from '../../functions/src/templates/templateStore';
+import { HIRING_SIGN } from './hiringSign';
 import type { SampleOrg } from './SampleOrg';
 import type { SeededCompany } from './SeededCompany';
 
@@ -54,7 +56,7 @@ const LISTINGS: Listing[] = [
   },
 ];
 
-/** One trimmed page. A starter's only image is the logo. */
+/** One trimmed page. With sample values, the only image is the logo. */
 function pageSvg(layout: Layout, pageIndex: number, logoAddress: string): Buffer {
   const parts = drawPage(layout, pageIndex).map(part => {
     if (part.kind === 'path') return `<path d="${part.d}" fill="${part.fill}"/>`;
@@ -90,7 +92,18 @@ async function addTemplatedItem(sample: SampleOrg, listing: Listing) {
   });
 }
 
-export async function seedTemplates({ sample }: SeededCompany) {
+export async function seedTemplates({ sample, people }: SeededCompany) {
   await followBrand(sample.context);
-  await Promise.all(LISTINGS.map(listing => addTemplatedItem(sample, listing)));
+  const { id } = await sample.call(people.admin, publishTemplateCall, {
+    target: null,
+    design: HIRING_SIGN,
+  });
+  const hiringSign = {
+    templateId: id,
+    sku: 'PER-500',
+    name: 'Store hiring sign',
+    description: 'on card, with your team photo and a QR code for your store.',
+    unitPrice: 24_000,
+  };
+  await Promise.all([...LISTINGS, hiringSign].map(listing => addTemplatedItem(sample, listing)));
 }

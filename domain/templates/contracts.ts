@@ -4,7 +4,7 @@ import { idField } from '../fields';
 import { editTargetField } from '../records';
 import { ADMINS } from '../users/user';
 import { brandKitSchema } from './brandKit';
-import type { ImageAsset } from './stored';
+import type { ImageAsset, PdfBackground } from './stored';
 import { templateSchema } from './template';
 
 const editedTemplate = z.object({ target: editTargetField, design: templateSchema });
@@ -78,4 +78,19 @@ export const acceptTemplateImageCall = defineContract({
   roles: ADMINS,
   input: upload,
   result: returns<ImageAsset>(),
+});
+
+/** One page of a designer's PDF, with the trim and bleed that the file states, in points. */
+export interface PdfPage {
+  background: PdfBackground;
+  trim: { width: number; height: number };
+  bleed: number;
+}
+
+export const acceptPdfCall = defineContract({
+  name: 'acceptPdf',
+  endpoint: 'media',
+  roles: ADMINS,
+  input: upload,
+  result: returns<PdfPage[]>(),
 });

@@ -12,6 +12,8 @@ export interface ImageAsset {
   height: number;
 }
 
+export type PdfBackground = Extract<TemplateDesign['pages'][number]['background'], { kind: 'pdf' }>;
+
 /** Its design is the draft. Orders use only published versions. */
 export interface Template extends Editable, TemplateDesign {
   images: ImageAsset[];

@@ -5,18 +5,16 @@ import type {
 } from '../../../domain/templates/contracts';
 import { LIMITS } from '../../../domain/limits';
 import type { Handler } from '../common/feature';
-import { readUpload, UNUSED_FILE_LIFE } from '../files/upload';
+import { readUpload } from '../files/upload';
 import { inspectFont } from '../fonts/inspectFont';
 import { inspectProfile } from '../pdf/colourProfiles';
-import { storeAsset } from './assets';
+import { storeAsset, UNTIL_USED } from './assets';
 import { storeImage } from './storeImage';
-
-const SHARED = { access: 'members', lifeMs: UNUSED_FILE_LIFE } as const;
 
 export const acceptFont: Handler<typeof acceptFontCall> = async (call, input) => {
   const { file, bytes } = await readUpload(call, input.fileId);
   const name = (inspectFont(bytes).name.trim() || file.name).slice(0, LIMITS.nameLength);
-  const font = { ...SHARED, name: file.name, contentType: 'font/sfnt' };
+  const font = { ...UNTIL_USED, name: file.name, contentType: 'font/sfnt' };
   return { name, fileId: await storeAsset(call, { ...font, checkedAs: 'font' }, bytes) };
 };
 
@@ -24,11 +22,11 @@ export const acceptProfile: Handler<typeof acceptProfileCall> = async (call, inp
   const { file, bytes } = await readUpload(call, input.fileId);
   inspectProfile(bytes);
   const name = file.name.slice(0, LIMITS.nameLength);
-  const profile = { ...SHARED, name, contentType: 'application/vnd.iccprofile' };
+  const profile = { ...UNTIL_USED, name, contentType: 'application/vnd.iccprofile' };
   return { name, fileId: await storeAsset(call, { ...profile, checkedAs: 'iccProfile' }, bytes) };
 };
 
 export const acceptTemplateImage: Handler<typeof acceptTemplateImageCall> = async (call, input) => {
   const { file, bytes } = await readUpload(call, input.fileId);
-  return storeImage(call, { ...SHARED, name: file.name }, bytes);
+  return storeImage(call, { ...UNTIL_USED, name: file.name }, bytes);
 };

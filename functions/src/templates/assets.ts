@@ -1,10 +1,13 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/calls/refusal';
-import type { ImageAsset } from '../../../domain/templates/stored';
+import type { ImageAsset, PdfBackground } from '../../../domain/templates/stored';
 import { readAll } from '../common/documents';
 import type { OrgStore } from '../common/orgStore';
 import type { OrgContext } from '../common/work';
 import { fileRef, storeFile, type FileRecord, type NewFile } from '../files/fileStore';
+import { UNUSED_FILE_LIFE } from '../files/upload';
+
+export const UNTIL_USED = { access: 'members', lifeMs: UNUSED_FILE_LIFE } as const;
 
 export type AssetKind = 'font' | 'iccProfile' | 'image' | 'pdf' | 'preview';
 
@@ -12,6 +15,8 @@ export type AssetKind = 'font' | 'iccProfile' | 'image' | 'pdf' | 'preview';
 interface Checked {
   checkedAs: AssetKind;
   image?: ImageAsset;
+  /** On the preview of a PDF page: the page that it shows. */
+  background?: PdfBackground;
 }
 
 export type Asset = FileRecord & Partial<Checked>;

@@ -1,5 +1,8 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import isEqual from 'lodash/isEqual';
+import { Refusal } from '../../../domain/calls/refusal';
 import { elementsOf } from '../../../domain/templates/artworkSource';
+import { requireBackgroundsFit } from '../../../domain/templates/printBudget';
 import type { ImageAsset } from '../../../domain/templates/stored';
 import type { TemplateDesign } from '../../../domain/templates/template';
 import type { OrgStore } from '../common/orgStore';
@@ -24,9 +27,14 @@ export async function readDesignAssets(
   const imageFiles = await requireAssets(reader, org, 'image', idsOf(pictures));
   const images = imageFiles.flatMap(file => file.image ?? []);
   const previewIds = [...images, ...pdfPages].map(each => each.previewFileId);
-  const others = await Promise.all([
+  const [pdfs, previews] = await Promise.all([
     requireAssets(reader, org, 'pdf', idsOf(pdfPages)),
     requireAssets(reader, org, 'preview', previewIds),
   ]);
-  return { files: [...imageFiles, ...others.flat()], images };
+  // The proof shows the preview and the press gets the page, so they must be a pair.
+  if (!pdfPages.every(page => previews.some(preview => isEqual(preview.background, page)))) {
+    throw new Refusal('invalid', 'A background does not match its PDF. Upload it again');
+  }
+  requireBackgroundsFit(pdfs.map(pdf => pdf.size));
+  return { files: [...imageFiles, ...pdfs, ...previews], images };
 }

@@ -1,5 +1,6 @@
 import {
   acceptFontCall,
+  acceptPdfCall,
   acceptProfileCall,
   acceptTemplateImageCall,
   deleteTemplateCall,
@@ -18,6 +19,7 @@ const publishTemplate = onDemand(async () => (await import('./publishTemplate'))
 const acceptFont = onDemand(async () => (await import('./acceptUploads')).acceptFont);
 const acceptProfile = onDemand(async () => (await import('./acceptUploads')).acceptProfile);
 const acceptImage = onDemand(async () => (await import('./acceptUploads')).acceptTemplateImage);
+const acceptPdf = onDemand(async () => (await import('./acceptPdf')).acceptPdf);
 const followBrand = onDemand(async () => (await import('./followBrand')).followBrand);
 
 /** Without a kit, the reaction to the organisation's creation is still to come, and will see this. */
@@ -32,6 +34,7 @@ export const templates: Feature = {
     serve(deleteTemplateCall, deleteTemplate),
     serve(saveBrandKitCall, saveBrandKit),
     serve(acceptFontCall, acceptFont),
+    serve(acceptPdfCall, acceptPdf),
     serve(acceptProfileCall, acceptProfile),
     serve(acceptTemplateImageCall, acceptImage),
   ],

@@ -4,6 +4,7 @@ import { STARTER_IDS } from '../../../domain/templates/starterIds';
 import { designOf } from '../../../domain/templates/stored';
 import { builtInProfile } from '../../../functions/src/pdf/colourProfiles';
 import { PHONE } from '../../support/browser';
+import { designersPdf } from '../../support/pdfSamples';
 import { addStarters } from '../../support/starters';
 import { expect, test } from '../support/fixtures';
 import { button, chip, dialog, field, photograph, screen, signIn } from '../support/steps';
@@ -107,6 +108,16 @@ test('@artwork an admin builds a template, publishes it and gives it to an item'
     await expect(button(page, 'Checks: 1 to check')).toBeVisible();
   });
 
+  await test.step("a page of the designer's PDF goes behind the front", async () => {
+    const tinted = { operators: '0 0.05 0.15 0 k 0 0 270 162 re f 0 0.45 0.8 0 k 0 0 270 18 re f' };
+    await chip(page, 'Front').click();
+    await upload(page, button(inspector(page), 'PDF'), 'card.pdf', await designersPdf({}, tinted));
+    await chip(page, 'Page 2').click();
+    await photograph(page, 'template-pdf');
+    await button(page, 'Use this PDF').click();
+    await expect(sheet(page).locator('image')).toHaveAttribute('width', '270');
+  });
+
   await showPanel(page, 'Fields');
   await chip(page, 'Users').click();
   await photograph(page, 'template-fields');
@@ -127,7 +138,10 @@ test('@artwork an admin builds a template, publishes it and gives it to an item'
       { key: 'fullName', maxLength: 90, required: true, prefill: { from: 'user' } },
       { type: 'image' },
     ],
-    pages: [{ name: 'Front' }, { name: 'Back', background: { kind: 'image' } }],
+    pages: [
+      { name: 'Front', background: { kind: 'pdf', pageIndex: 1 } },
+      { name: 'Back', background: { kind: 'image' } },
+    ],
   });
 
   await button(page, 'Back').click();

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { downloadPartCall } from '../../../domain/files/contracts';
 import {
   acceptFontCall,
+  acceptPdfCall,
   acceptTemplateImageCall,
   deleteTemplateCall,
   publishTemplateCall,
@@ -13,6 +14,7 @@ import { defaultFontBytes } from '../../../functions/src/fonts/defaultFonts';
 import { storeImage } from '../../../functions/src/templates/storeImage';
 import { blankDesign } from '../../../src/modules/templates/services/designEdits';
 import { refusalOf } from '../../support/inProcess';
+import { designersPdf } from '../../support/pdfSamples';
 import { addStarters } from '../../support/starters';
 import { flag } from '../../support/pictures';
 import { designStudio } from './support';
@@ -161,4 +163,24 @@ test.concurrent('the kit refuses a stale save, and two recipes for one ink', asy
   );
   await company.asAdmin(saveBrandKitCall, kit);
   expect((await refusalOf(company.asAdmin(saveBrandKitCall, kit))).code).toBe('stale');
+});
+
+test.concurrent('a PDF background is saved only with the preview of its own page', async () => {
+  const company = await studio();
+  const accept = async (bytes: Buffer) =>
+    company.asAdmin(acceptPdfCall, await company.uploaded(bytes));
+  const over = background => card(null, { pages: [{ name: 'Front', background, elements: [] }] });
+  expect(await reasonFor(accept(Buffer.from('%PDF-1.7 and no more')))).toContain('damaged');
+
+  const [first, second] = await accept(await designersPdf({}, { size: [144, 144] }));
+  expect(await reasonFor(company.save(over({ ...first.background, pageIndex: 1 })))).toContain(
+    'does not match',
+  );
+  expect(await reasonFor(company.publish(over(second.background)))).toBe(
+    'Front background: This PDF does not cover the page',
+  );
+  await company.publish(over(first.background));
+  expect(await company.all('files')).toContainEqual(
+    expect.objectContaining({ id: first.background.fileId, expiresAt: null }),
+  );
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import type { Layout } from '../../../../artwork/types';
 import { useTheme } from '../../../theme';
-import { SHEET_COLOURS } from './sheetColours';
+import { GUIDE_LINES } from './sheetColours';
 
 /** How far the crop marks reach beyond the sheet, on screen. */
 export const MARK_REACH = 20;
@@ -25,23 +25,22 @@ export function TrimGuides({ layout, scale, safeMargin = 0 }: Props): ReactEleme
     ...[edge, width - edge].map(x => `M${x} 0v${length}M${x} ${height}v${-length}`),
     ...[edge, height - edge].map(y => `M0 ${y}h${length}M${width} ${y}h${-length}`),
   ];
-  const outline = (inset: number, stroke: string, dashes: string): ReactElement => (
+  const outline = (inset: number, line: keyof typeof GUIDE_LINES): ReactElement => (
     <Rect
       x={inset}
       y={inset}
       width={Math.max(width - 2 * inset, 0)}
       height={Math.max(height - 2 * inset, 0)}
       fill="none"
-      stroke={stroke}
-      strokeDasharray={dashes}
+      {...GUIDE_LINES[line]}
     />
   );
   return (
     <View aria-hidden style={styles.over}>
       <Svg width={width} height={height}>
         <Path d={marks.join('')} stroke={theme.quiet} />
-        {outline(edge, SHEET_COLOURS.trim, '5 4')}
-        {safeMargin > 0 && outline(edge + safeMargin * scale, SHEET_COLOURS.safe, '2 3')}
+        {outline(edge, 'trim')}
+        {safeMargin > 0 && outline(edge + safeMargin * scale, 'safe')}
       </Svg>
     </View>
   );

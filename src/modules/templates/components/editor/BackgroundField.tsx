@@ -1,12 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { bleedBox } from '../../../../../artwork/paths';
+import { acceptPdfCall, type PdfPage } from '../../../../../domain/templates/contracts';
 import { formatTrim } from '../../../../../domain/templates/trimWords';
+import { callServer } from '../../../../common/api/callServer';
 import { Column, Field, IconButton, Row } from '../../../../common/ui';
+import { useCheckedUpload } from '../../hooks/useCheckedUpload';
 import { useDesignImage } from '../../hooks/useDesignImage';
 import type { Editor } from '../../hooks/useEditor';
 import { changePage, type DesignPage } from '../../services/designEdits';
+import { isSizedFor, placePdfPages } from '../../services/pdfBackgrounds';
 import { UploadButton } from '../UploadButton';
+import { PdfDialog } from './PdfDialog';
 
 const KINDS = { image: 'An image', pdf: 'A PDF page' };
 
@@ -15,6 +20,18 @@ export function BackgroundField({ editor }: { editor: Editor }): ReactElement {
   const setBackground = (background: DesignPage['background']): void =>
     editor.edit(changePage(pageIndex, () => ({ background })));
   const image = useDesignImage(editor, ({ fileId }) => setBackground({ kind: 'image', fileId }));
+  const [asking, setAsking] = useState<PdfPage[] | null>(null);
+  const pdf = useCheckedUpload(
+    'pdf',
+    fileId => callServer(acceptPdfCall, { fileId }),
+    pages => {
+      editor.showNotice(null);
+      const isPlain = pages.length === 1 && pages.every(each => isSizedFor(design, each));
+      if (isPlain) editor.edit(placePdfPages(pageIndex, pages));
+      else setAsking(pages);
+    },
+    editor.showNotice,
+  );
   const fullSize = formatTrim({ ...design.trim, ...bleedBox(design.trim, design.bleed) });
 
   return (
@@ -24,6 +41,9 @@ export function BackgroundField({ editor }: { editor: Editor }): ReactElement {
       hint={`Make it ${fullSize}, which includes the bleed.`}
     >
       <Row gap="sm" align="flex-start">
+        <Column grow>
+          <UploadButton label="PDF" upload={pdf} />
+        </Column>
         <Column grow>
           <UploadButton label="Image" upload={image} />
         </Column>
@@ -36,6 +56,7 @@ export function BackgroundField({ editor }: { editor: Editor }): ReactElement {
           />
         )}
       </Row>
+      {asking && <PdfDialog editor={editor} pdf={asking} onClose={() => setAsking(null)} />}
     </Field>
   );
 }

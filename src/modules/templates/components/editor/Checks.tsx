@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import type { Finding } from '../../../../../artwork/reviewDesign';
 import { elementsOf } from '../../../../../domain/templates/artworkSource';
 import { dotted, formatCount } from '../../../../../domain/words';
-import { useLayout } from '../../../../common/hooks/useLayout';
 import { Column, Dialog, IconTile, ListRow, Notice, Tap, Txt } from '../../../../common/ui';
 import { corner, moodColours, SMALLEST_TARGET, space, useTheme } from '../../../../theme';
 import type { Review } from '../../hooks/useDraftArtwork';
@@ -67,10 +66,13 @@ function verdictOf({ faults, cautions }: Review): [keyof typeof ICONS, string] {
   return ['good', 'Ready to print'];
 }
 
-export function ChecksButton(props: { editor: Editor; review?: Review }): ReactElement | null {
-  const { editor, review } = props;
+export function ChecksButton(props: {
+  editor: Editor;
+  review?: Review;
+  worded: boolean;
+}): ReactElement | null {
+  const { editor, review, worded } = props;
   const theme = useTheme();
-  const { narrow } = useLayout();
   const [open, setOpen] = useState(false);
   const isBlank = editor.design.pages.every(page => !page.background && !page.elements.length);
   if (!review || isBlank) return null;
@@ -87,7 +89,7 @@ export function ChecksButton(props: { editor: Editor; review?: Review }): ReactE
         style={[styles.verdict, { backgroundColor: tint }]}
       >
         <Icon size={18} color={ink} />
-        {!narrow && (
+        {worded && (
           <Txt kind="control" style={{ color: ink }}>
             {verdict}
           </Txt>

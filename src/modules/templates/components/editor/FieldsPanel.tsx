@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { TemplateField } from '../../../../../domain/templates/field';
 import { countOf, dotted } from '../../../../../domain/words';
 import { Button, Column, IconButton, Row, Rule, Tap, Txt } from '../../../../common/ui';
-import { StyleSheet } from 'react-native';
 import type { Editor } from '../../hooks/useEditor';
 import { moved, putField, removeField, tokenOf } from '../../services/designEdits';
 import { newText } from '../../services/newElements';
@@ -16,7 +16,7 @@ import { Section, Sections } from './Section';
 function summaryOf({ type, maxLength, choices, required, prefill }: TemplateField): string {
   const kind = {
     ...FIELD_TYPES,
-    text: `Up to ${maxLength}`,
+    text: countOf(maxLength, 'character'),
     choice: countOf(choices.length, 'choice'),
   };
   return dotted(kind[type], required && 'Required', prefill && 'Prefilled');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLayout } from '../../../../common/hooks/useLayout';
 import { optionsOf, Panel } from '../../../../common/ui';
 import { space } from '../../../../theme';
 import type { Editor, EditorTab } from '../../hooks/useEditor';
+import { useEditorLayout } from '../../hooks/useEditorLayout';
 import { Segments } from '../Segments';
 import { ElementPanel } from './ElementPanel';
 import { FieldsPanel } from './FieldsPanel';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function SidePanel({ editor, problems }: Props): ReactElement {
-  const size = useLayout().wide ? styles.beside : styles.under;
+  const size = useEditorLayout().beside ? styles.beside : styles.under;
   const { tab, selected } = editor;
   return (
     <Panel gap="none" role="region" aria-label="Inspector" style={[styles.panel, size]}>

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import Magnet from 'lucide-react-native/icons/magnet';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
@@ -8,18 +9,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Size } from '../../../../../artwork/types';
 import type { Trial } from '../../../../../domain/templates/trialValues';
 import type { Bound } from '../../../../common/hooks/useFields';
-import { useLayout } from '../../../../common/hooks/useLayout';
 import { IconButton, Loaded, optionsOf, Row, type Loadable } from '../../../../common/ui';
 import { corner, makeStyles, space } from '../../../../theme';
 import type { DraftArtwork, Review } from '../../hooks/useDraftArtwork';
 import type { Editor } from '../../hooks/useEditor';
+import { useEditorLayout } from '../../hooks/useEditorLayout';
 import { MOST_ZOOM } from '../../hooks/useViewport';
 import { Segments, ToggleButton } from '../Segments';
 import { Canvas } from './Canvas';
 import { ChecksButton } from './Checks';
+import { Legend } from './Legend';
 import { PageTabs } from './PageTabs';
 
 const ZOOM_STEP = 1.45;
+const ROOM_FOR_WORDS = 600;
 const TRIALS = optionsOf({ sample: 'Sample', longest: 'Longest' });
 
 interface Props {
@@ -27,23 +30,26 @@ interface Props {
   artwork: Loadable<DraftArtwork>;
   review: Review | undefined;
   trial: Bound<Trial>;
+  /** The stage takes the room of the panel under it. */
+  expanded: Bound<boolean>;
 }
 
 /** The page on its grey ground, with the controls for looking at it. */
-export function Stage({ editor, artwork, review, trial }: Props): ReactElement {
+export function Stage({ editor, artwork, review, trial, expanded }: Props): ReactElement {
   const styles = useStyles();
-  const { narrow } = useLayout();
+  const { beside, narrow } = useEditorLayout();
   const [size, setSize] = useState<Size | null>(null);
   const [zoom, setZoom] = useState(1);
   const [snapping, setSnapping] = useState(true);
   const zoomBy = (factor: number): void => setZoom(now => clamp(now * factor, 1, MOST_ZOOM));
+  const roomy = (size?.width ?? 0) >= ROOM_FOR_WORDS;
   const edge = narrow ? space.sm : space.ms;
 
   return (
     <View style={[styles.stage, { paddingVertical: edge }]}>
       <Row gap="sm" style={[styles.bar, { paddingHorizontal: edge }]}>
         <PageTabs editor={editor} />
-        <ChecksButton editor={editor} review={review} />
+        <ChecksButton editor={editor} review={review} worded={roomy} />
       </Row>
       <GestureHandlerRootView
         style={styles.canvas}
@@ -66,6 +72,7 @@ export function Stage({ editor, artwork, review, trial }: Props): ReactElement {
       </GestureHandlerRootView>
       <Row gap="sm" style={[styles.bar, { paddingHorizontal: edge }]}>
         <Segments<Trial> label="Preview values" options={TRIALS} look="floating" {...trial} />
+        {roomy && <Legend />}
         <Row gap="none" style={styles.cluster}>
           <ToggleButton label="Snap" icon={Magnet} value={snapping} onChange={setSnapping} />
           <IconButton
@@ -80,6 +87,7 @@ export function Stage({ editor, artwork, review, trial }: Props): ReactElement {
             disabled={zoom === MOST_ZOOM}
             onPress={() => zoomBy(ZOOM_STEP)}
           />
+          {!beside && <ToggleButton label="Larger page" icon={Maximize2} {...expanded} />}
         </Row>
       </Row>
     </View>

@@ -3,11 +3,11 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StoredBrandKit, Template } from '../../../../../domain/templates/stored';
 import type { Trial } from '../../../../../domain/templates/trialValues';
-import { useLayout } from '../../../../common/hooks/useLayout';
 import { Button, DiscardDialog, Row } from '../../../../common/ui';
 import { makeStyles, space } from '../../../../theme';
 import { useDraftArtwork, useReview } from '../../hooks/useDraftArtwork';
 import { useEditor } from '../../hooks/useEditor';
+import { useEditorLayout } from '../../hooks/useEditorLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaving } from '../../hooks/useSaving';
 import { useShortcuts } from '../../hooks/useShortcuts';
@@ -24,8 +24,9 @@ export function TemplateEditor(props: { template: Template; kit: StoredBrandKit 
   const { template, kit } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { wide, narrow } = useLayout();
+  const { beside, narrow } = useEditorLayout();
   const [trial, setTrial] = useState<Trial>('sample');
+  const [expanded, setExpanded] = useState(false);
   const [publishingAs, setPublishingAs] = useState<number | null>(null);
   const closePublishing = (): void => setPublishingAs(null);
 
@@ -88,17 +89,18 @@ export function TemplateEditor(props: { template: Template; kit: StoredBrandKit 
           {!narrow && actions}
         </EditorHeader>
         {publishingAs === null && <EditorNotices editor={editor} saving={saving} />}
-        <View style={[styles.fill, wide && styles.across, { gap }]}>
-          <View style={[styles.work, wide && styles.across, panelOnly && styles.hidden, { gap }]}>
+        <View style={[styles.fill, beside && styles.across, { gap }]}>
+          <View style={[styles.work, beside && styles.across, panelOnly && styles.hidden, { gap }]}>
             <Toolbox editor={editor} />
             <Stage
               editor={editor}
               artwork={artwork}
               review={review}
               trial={{ value: trial, onChange: setTrial }}
+              expanded={{ value: expanded, onChange: setExpanded }}
             />
           </View>
-          <SidePanel editor={editor} problems={sketch?.problems} />
+          {(beside || !expanded) && <SidePanel editor={editor} problems={sketch?.problems} />}
         </View>
         {narrow && !panelOnly && actions}
       </View>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { useLayout } from '../../../../common/hooks/useLayout';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { IconTile, optionsOf, Tap, Txt } from '../../../../common/ui';
 import { corner, makeStyles, SMALLEST_TARGET, space, useTheme } from '../../../../theme';
 import { useDesignImage } from '../../hooks/useDesignImage';
 import type { Editor } from '../../hooks/useEditor';
+import { useEditorLayout } from '../../hooks/useEditorLayout';
 import { ELEMENT_KINDS, type ElementKind } from '../../services/elementWords';
 import {
   newImage,
@@ -19,7 +19,7 @@ import { ELEMENT_ICONS } from './elementIcons';
 export function Toolbox({ editor }: { editor: Editor }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const { wide, narrow } = useLayout();
+  const { beside, narrow } = useEditorLayout();
   const { add, kit } = editor;
   const upload = useDesignImage(editor, image => add(newImage(editor, image)));
   const actions: Record<ElementKind, () => void> = {
@@ -33,10 +33,17 @@ export function Toolbox({ editor }: { editor: Editor }): ReactElement {
     shape: () => add(newShape(editor)),
     qr: () => add(newQrCode(editor)),
   };
-  const tile = wide ? 44 : narrow ? 30 : 36;
+  const tile = beside ? 44 : narrow ? 30 : 36;
 
   return (
-    <View role="toolbar" aria-label="Add" style={[styles.box, wide ? styles.rail : styles.strip]}>
+    <ScrollView
+      role="toolbar"
+      aria-label="Add"
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.box}
+      contentContainerStyle={beside ? styles.rail : styles.strip}
+    >
       {optionsOf(ELEMENT_KINDS).map(({ value: kind, label }) => {
         const busy = kind === 'image' && upload.progress !== null;
         return (
@@ -45,25 +52,27 @@ export function Toolbox({ editor }: { editor: Editor }): ReactElement {
             aria-label={`Add ${label}`}
             disabled={busy}
             onPress={actions[kind]}
-            style={[styles.tool, !wide && styles.even, !wide && !narrow && styles.inline]}
+            style={[styles.tool, !beside && styles.even, !beside && !narrow && styles.inline]}
           >
             {busy ? (
               <ActivityIndicator color={theme.brandText} style={{ width: tile, height: tile }} />
             ) : (
               <IconTile icon={ELEMENT_ICONS[kind]} size={tile} />
             )}
-            <Txt kind={wide || narrow ? 'tiny' : 'label'} numberOfLines={1}>
+            <Txt kind={beside || narrow ? 'tiny' : 'label'} numberOfLines={1}>
               {busy ? `${Math.round((upload.progress ?? 0) * 100)}%` : label}
             </Txt>
           </Tap>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = makeStyles(theme => ({
   box: {
+    flexGrow: 0,
+    flexShrink: 0,
     borderRadius: corner.lg,
     borderWidth: 1,
     borderColor: theme.border,

@@ -1,11 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { textField } from '../../../../../domain/fields';
 import { keysIn, type TemplateField } from '../../../../../domain/templates/field';
 import type { Bound } from '../../../../common/hooks/useFields';
-import { Button, Column, TextField, type TextFieldProps } from '../../../../common/ui';
-import { space } from '../../../../theme';
+import { Button, Column, Row, TextField, type TextFieldProps } from '../../../../common/ui';
 import type { Editor } from '../../hooks/useEditor';
 import { putField, tokenOf } from '../../services/designEdits';
 import { FieldDialog } from './FieldDialog';
@@ -34,13 +32,7 @@ export function WordingField({ editor, plain, ...box }: Props): ReactElement {
     <Column gap="sm">
       <TextField {...box} error={error} autoCorrect={false} />
       {!plain && (
-        <ScrollView
-          horizontal
-          role="group"
-          aria-label="Insert a field"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fields}
-        >
+        <Row role="group" aria-label="Insert a field" gap="xs" wrap>
           <Button
             label="New field"
             icon={Plus}
@@ -57,7 +49,7 @@ export function WordingField({ editor, plain, ...box }: Props): ReactElement {
               onPress={() => insert(field)}
             />
           ))}
-        </ScrollView>
+        </Row>
       )}
       {creating && (
         <FieldDialog
@@ -73,5 +65,3 @@ export function WordingField({ editor, plain, ...box }: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: space.sm } });
