@@ -113,6 +113,7 @@ test('@artwork an admin builds a template, publishes it and gives it to an item'
     await chip(page, 'Front').click();
     await upload(page, button(inspector(page), 'PDF'), 'card.pdf', await designersPdf({}, tinted));
     await chip(page, 'Page 2').click();
+    await expect(page.getByRole('checkbox', { name: /^Resize/ })).toBeHidden();
     await photograph(page, 'template-pdf');
     await button(page, 'Use this PDF').click();
     await expect(sheet(page).locator('image')).toHaveAttribute('width', '270');

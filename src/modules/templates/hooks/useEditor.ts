@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { LIMITS } from '../../../../domain/limits';
 import { elementsOf } from '../../../../domain/templates/artworkSource';
+import type { PdfPage } from '../../../../domain/templates/contracts';
 import type { TemplateElement } from '../../../../domain/templates/element';
 import type { TemplateField } from '../../../../domain/templates/field';
 import {
@@ -20,6 +21,11 @@ import {
 import { historyFrom, redone, undone, withStep } from '../services/history';
 
 export type EditorTab = 'element' | 'layers' | 'fields' | 'setup';
+
+export interface WaitingPdf {
+  pdf: PdfPage[];
+  pageIndex: number;
+}
 
 export interface Editor {
   templateId: string;
@@ -45,6 +51,9 @@ export interface Editor {
   add: (element: TemplateElement, field?: TemplateField) => void;
   tab: EditorTab;
   showTab: (tab: EditorTab) => void;
+  /** An uploaded PDF that needs a decision. It is held here, since the upload may outlast its panel. */
+  waitingPdf: WaitingPdf | null;
+  setWaitingPdf: (waiting: WaitingPdf | null) => void;
   /** Why the last thing asked for was not done. */
   notice: string | null;
   showNotice: (notice: string | null) => void;
@@ -56,6 +65,7 @@ export function useEditor(template: Template, kit: StoredBrandKit): Editor {
   const [wantedPage, showPage] = useState(0);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [tab, showTab] = useState<EditorTab>('layers');
+  const [waitingPdf, setWaitingPdf] = useState<WaitingPdf | null>(null);
   const [notice, showNotice] = useState<string | null>(null);
 
   const design = history.present;
@@ -99,6 +109,8 @@ export function useEditor(template: Template, kit: StoredBrandKit): Editor {
     },
     tab,
     showTab,
+    waitingPdf,
+    setWaitingPdf,
     notice,
     showNotice,
   };

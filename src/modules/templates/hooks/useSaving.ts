@@ -50,8 +50,10 @@ export function useSaving(template: Template, editor: Editor, onPublished: () =>
 
   const dirty = !isEqual(design, saved.design);
   const pending = draft.pending ? 'draft' : publishing.pending ? 'publish' : null;
-  // With nothing to lose, the editor takes up what was saved elsewhere.
-  if (!dirty && !pending && stored.version > saved.version) {
+  // With nothing to lose, the editor takes up a save made elsewhere, or one whose answer was lost.
+  const isBehind = !pending && stored.version > saved.version;
+  if (isBehind && (!dirty || isEqual(design, stored.design))) {
+    setProblem(null);
     setSaved(stored);
     editor.reopen(template);
   }

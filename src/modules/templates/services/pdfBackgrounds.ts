@@ -1,12 +1,17 @@
+import { bleedBox } from '../../../../artwork/paths';
 import { LIMITS } from '../../../../domain/limits';
 import type { PdfPage } from '../../../../domain/templates/contracts';
 import { templateSchema, type TemplateDesign } from '../../../../domain/templates/template';
 import { blankPage, type DesignEdit } from './designEdits';
 import { limitsOf } from './limitsOf';
 
-/** Design tools round sizes, to a whole point at worst. */
-export function isSizedFor({ trim }: TemplateDesign, pdf: PdfPage): boolean {
-  return Math.abs(trim.width - pdf.trim.width) < 1 && Math.abs(trim.height - pdf.trim.height) < 1;
+/** Many PDFs state no trim, and are simply made at the size of the bleed. */
+export function isSizedFor({ trim, bleed }: TemplateDesign, pdf: PdfPage): boolean {
+  // Design tools round sizes, to a whole point at worst.
+  return [trim, bleedBox(trim, bleed)].some(
+    ({ width, height }) =>
+      Math.abs(width - pdf.trim.width) < 1 && Math.abs(height - pdf.trim.height) < 1,
+  );
 }
 
 export function takeSizeOf(pdf: PdfPage): DesignEdit {

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { bleedBox } from '../../../../../artwork/paths';
-import { acceptPdfCall, type PdfPage } from '../../../../../domain/templates/contracts';
+import { acceptPdfCall } from '../../../../../domain/templates/contracts';
 import { formatTrim } from '../../../../../domain/templates/trimWords';
 import { callServer } from '../../../../common/api/callServer';
 import { Column, Field, IconButton, Row } from '../../../../common/ui';
@@ -11,7 +11,6 @@ import type { Editor } from '../../hooks/useEditor';
 import { changePage, type DesignPage } from '../../services/designEdits';
 import { isSizedFor, placePdfPages } from '../../services/pdfBackgrounds';
 import { UploadButton } from '../UploadButton';
-import { PdfDialog } from './PdfDialog';
 
 const KINDS = { image: 'An image', pdf: 'A PDF page' };
 
@@ -20,7 +19,6 @@ export function BackgroundField({ editor }: { editor: Editor }): ReactElement {
   const setBackground = (background: DesignPage['background']): void =>
     editor.edit(changePage(pageIndex, () => ({ background })));
   const image = useDesignImage(editor, ({ fileId }) => setBackground({ kind: 'image', fileId }));
-  const [asking, setAsking] = useState<PdfPage[] | null>(null);
   const pdf = useCheckedUpload(
     'pdf',
     fileId => callServer(acceptPdfCall, { fileId }),
@@ -28,7 +26,7 @@ export function BackgroundField({ editor }: { editor: Editor }): ReactElement {
       editor.showNotice(null);
       const isPlain = pages.length === 1 && pages.every(each => isSizedFor(design, each));
       if (isPlain) editor.edit(placePdfPages(pageIndex, pages));
-      else setAsking(pages);
+      else editor.setWaitingPdf({ pdf: pages, pageIndex });
     },
     editor.showNotice,
   );
@@ -56,7 +54,6 @@ export function BackgroundField({ editor }: { editor: Editor }): ReactElement {
           />
         )}
       </Row>
-      {asking && <PdfDialog editor={editor} pdf={asking} onClose={() => setAsking(null)} />}
     </Field>
   );
 }

@@ -37,7 +37,7 @@ export function FieldsPanel({ editor }: { editor: Editor }): ReactElement {
   return (
     <Sections>
       <Section title="What orderers fill in">
-        <Txt kind="small">They can change these, in this order, and nothing else.</Txt>
+        <Txt kind="small">They can change these and nothing else.</Txt>
         <Column gap="none">
           {design.fields.map((field, index) => (
             <Column key={field.key} gap="none">

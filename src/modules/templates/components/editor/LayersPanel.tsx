@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Layers from 'lucide-react-native/icons/layers';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import Wallpaper from 'lucide-react-native/icons/wallpaper';
 import type { ReactElement } from 'react';
 import type { TemplateElement } from '../../../../../domain/templates/element';
 import { dotted } from '../../../../../domain/words';
@@ -88,7 +89,8 @@ interface Props {
 export function LayersPanel({ editor, problems }: Props): ReactElement {
   const styles = useStyles();
   const topFirst = [...editor.page.elements].reverse();
-  if (topFirst.length === 0) {
+  const { background } = editor.page;
+  if (topFirst.length === 0 && !background) {
     return (
       <StateMessage
         icon={Layers}
@@ -108,6 +110,14 @@ export function LayersPanel({ editor, problems }: Props): ReactElement {
           problem={problems?.get(element.id)}
         />
       ))}
+      {background && (
+        <Row role="listitem" style={styles.layer}>
+          <Tap onPress={() => editor.showTab('setup')} style={styles.name}>
+            <IconTile icon={Wallpaper} mood="neutral" size={36} />
+            <Txt kind="control">Background</Txt>
+          </Tap>
+        </Row>
+      )}
     </Column>
   );
 }

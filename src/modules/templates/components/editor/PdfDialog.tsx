@@ -1,19 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import type { PdfPage } from '../../../../../domain/templates/contracts';
 import { formatLength, formatTrim } from '../../../../../domain/templates/trimWords';
 import { Button, CheckField, ChoiceField, Dialog, Txt } from '../../../../common/ui';
-import type { Editor } from '../../hooks/useEditor';
+import type { Editor, WaitingPdf } from '../../hooks/useEditor';
 import { isSizedFor, placePdfPages, takeSizeOf } from '../../services/pdfBackgrounds';
 
-interface Props {
-  editor: Editor;
-  pdf: PdfPage[];
-  onClose: () => void;
-}
+type Props = WaitingPdf & { editor: Editor };
 
 /** Asks what a PDF leaves open: which of its pages to use, and whose size wins. */
-export function PdfDialog({ editor, pdf, onClose }: Props): ReactElement {
-  const { design, pageIndex } = editor;
+export function PdfDialog({ editor, pdf, pageIndex }: Props): ReactElement {
+  const { design } = editor;
+  const onClose = (): void => editor.setWaitingPdf(null);
   const { unit } = design.trim;
   const [onlyPage, setOnlyPage] = useState<number | null>(null);
   const [resizing, setResizing] = useState(false);

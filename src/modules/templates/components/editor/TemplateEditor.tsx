@@ -15,6 +15,7 @@ import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
 import { standingOf } from '../../services/standing';
 import { EditorHeader } from './EditorHeader';
 import { EditorNotices } from './EditorNotices';
+import { PdfDialog } from './PdfDialog';
 import { PublishDialog } from './PublishDialog';
 import { SidePanel } from './SidePanel';
 import { Stage } from './Stage';
@@ -113,6 +114,7 @@ export function TemplateEditor(props: { template: Template; kit: StoredBrandKit 
           onClose={closePublishing}
         />
       )}
+      {editor.waitingPdf && <PdfDialog editor={editor} {...editor.waitingPdf} />}
       {leaving && <DiscardDialog {...leaving} />}
     </KeyboardAvoidingView>
   );
