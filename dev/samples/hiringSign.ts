@@ -87,7 +87,7 @@ export const HIRING_SIGN: InputOf<typeof publishTemplateCall>['design'] = {
           align: 'right',
         },
         {
-          ...frame('link', 440, 626, 140, 140),
+          ...frame('link', 440, 624, 140, 140),
           type: 'qr',
           swatchId: 'black',
           content: { kind: 'link', url: 'https://jobs.example.com/{{storeCode}}' },

@@ -163,6 +163,15 @@ test('@artwork unsaved edits survive leaving by mistake, and a save by someone e
     (await company.all('templates')).find(({ id }) => id === STARTER_IDS.businessCard);
   await signIn(page, company.admin, '/admin/templates');
   await button(page, 'Business card').click();
+  await button(page, 'Zoom in').click();
+  const zoomed = (await sheet(page).boundingBox())!;
+  await dragOnCard(page, [1, 0.95], [1.3, 0.95]);
+  await expect
+    .poll(async () => (await sheet(page).boundingBox())!.x)
+    .toBeGreaterThan(zoomed.x + 40);
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await button(page, 'Zoom out').click();
+
   await tapCard(page, [1, 0.95]);
   await field(page, 'Wording').fill('Dr {{name}}');
   await photograph(page, 'template-editor');

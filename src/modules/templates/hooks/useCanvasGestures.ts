@@ -56,7 +56,8 @@ export function useCanvasGestures(editor: Editor, options: Options): CanvasGestu
     const grip = chosen[0] && handleAt(chosen[0], point, SMALLEST_TARGET / 2 / scale);
     if (chosen[0] && grip) return { element: chosen[0], grip };
     // The selection comes first, so that one picked in Layers can be dragged from under others.
-    const element = elementAt([...free, ...chosen], point, slack);
+    // Zoomed in, elements may fill the view, so dragging any other pans.
+    const element = elementAt(viewport.zoomed ? chosen : [...free, ...chosen], point, slack);
     return element ? { element, grip: WHOLE } : null;
   }
 

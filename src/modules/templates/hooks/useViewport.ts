@@ -12,6 +12,7 @@ const MARGIN = 26;
 export interface Viewport {
   /** Screen points for each point of the page. */
   scale: number;
+  zoomed: boolean;
   /** Where the trim's top left corner is on the stage. */
   origin: Point;
   toPage: (onStage: Point) => Point;
@@ -35,6 +36,7 @@ export function useViewport({ trim, bleed }: TemplateDesign, stage: Size, zoom: 
   };
   return {
     scale,
+    zoomed: zoom > 1,
     origin,
     toPage: ({ x, y }) => ({ x: (x - origin.x) / scale, y: (y - origin.y) / scale }),
     panBy: by =>
