@@ -55,6 +55,8 @@ export interface ImportPreview {
   rows: RowReport[];
   /** What else importing sets off. */
   consequence: string | null;
+  /** How to finish, if part of any row is postponed. */
+  unfinished: string | null;
   /** Stands for exactly these writes. */
   fingerprint: string;
 }
@@ -70,7 +72,7 @@ export interface ImportRun {
   total: number;
   done: number;
   counts: OutcomeCounts;
-  postponed: number;
+  unfinished: ImportPreview['unfinished'];
   createdAt: Instant;
 }
 

@@ -19,11 +19,12 @@ export const listImportKinds: Handler<typeof listImportKindsCall> = () =>
 
 export const listImportColumns: Handler<typeof listImportColumnsCall> = async (call, { kind }) => {
   const columns = await kindNamed(kind).columns(call);
-  return columns.map(({ key, label, hint, example, required = false }) => ({
+  return columns.map(({ key, label, hint, example, required = false, numeric = false }) => ({
     key,
     label,
     hint,
     required,
+    numeric,
     ...(example !== undefined && { example }),
   }));
 };

@@ -16,7 +16,7 @@ const OUTDATED = 'Some records changed after the preview was made. Check it agai
 export const startImport: Handler<typeof startImportCall> = async (call, input) => {
   const { fingerprint: previewed, ...request } = input;
   const kind = kindNamed(request.kind);
-  const { fingerprint, fileName, rows } = await planImport(call, kind, request);
+  const { fingerprint, fileName, rows, unfinished } = await planImport(call, kind, request);
   const id = derivedId(call.user.id, call.requestId, fingerprint);
   const settled = rows.filter(row => row.change === undefined);
   const total = rows.length - settled.length;
@@ -34,7 +34,7 @@ export const startImport: Handler<typeof startImportCall> = async (call, input) 
       total,
       done: 0,
       counts: countOutcomes(settled),
-      postponed: rows.filter(row => row.postponed).length,
+      unfinished,
       createdAt: work.now,
     });
     startJob(work, importJob, { id, title: `Import of ${fileName}`, state: null, total });

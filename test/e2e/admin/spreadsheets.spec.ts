@@ -79,6 +79,7 @@ test('an untidy file is matched, previewed, imported and exported @admin', async
   await expect(group(page, 'Row 6')).toContainText('is not a number');
   await photograph(page, 'import-finished');
   await button(page, 'Done').click();
+  await button(screen(page), 'Items').click();
   await expect(screen(page).getByText('Café menu')).toBeVisible();
 
   await button(screen(page), 'Export').click();

@@ -105,6 +105,14 @@ describe('workbooks', () => {
     expect(await cellsOf(bytes, { worksheet: 'Stores' })).toEqual([ROW]);
   });
 
+  test('formatting far beyond the data is no obstacle, and rows keep their numbers', async () => {
+    const formatted = '<row r="1048576"><c r="XFD1048576" s="0"/></row></sheetData>';
+    const bytes = await workbookWith(xml =>
+      xml.replace(/r="([A-C]?)2"/g, 'r="$19"').replace('</sheetData>', formatted),
+    );
+    expect((await read(bytes)).rows).toMatchObject([{ number: 9, cells: ['A1', 'Quay', '7'] }]);
+  });
+
   test('limits apply before anything is laid out in memory', async () => {
     const farRight = await workbookWith(xml => xml.replace('"C2"', '"XFD2"'));
     await expect(read(farRight)).rejects.toThrow('at most 200 columns');

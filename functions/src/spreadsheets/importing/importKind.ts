@@ -32,6 +32,8 @@ export interface ImportKind<Change = unknown> {
   columns(call: Call): Promise<ImportColumn[]>;
   planner(call: Call): Promise<Planner<Change>>;
   consequence?(changes: Change[]): string | null;
+  /** What to tell the user when part of a row is postponed. */
+  howToFinish?: string;
   rowsPerTransaction: number;
   /** A Refusal undoes the transaction, and its rows are then tried one by one. */
   apply(work: Work, changes: Change[]): Promise<void>;

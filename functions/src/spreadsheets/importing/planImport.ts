@@ -29,7 +29,7 @@ import {
   type Planner,
 } from './importKind';
 
-export interface ImportPlan extends Omit<ImportPreview, 'rows' | 'consequence'> {
+interface ImportPlan extends Omit<ImportPreview, 'rows' | 'consequence'> {
   rows: PlannedRow[];
 }
 
@@ -60,11 +60,11 @@ function matchRow(
   return { number: row.number, label, cells, problem };
 }
 
-export async function planSheet(
+async function planSheet(
   planner: Planner<unknown>,
   sheet: Sheet,
   chosen: Pick<ImportRequest, 'match' | 'decimalMark'>,
-): Promise<ImportPlan> {
+): Promise<Omit<ImportPlan, 'unfinished'>> {
   const keys = chosen.match ?? matchColumns(sheet.headings, planner.columns);
   const targets = sheet.headings.map((_, at) =>
     planner.columns.find(({ key }) => key === keys[at]),
@@ -102,5 +102,7 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const planner = await kind.planner(call);
   const sheet = await readSheet(call, { fileId, encoding, worksheet }, planner.columns);
-  return planSheet(planner, sheet, chosen);
+  const plan = await planSheet(planner, sheet, chosen);
+  const postponed = plan.rows.some(row => row.postponed);
+  return { ...plan, unfinished: postponed ? (kind.howToFinish ?? null) : null };
 }

@@ -70,6 +70,8 @@ export const departmentsKind = recordKind<Department, DepartmentFields>({
   title: 'Departments',
   noun: 'department',
   description: 'Budgets and approvers. Rows match on the name.',
+  howToFinish:
+    'Some approvers are not users yet, so their departments’ orders go to the admins for now. Import your users next, then finish this import.',
   records: org => org.departments,
   codeField: 'name',
   nameField: 'name',

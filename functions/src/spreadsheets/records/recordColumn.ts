@@ -37,12 +37,15 @@ export function fieldColumn<Fields, Key extends keyof Fields & string>(
 }
 
 /**
- * Other systems split a field such as an address over several columns. Each of these reads the
- * whole field with `join`.
+ * Other systems split a field such as an address over several columns. The first of these that
+ * is filled in reads the whole field, with `join`.
  */
 export function partColumns<Fields>(
   parts: ImportColumn[],
   join: (row: RowInProgress<Fields>) => Partial<Fields>,
 ): RecordColumn<Fields>[] {
-  return parts.map(part => ({ ...part, read: (cell, row) => (cell.text ? join(row) : {}) }));
+  return parts.map(part => ({
+    ...part,
+    read: (_cell, row) => (parts.find(({ key }) => row.textOf(key)) === part ? join(row) : {}),
+  }));
 }

@@ -35,7 +35,7 @@ export type EditCheck<T, Fields> = (edit: RecordEdit<T, Fields>) => unknown;
 /** Describes the spreadsheet of one sort of record that admins edit. */
 export interface RecordSheet<T extends Editable, Fields> extends Pick<
   ImportKind<RecordChange<Fields>>,
-  'name' | 'title' | 'description' | 'consequence'
+  'name' | 'title' | 'description' | 'consequence' | 'howToFinish'
 > {
   /** One of them: "location". */
   noun: string;

@@ -18,9 +18,9 @@ export function ExportButton(props: Props): ReactElement {
   const { label = 'Export', small, disabled } = props;
   const [asking, setAsking] = useState(false);
   const { mutate, isPending, variables, error, reset } = useExport(props, () => setAsking(false));
-  const ask = (): void => {
-    reset();
-    setAsking(true);
+  const close = (): void => {
+    if (error) reset();
+    setAsking(false);
   };
   return (
     <>
@@ -32,10 +32,10 @@ export function ExportButton(props: Props): ReactElement {
         small={small}
         disabled={disabled}
         pending={isPending && !asking}
-        onPress={ask}
+        onPress={() => setAsking(true)}
       />
-      {asking && (
-        <Dialog title={label} width={420} onClose={() => setAsking(false)}>
+      {(asking || error) && (
+        <Dialog title={label} width={420} onClose={close}>
           <Txt ink="quiet">
             Choose a workbook to open in a spreadsheet, or CSV to load into another system.
           </Txt>

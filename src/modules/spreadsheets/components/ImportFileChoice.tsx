@@ -20,7 +20,7 @@ function sampleOf(kind: string, columns: ImportColumn[]): Table {
   return {
     name: `Sample ${kind}`,
     headings: shown.map(({ label }) => label),
-    rows: [shown.map(({ example = '' }) => example)],
+    rows: [shown.map(({ example = '', numeric }) => (numeric && Number(example)) || example)],
   };
 }
 

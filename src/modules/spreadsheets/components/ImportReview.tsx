@@ -50,7 +50,6 @@ function Review({ request, preview, refreshing, refresh }: Props): ReactElement 
   const { fileName, ambiguousNumber, fingerprint } = preview;
   const counts = countOutcomes(preview.rows);
   const toWrite = counts.created + counts.changed;
-  const postponed = preview.rows.filter(row => row.postponed).length;
   const only = chosen && counts[chosen] > 0 ? chosen : null;
   const rows = only ? preview.rows.filter(row => row.outcome === only) : preview.rows;
 
@@ -69,12 +68,7 @@ function Review({ request, preview, refreshing, refresh }: Props): ReactElement 
       )}
       <OutcomeFilter counts={counts} value={only} onChange={setChosen} />
       <Notice mood="info" message={preview.consequence} />
-      {postponed > 0 && (
-        <Notice
-          mood="caution"
-          message={`Part of ${countOf(postponed, 'row')} has to wait for records that you have not added yet. Import now, and Cropmark will offer to finish it afterwards.`}
-        />
-      )}
+      <Notice mood="caution" message={preview.unfinished} />
       {only === 'refused' && (
         <Row>
           <RefusedRowsButton rows={rows} />

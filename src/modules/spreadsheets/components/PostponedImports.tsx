@@ -2,7 +2,6 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import type { ImportRun } from '../../../../domain/spreadsheets/imports';
 import { DAY } from '../../../../domain/time/durations';
-import { countOf } from '../../../../domain/words';
 import { useNow } from '../../../common/hooks/useNow';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, Notice } from '../../../common/ui';
@@ -21,15 +20,15 @@ export function PostponedImports(): ReactNode {
   const recent = useRecentImports().data ?? [];
   // Only the admin who uploaded a file can read it.
   const canFinish = (run: ImportRun): boolean =>
-    run.postponed > 0 && run.actor.id === user.id && now - run.createdAt < OFFERED_FOR;
+    Boolean(run.unfinished) && run.actor.id === user.id && now - run.createdAt < OFFERED_FOR;
 
   return uniqBy(recent, run => run.request.kind)
     .filter(canFinish)
-    .map(({ id, postponed, fileName, request }) => (
+    .map(({ id, unfinished, fileName, request }) => (
       <Notice
         key={id}
         mood="caution"
-        message={`Part of ${countOf(postponed, 'row')} in ${fileName} had to wait for other records. Finish it once they are in.`}
+        message={`${fileName}: ${unfinished}`}
         action={
           <Button
             label="Finish"
