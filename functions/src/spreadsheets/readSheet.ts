@@ -3,7 +3,7 @@ import type { Sheet, SheetSource } from '../../../domain/spreadsheets/sheet';
 import { onDemand, type Call } from '../common/feature';
 import { readUpload } from '../files/upload';
 
-const parseSheet = onDemand(async () => (await import('./reading/parseSheet')).parseSheet);
+export const parseSheet = onDemand(async () => (await import('./reading/parseSheet')).parseSheet);
 
 /** Reads the caller's upload. The `expected` headings help to tell the header from a title. */
 export async function readSheet(

@@ -20,7 +20,8 @@ import {
 import { dotted } from '../../../../domain/words';
 import { derivedId } from '../../common/documents';
 import type { Call } from '../../common/feature';
-import { readSheet } from '../readSheet';
+import { readUpload } from '../../files/upload';
+import { parseSheet } from '../readSheet';
 import {
   refusedRow,
   type ImportKind,
@@ -100,8 +101,11 @@ export async function planImport(
   kind: ImportKind,
   { fileId, encoding, worksheet, ...chosen }: ImportRequest,
 ): Promise<ImportPlan> {
-  const planner = await kind.planner(call);
-  const sheet = await readSheet(call, { fileId, encoding, worksheet }, planner.columns);
+  const [planner, { file, bytes }] = await Promise.all([
+    kind.planner(call),
+    readUpload(call, fileId),
+  ]);
+  const sheet = await parseSheet({ name: file.name, bytes, encoding, worksheet }, planner.columns);
   const plan = await planSheet(planner, sheet, chosen);
   const postponed = plan.rows.some(row => row.postponed);
   return { ...plan, unfinished: postponed ? (kind.howToFinish ?? null) : null };

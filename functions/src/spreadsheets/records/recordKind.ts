@@ -78,11 +78,11 @@ export function recordKind<T extends Editable, Fields extends object>(
     columns: async call => (await open(call, EXAMPLES_READ)).columns,
 
     async planner(call) {
-      const { columns, checker } = await open(call);
+      const [{ columns, checker }, records] = await Promise.all([open(call), readRecords(call)]);
       return {
         columns,
-        async plan(rows) {
-          const planner = new RecordPlanner(sheet, columns, await readRecords(call), rows);
+        plan(rows) {
+          const planner = new RecordPlanner(sheet, columns, records, rows);
           return planner.plan(checker ?? (edits => sheet.writer(rehearsal(call), edits)));
         },
       };
