@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import * as z from 'zod';
 import { idField, nameField, quantityField } from '../fields';
 import { LIMITS } from '../limits';
+import { formatCount } from '../words';
 
 /** What someone asks for on one line. */
 export const selectionSchema = z.object({
@@ -26,6 +27,16 @@ export type CartEntry = z.infer<typeof cartEntrySchema>;
 
 export function hasArtwork({ personalisation, dataRunId }: Selection): boolean {
   return Boolean(dataRunId) || !isEmpty(personalisation);
+}
+
+/** The security rules take no more than this in one line of a cart. */
+const MOST_CHARACTERS = 40_000;
+
+export function textProblem({
+  personalisation,
+}: Pick<Selection, 'personalisation'>): string | null {
+  if (Object.values(personalisation).join('').length <= MOST_CHARACTERS) return null;
+  return `One line holds at most ${formatCount(MOST_CHARACTERS)} characters`;
 }
 
 /** Two selections of the same artwork share a line. */

@@ -134,7 +134,7 @@ export const saveDataListCall = defineContract({
       name: nameField,
       /** Null keeps the rows that it has. */
       sheet: sheetSourceSchema.nullable(),
-      storeCodeColumn: z.int().min(0).nullable(),
+      storeCodeColumn: z.int().min(0, 'Choose one of the list’s columns').nullable(),
       active: z.boolean(),
     })
     .refine(({ target, sheet }) => target !== null || sheet !== null, {

@@ -1,19 +1,28 @@
 import { roundUpToStep, type QuantityRules } from '../catalog/quantity';
 
-/**
- * An item's quantity rules, restated for the copies of a set of this size. Null when no number
- * of copies gives an allowed quantity.
- */
-export function copiesRules(rules: QuantityRules, setSize: number): QuantityRules | null {
-  const allowed: number[] = [];
+/** An item's quantity rules, narrowed to whole sets of this size. Null when none is allowed. */
+export function wholeSetRules(rules: QuantityRules, setSize: number): QuantityRules | null {
+  const whole: number[] = [];
   let qty = roundUpToStep(rules, setSize);
-  // Allowed quantities that are whole sets recur at least once in every `setSize` steps.
-  for (let tried = 0; tried < 2 * setSize && allowed.length < 2; tried++, qty += rules.qtyStep) {
-    if (qty % setSize === 0) allowed.push(qty / setSize);
+  // If any step is a whole number of sets, one in every `setSize` steps is.
+  for (let tried = 0; tried < 2 * setSize && whole.length < 2; tried++, qty += rules.qtyStep) {
+    if (qty % setSize === 0) whole.push(qty);
   }
-  const [first, second] = allowed;
-  const most = Math.floor(rules.maxQtyPerOrder / setSize);
-  if (first === undefined || second === undefined || first > most) return null;
-  const qtyStep = second - first;
-  return { minQty: first, qtyStep, maxQtyPerOrder: most - ((most - first) % qtyStep) };
+  const [minQty, next] = whole;
+  const most = rules.maxQtyPerOrder;
+  if (minQty === undefined || next === undefined || minQty > most) return null;
+  const qtyStep = next - minQty;
+  return { minQty, qtyStep, maxQtyPerOrder: most - ((most - minQty) % qtyStep) };
+}
+
+/** The same, counted in copies of the set. */
+export function copiesRules(rules: QuantityRules, setSize: number): QuantityRules | null {
+  const whole = wholeSetRules(rules, setSize);
+  return (
+    whole && {
+      minQty: whole.minQty / setSize,
+      qtyStep: whole.qtyStep / setSize,
+      maxQtyPerOrder: whole.maxQtyPerOrder / setSize,
+    }
+  );
 }

@@ -3,23 +3,28 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CartEntry } from '../../../../domain/cart/cartEntry';
 import type { QuotedLine } from '../../../../domain/cart/quote';
+import type { Item } from '../../../../domain/catalog/item';
 import { quantityField } from '../../../../domain/fields';
 import { formatAmount, formatUnitPrice } from '../../../../domain/money/format';
 import { dotted } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { FieldError, IconButton, ListRow, Row, Thumbnail, Txt } from '../../../common/ui';
+import { useScreens } from '../../../common/hooks/useScreens';
+import { FieldError, IconButton, ListRow, Row, Tap, Thumbnail, Txt } from '../../../common/ui';
 import { putInCart, useCart } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { QuantityStepper } from '../../catalog/components/QuantityStepper';
+import { ProofThumbnail } from '../../personalisation/components/ProofThumbnail';
+import { useCartArtwork, type CartArtwork } from '../../personalisation/hooks/useCartArtwork';
 
 interface Props {
   entry: CartEntry;
   line: QuotedLine;
 }
 
-export function CartRow({ entry, line }: Props): ReactElement {
+function LineRow({ entry, line, own }: Props & { own?: CartArtwork }): ReactElement {
   const { currency } = useMembership().organisation;
+  const { open } = useScreens();
   const { narrow } = useLayout();
   const { item, itemName } = line;
   const seenPrice = useCart(cart => cart.seenPrices[line.itemId]);
@@ -33,11 +38,14 @@ export function CartRow({ entry, line }: Props): ReactElement {
     if (storable) putInCart({ ...entry, qty });
   };
 
+  const edit = (): void => open('Item', { itemId: entry.itemId, lineId: entry.id });
+  const size = narrow ? 52 : 66;
+
   const controls = item && (
     <Row style={narrow && styles.under}>
       <QuantityStepper
         label={`Quantity of ${itemName}`}
-        rules={item}
+        rules={own?.rules ?? item}
         value={unstorable ?? line.qty}
         onChange={changeQty}
         onBlur={() => setUnstorable(null)}
@@ -52,7 +60,18 @@ export function CartRow({ entry, line }: Props): ReactElement {
     <ListRow
       title={itemName}
       subtitle={item ? dotted(item.sku, `${price(line.unitPrice)} each`) : undefined}
-      before={<Thumbnail url={item?.imageUrls[0]} size={narrow ? 52 : 66} />}
+      before={
+        own ? (
+          <Tap aria-label={`Edit ${itemName}`} onPress={edit} style={styles.proof}>
+            <ProofThumbnail artwork={own.artwork} values={entry.personalisation} size={size} />
+            <Txt kind="label" ink="brandText">
+              Edit
+            </Txt>
+          </Tap>
+        ) : (
+          <Thumbnail url={item?.imageUrls[0]} size={size} />
+        )
+      }
       after={
         <Row gap="xs">
           {!narrow && controls}
@@ -64,18 +83,33 @@ export function CartRow({ entry, line }: Props): ReactElement {
         </Row>
       }
     >
+      {own?.summary ? (
+        <Txt kind="small" ink="text" numberOfLines={2}>
+          {own.summary}
+        </Txt>
+      ) : null}
       {item && seenPrice !== undefined && seenPrice !== item.unitPrice && (
         <Txt kind="small" ink="caution">
           Price changed from {price(seenPrice)} to {price(item.unitPrice)}
         </Txt>
       )}
-      <FieldError message={line.problem?.message} />
+      <FieldError message={own?.problem ?? line.problem?.message} />
       {narrow && controls}
     </ListRow>
   );
 }
 
+function PersonalisedRow({ item, ...row }: Props & { item: Item }): ReactElement {
+  return <LineRow {...row} own={useCartArtwork(item, row.entry)} />;
+}
+
+export function CartRow(row: Props): ReactElement {
+  const { item } = row.line;
+  return item?.templateId ? <PersonalisedRow {...row} item={item} /> : <LineRow {...row} />;
+}
+
 const styles = StyleSheet.create({
+  proof: { alignItems: 'center', gap: 2 },
   under: { marginTop: space.sm },
   amount: { minWidth: 72, textAlign: 'right' },
 });

@@ -1,58 +1,103 @@
-import { useState, type ReactElement } from 'react';
-import { quantitiesByItem } from '../../../../domain/cart/cartEntry';
+import { useEffect, useState, type ReactElement } from 'react';
+import {
+  quantitiesByItem,
+  textProblem,
+  type CartEntry,
+  type Selection,
+} from '../../../../domain/cart/cartEntry';
 import { lineProblem } from '../../../../domain/cart/quote';
 import { unitPriceAt, type Item } from '../../../../domain/catalog/item';
 import { describeQuantityRules } from '../../../../domain/catalog/quantity';
 import { LIMITS } from '../../../../domain/limits';
 import { lineAmount } from '../../../../domain/money/amounts';
 import { formatAmount } from '../../../../domain/money/format';
-import { dotted, formatCount } from '../../../../domain/words';
-import { useScreens } from '../../../common/hooks/useScreens';
+import { copiesRules } from '../../../../domain/personalisation/copies';
+import type { DataRun } from '../../../../domain/personalisation/dataRun';
+import { countOf, dotted, formatCount } from '../../../../domain/words';
 import { announce, Button, Column, FieldError, Row, Txt } from '../../../common/ui';
-import { addToCart, useCartEntries } from '../../../stores/cartStore';
+import { addToCart, putInCart, useCartEntries } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { QuantityStepper } from './QuantityStepper';
 
-export function AddToCart({ item }: { item: Item }): ReactElement {
-  const { currency } = useMembership().organisation;
-  const screens = useScreens();
-  const entries = useCartEntries();
-  const [qty, setQty] = useState(item.minQty);
-  const [tried, setTried] = useState(false);
+export type ChosenArtwork = Pick<Selection, 'personalisation' | 'dataRunId'>;
 
-  const inCart = quantitiesByItem(entries).get(item.id) ?? 0;
-  const problem =
-    entries.length >= LIMITS.orderLines
-      ? `An order has at most ${LIMITS.orderLines} lines`
-      : lineProblem(item, qty, qty + inCart)?.message;
+const ONE_COPY = { minQty: 1, qtyStep: 1, maxQtyPerOrder: 1 };
+
+interface Props {
+  item: Item;
+  /** The line to change, in place of adding one. */
+  entry: CartEntry | undefined;
+  /** With one, what is counted is the copies of each row. */
+  run?: DataRun;
+  /** Gives the artwork, or says why it cannot be ordered yet. */
+  chooseArtwork?: () => ChosenArtwork | string;
+  /** Reports each edit of the artwork, after which that answer no longer stands. */
+  watchArtwork?: (onEdit: () => void) => () => void;
+  onSaved: () => void;
+}
+
+export function AddToCart(props: Props): ReactElement {
+  const { item, entry, run, chooseArtwork, watchArtwork, onSaved } = props;
+  const { currency } = useMembership().organisation;
+  const others = useCartEntries().filter(({ id }) => id !== entry?.id);
+  const setSize = run?.setSize ?? 1;
+  const rules = run ? copiesRules(item, setSize) : item;
+  const [count, setCount] = useState(
+    entry && entry.qty % setSize === 0 ? entry.qty / setSize : (rules ?? ONE_COPY).minQty,
+  );
+  const [tried, setTried] = useState(false);
+  const [artworkProblem, setArtworkProblem] = useState<string | null>(null);
+  useEffect(() => watchArtwork?.(() => setArtworkProblem(null)), [watchArtwork]);
+
+  const qty = count * setSize;
+  const inCart = quantitiesByItem(others).get(item.id) ?? 0;
+  function findProblem(): string | undefined {
+    if (others.length >= LIMITS.orderLines)
+      return `An order has at most ${LIMITS.orderLines} lines`;
+    if (rules) return lineProblem(item, qty, qty + inCart)?.message;
+    const allowed = `this item is ordered from ${describeQuantityRules(item)}`;
+    return `No number of copies suits ${countOf(setSize, 'row')}: ${allowed}. Add or remove rows`;
+  }
+  const problem = findProblem();
   const cost =
     !problem && formatAmount(lineAmount(qty, unitPriceAt(item, qty + inCart), currency), currency);
 
-  const add = (): void => {
+  const save = (): void => {
+    const artwork = chooseArtwork?.() ?? { personalisation: {}, dataRunId: null };
+    const fault = typeof artwork === 'string' ? artwork : textProblem(artwork);
     setTried(Boolean(problem));
-    if (problem) return;
-    const artwork = { personalisation: {}, dataRunId: null };
-    addToCart({ itemId: item.id, itemName: item.name, qty, ...artwork }, item);
-    announce('Added to cart');
-    screens.back();
+    setArtworkProblem(fault);
+    if (problem || fault || typeof artwork === 'string') return;
+    const selection = { itemId: item.id, itemName: item.name, qty, ...artwork };
+    if (entry) putInCart({ ...entry, ...selection });
+    else addToCart(selection, item);
+    announce(entry ? 'Cart updated' : 'Added to cart');
+    onSaved();
   };
 
+  const label = run ? 'Copies of each' : 'Quantity';
   return (
     <Column gap="ms">
       <Row>
         <Column gap="none" grow>
-          <Txt kind="strong">Quantity</Txt>
+          <Txt kind="strong">{label}</Txt>
           <Txt kind="small">
             {dotted(
-              describeQuantityRules(item),
-              inCart > 0 && `${formatCount(inCart)} in your cart`,
+              rules && describeQuantityRules(rules),
+              run && qty > 0 && `${formatCount(qty)} in all`,
+              inCart > 0 && `${formatCount(inCart)} ${entry ? 'more ' : ''}in your cart`,
             )}
           </Txt>
         </Column>
-        <QuantityStepper label="Quantity" rules={item} value={qty} onChange={setQty} />
+        <QuantityStepper
+          label={label}
+          rules={rules ?? ONE_COPY}
+          value={count}
+          onChange={setCount}
+        />
       </Row>
-      <FieldError message={tried ? problem : null} />
-      <Button label={dotted('Add to cart', cost)} onPress={add} />
+      <FieldError message={artworkProblem ?? (tried || !rules ? problem : null)} />
+      <Button label={dotted(entry ? 'Save to cart' : 'Add to cart', cost)} onPress={save} />
     </Column>
   );
 }

@@ -4,6 +4,8 @@ import { useLayout } from '../../../common/hooks/useLayout';
 import { Column, Panel } from '../../../common/ui';
 import { space } from '../../../theme';
 
+export const ITEM_SKELETON = { rows: 1, columns: 2, height: 480 };
+
 interface Props {
   artwork: ReactNode;
   children: ReactNode;
@@ -31,6 +33,6 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   artwork: { flex: 1 },
   side: { width: 340 },
-  below: { maxHeight: '62%' },
-  details: { gap: space.md },
+  below: { maxHeight: '56%' },
+  details: { gap: space.ms },
 });

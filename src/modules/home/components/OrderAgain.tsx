@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { unitPriceAt } from '../../../../domain/catalog/item';
 import { formatUnitPrice } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
-import type { OrderLine } from '../../../../domain/orders/orderLine';
+import { isPersonalised, type OrderLine } from '../../../../domain/orders/orderLine';
 import { formatCount } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { announce, IconButton, ListRow, Panel, Thumbnail } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useCatalogById } from '../../catalog/hooks/useCatalog';
 import { useReorder } from '../../orders/hooks/useReorder';
+import { OrderLineProof } from '../../personalisation/components/OrderLineProof';
 
 const SHOWN = 5;
 
@@ -23,15 +24,17 @@ export function OrderAgain({ orders }: { orders: Order[] }): ReactElement | null
   const catalog = useCatalogById().data;
   const reorder = useReorder();
 
-  const ownLines = orders.filter(order => order.userId === user.id).flatMap(order => order.lines);
-  const offers = uniqBy(ownLines, line => line.itemId).flatMap(line => {
+  const ownLines = orders
+    .filter(order => order.userId === user.id)
+    .flatMap(order => order.lines.map(line => ({ order, line })));
+  const offers = uniqBy(ownLines, ({ line }) => line.itemId).flatMap(({ order, line }) => {
     const item = catalog?.get(line.itemId);
-    return item ? [{ line, item }] : [];
+    return item ? [{ order, line, item }] : [];
   });
   if (!reorder || offers.length === 0) return null;
 
   const add = (line: OrderLine): void => {
-    const notices = reorder({ lines: [line], currency });
+    const notices = reorder({ lines: [line], currency, userId: user.id });
     if (notices.length > 0) open('Cart');
     else announce('Added to cart');
   };
@@ -39,12 +42,18 @@ export function OrderAgain({ orders }: { orders: Order[] }): ReactElement | null
   return (
     <Panel title="Order again" style={styles.panel}>
       <View>
-        {offers.slice(0, SHOWN).map(({ line, item }) => (
+        {offers.slice(0, SHOWN).map(({ order, line, item }) => (
           <ListRow
             key={item.id}
             title={item.name}
             subtitle={`${formatCount(line.qty)} at ${formatUnitPrice(unitPriceAt(item, line.qty), currency)} each`}
-            before={<Thumbnail url={item.imageUrls[0]} />}
+            before={
+              isPersonalised(line) ? (
+                <OrderLineProof order={order} line={line} size={52} />
+              ) : (
+                <Thumbnail url={item.imageUrls[0]} />
+              )
+            }
             after={
               <IconButton
                 label={`Add ${item.name} to cart`}

@@ -1,0 +1,69 @@
+import isEqual from 'lodash/isEqual';
+import { useMemo, useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Layout, Values } from '../../../../artwork/types';
+import {
+  declaredValues,
+  photoIdsIn,
+  type Personalisation,
+} from '../../../../domain/personalisation/values';
+import type { ArtworkSource } from '../../../../domain/templates/artworkSource';
+import type { Loadable } from '../../../common/ui';
+import type { Artwork } from '../../templates/hooks/useArtwork';
+import { useOwnArtwork } from './useLineArtwork';
+
+interface Entering {
+  values: Personalisation;
+  focusedKey: string | null;
+  /** Once true, empty fields show their faults too. */
+  tried: boolean;
+}
+
+export interface ArtworkForm {
+  /** A store, so that a keystroke redraws only its own field and the proof. */
+  store: StoreApi<Entering>;
+  artwork: Loadable<Artwork>;
+  change: (key: string, value: string) => void;
+  dirty: boolean;
+}
+
+/** The proof and every field ask about the same values, which are laid out once. */
+function sharingLayouts(artwork: Artwork): Artwork {
+  const layouts = new WeakMap<Values, Layout>();
+  const layOut = (values: Values): Layout => {
+    const layout = layouts.get(values) ?? artwork.layOut(values);
+    layouts.set(values, layout);
+    return layout;
+  };
+  return { ...artwork, layOut };
+}
+
+/** A form whose rules are the layout's preflight. */
+export function useArtworkForm(source: ArtworkSource, initial: Personalisation): ArtworkForm {
+  const { fields } = source.design;
+  const [store] = useState(() =>
+    createStore<Entering>(() => ({
+      values: declaredValues(fields, initial),
+      focusedKey: null,
+      tried: false,
+    })),
+  );
+  const photoIds = useStore(
+    store,
+    useShallow(({ values }) => photoIdsIn(fields, [values])),
+  );
+  const dirty = useStore(
+    store,
+    ({ values }) => !isEqual(declaredValues(fields, values), store.getInitialState().values),
+  );
+  const { data: loaded, error, refetch } = useOwnArtwork(source, photoIds);
+  const data = useMemo(() => loaded && sharingLayouts(loaded), [loaded]);
+  return {
+    store,
+    artwork: { data, error, refetch },
+    change: (key, value) =>
+      store.setState(({ values }) => ({ values: { ...values, [key]: value } })),
+    dirty,
+  };
+}

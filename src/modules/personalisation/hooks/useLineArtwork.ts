@@ -1,0 +1,38 @@
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Item } from '../../../../domain/catalog/item';
+import type { PersonalisedLine } from '../../../../domain/orders/orderLine';
+import type { OrderableTemplate } from '../../../../domain/personalisation/lineArtwork';
+import type { ArtworkSource } from '../../../../domain/templates/artworkSource';
+import type { ImageAsset } from '../../../../domain/templates/stored';
+import type { Loadable } from '../../../common/ui';
+import { useArtwork, type Artwork } from '../../templates/hooks/useArtwork';
+import { frozenSourceQuery, photoQuery, templateQuery } from '../services/artworkQueries';
+
+export function useItemTemplate(item: Item): Loadable<OrderableTemplate> {
+  return useQuery({ ...templateQuery(item), enabled: item.templateId !== null });
+}
+
+const loadedPhotos = (results: UseQueryResult<ImageAsset | null>[]) => ({
+  photos: results.flatMap(({ data }) => data ?? []),
+  waiting: results.some(({ isPending }) => isPending),
+});
+
+/** Today's template with the user's own photos. */
+export function useOwnArtwork(
+  source: ArtworkSource | undefined,
+  photoIds: string[],
+): Loadable<Artwork> {
+  const { photos, waiting } = useQueries({
+    queries: photoIds.map(photoQuery),
+    combine: loadedPhotos,
+  });
+  const artwork = useArtwork(source, { photos });
+  return waiting ? { ...artwork, data: undefined } : artwork;
+}
+
+/** The template as it was when the line was ordered. */
+export function useOrderedArtwork(orderId: string, line: PersonalisedLine): Loadable<Artwork> {
+  const { data: source, error, refetch } = useQuery(frozenSourceQuery(orderId, line));
+  const artwork = useArtwork(source, { photos: line.artwork.photos, orderId });
+  return source ? artwork : { data: undefined, error, refetch };
+}
