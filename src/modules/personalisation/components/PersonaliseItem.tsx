@@ -8,6 +8,7 @@ import type { DataRun } from '../../../../domain/personalisation/dataRun';
 import type { OrderableTemplate } from '../../../../domain/personalisation/lineArtwork';
 import {
   declaredValues,
+  photoIdsIn,
   reasonsFor,
   type Personalisation,
 } from '../../../../domain/personalisation/values';
@@ -20,6 +21,7 @@ import { Segments } from '../../templates/components/Segments';
 import { useLeaveGuard } from '../../templates/hooks/useLeaveGuard';
 import { useArtworkForm, type ArtworkForm } from '../hooks/useArtworkForm';
 import { useRunCheck, useRunRows } from '../hooks/useDataRun';
+import { useOwnArtwork } from '../hooks/useLineArtwork';
 import { ArtworkFields } from './ArtworkFields';
 import { DataChooser } from './DataChooser';
 import { ProofStage } from './ProofStage';
@@ -66,6 +68,8 @@ export function PersonaliseItem({
   const check = useRunCheck(item.id, dataRunId, sourceId);
   const run = check.data?.run;
   const rows = useRunRows(run);
+  const firstRow = rows.data?.[0]?.values ?? {};
+  const runArtwork = useOwnArtwork(run && source, photoIdsIn(fields, [firstRow]));
   const showRow = (row: number): void => setShown({ ...shown, row });
   const takeRun = ({ id }: DataRun): void => setShown({ runId: id, row: 0 });
 
@@ -100,7 +104,7 @@ export function PersonaliseItem({
       artwork={
         run ? (
           <RunProof
-            artwork={form.artwork}
+            artwork={runArtwork}
             rows={rows}
             index={{ value: shown.row, onChange: showRow }}
             action={share}

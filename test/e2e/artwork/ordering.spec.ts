@@ -1,0 +1,190 @@
+import { pdfRaster } from '../../support/pdfReader';
+import { addCard, republishCard, withPortrait } from '../../support/personalised';
+import { flag } from '../../support/pictures';
+import { expect, test } from '../support/fixtures';
+import {
+  button,
+  chip,
+  dialog,
+  field,
+  orderDetail,
+  orderStatus,
+  photograph,
+  screen,
+  signIn,
+  submitCart,
+  tab,
+} from '../support/steps';
+import { giveFile, pdfFrom, printFileOn, proof } from './orderingSteps';
+
+test.describe('ordering from a template', { tag: '@artwork' }, () => {
+  test.slow();
+
+  test('a card prints as its proof showed, though the template is then edited', async ({
+    page,
+    company,
+    device,
+  }) => {
+    const card = await addCard(company);
+    await republishCard(company, withPortrait);
+    await signIn(page, company.rep, `/catalog/${card.id}`);
+
+    await expect(field(page, 'Name')).toHaveValue('Maya Rep');
+    const drawnFirst = await proof(page).innerHTML();
+    await field(page, 'Name').fill('Maya 漢');
+    await expect(screen(page).getByRole('alert')).toHaveText('The font has no "漢"');
+    await field(page, 'Name').fill('');
+    await button(page, 'Add to cart').click();
+    await expect(screen(page).getByRole('alert')).toHaveText(['Required', 'Name: Required']);
+    await field(page, 'Name').pressSequentially('Maya Okafor');
+    await field(page, 'Phone').fill('207 555 0142');
+    await expect(screen(page).getByRole('alert')).toHaveCount(0);
+    expect(await proof(page).innerHTML()).not.toBe(drawnFirst);
+
+    await giveFile(
+      button(page, 'Choose a photo'),
+      'me.jpg',
+      await flag(200, 600).jpeg().toBuffer(),
+    );
+    await button(page, 'Crop').click();
+    await button(dialog(page), 'Zoom in').click();
+    await button(dialog(page), 'Zoom in').click();
+    await expect(dialog(page)).toContainText('too coarse for its size: 139 dpi');
+    await button(dialog(page), 'Zoom out').click();
+    const table = (await dialog(page)
+      .getByRole('img', { name: /in its frame/ })
+      .boundingBox())!;
+    await page.mouse.move(table.x + 200, table.y + 10);
+    await page.mouse.down();
+    await page.mouse.move(table.x + 200, table.y + 300, { steps: 10 });
+    await page.mouse.up();
+    await photograph(page, 'crop');
+    await button(dialog(page), 'Done').click();
+    await field(page, 'Quantity').fill('1000');
+    await field(page, 'Phone').focus();
+    await photograph(page, 'item');
+    await button(page, 'Add to cart').click();
+
+    await tab(page, 'Cart').click();
+    await button(dialog(page), 'Edit Business card').click();
+    await expect(field(page, 'Name')).toHaveValue('Maya Okafor');
+    await field(page, 'Job title').fill('Field guide');
+    await button(screen(page), 'Back').click();
+    await button(dialog(page), 'Keep editing').click();
+    await button(page, 'Save to cart').click();
+    await expect(dialog(page)).toContainText('Maya Okafor · Field guide');
+    await photograph(page, 'cart');
+    await button(dialog(page), 'Submit · $200.00').click();
+    await expect(orderStatus(page)).toHaveText('Pending approval');
+
+    await republishCard(company, design => {
+      design.pages[0].elements.find(({ id }) => id === 'name').text = 'Dr {{name}}';
+    });
+    const [order] = await company.all('orders');
+    const admin = await device(company.admin, `/${order.lines[0].proofUrl}`);
+    await expect(proof(admin).locator('image')).toHaveCount(1);
+    await photograph(admin, 'proof');
+    const shared = await pdfFrom(button(admin, 'Share proof'));
+
+    await company.advance(order.id, 'approved');
+    await admin.goto(`/orders/${order.id}`);
+    const printed = await printFileOn(admin);
+    await photograph(admin, 'order');
+    expect(printed.name).toBe(`${order.number}-1 Business card.pdf`);
+    expect(printed.pages).toEqual(shared.pages);
+    expect(printed.pages[0]).toMatch(/^Maya Okafor\s+Field guide\s+\(207\) 555-0142/m);
+    // The foot of the frame is red only because the photo was dragged down.
+    const foot = { left: 27 + 220, top: 27 + 125, width: 1, height: 1 };
+    const [red, , blue] = await (
+      await pdfRaster(printed.bytes, 0, 1)
+    )
+      .extract(foot)
+      .raw()
+      .toBuffer();
+    expect(red - blue).toBeGreaterThan(200);
+
+    await button(orderDetail(page), 'Reorder').click();
+    await expect(dialog(page)).toContainText('Maya Okafor · Field guide');
+    await expect(dialog(page)).toContainText('the design has changed');
+  });
+
+  test('a spreadsheet’s failing rows are named, and the rest print in order', async ({
+    page,
+    company,
+  }) => {
+    const card = await addCard(company);
+    await signIn(page, company.admin, `/catalog/${card.id}`);
+    await chip(page, 'From data').click();
+    const csv =
+      'Colleague;Phone\nAnn Lee;2075550101\n;2075550102\nZoë Müller;\nBo Kim;12\nCy Ray;\n';
+    await giveFile(button(page, 'Choose a spreadsheet'), 'team.csv', csv);
+
+    await button(dialog(page), 'Colleague: Ignored').click();
+    await button(dialog(page), 'Name').click();
+    await expect(field(dialog(page), 'Email')).toHaveValue('');
+    await field(dialog(page), 'Job title').fill('Guide');
+    await photograph(page, 'match');
+    await button(dialog(page), 'Check 5 rows').click();
+
+    await expect(button(page, 'Row 3')).toContainText('Name: Required');
+    await expect(button(page, 'Row 5')).toContainText('Phone: Enter a phone number');
+    await button(page, 'Row 5').click();
+    await expect(proof(page)).toHaveAccessibleName(/Bo Kim/);
+    await button(page, 'Add to cart').click();
+    await expect(screen(page).getByRole('alert')).toHaveText('2 rows cannot be printed');
+    await photograph(page, 'failing');
+
+    await button(page, 'Leave out 2 rows').click();
+    await expect(screen(page)).toContainText('Every row is ready to print');
+    await button(page, 'Next proof').click();
+    await expect(proof(page)).toHaveAccessibleName(/Zoë Müller · Guide/);
+    await field(page, 'Copies of each').fill('70');
+    await button(page, 'Add to cart').click();
+    await expect(screen(page).getByRole('alert')).toContainText('steps of 50');
+    await field(page, 'Copies of each').fill('100');
+    await button(page, 'Add to cart · $60.00').click();
+    await submitCart(page);
+
+    await expect(orderDetail(page)).toContainText('team.csv · 3 rows × 100 copies');
+    const { pages } = await printFileOn(page);
+    await expect(orderDetail(page)).toContainText('Print 100 copies');
+    expect(pages).toHaveLength(6);
+    expect(pages.join().match(/.+(?=\s+Guide)/g)).toEqual(['Ann Lee', 'Zoë Müller', 'Cy Ray']);
+  });
+
+  test('staff order their own stores’ rows of an admin’s list, and an approver sees each', async ({
+    page,
+    company,
+    device,
+  }) => {
+    const card = await addCard(company);
+    await signIn(page, company.admin, '/admin/data-lists');
+    await button(page, 'Add list').click();
+    await field(dialog(page), 'Name').fill('Store teams');
+    const csv = 'Store code,Name\n0042,Ann Lee\n0099,Bo Kim\n0042,Cy Ray\n';
+    await giveFile(button(dialog(page), 'Choose a spreadsheet'), 'teams.csv', csv);
+    await expect(button(dialog(page), 'Who may order a row')).toContainText('“Store code”');
+    await photograph(page, 'list');
+    await button(dialog(page), 'Save').click();
+    await page.getByLabel('Search lists').fill('tea');
+    await expect(button(page, 'Store teams')).toContainText('3 rows');
+    const [{ id: listId }] = await company.all('dataLists');
+    await republishCard(company, design => (design.sourceDataset = { kind: 'list', listId }));
+
+    const rep = await device(company.rep, `/catalog/${card.id}`);
+    await chip(rep, 'From data').click();
+    await button(rep, 'Use head office’s list').click();
+    await button(dialog(rep), 'Check 2 rows').click();
+    await expect(proof(rep)).toHaveAccessibleName(/Ann Lee/);
+    await field(rep, 'Copies of each').fill('500');
+    await button(rep, 'Add to cart').click();
+    await submitCart(rep);
+    await expect(orderStatus(rep)).toHaveText('Pending approval');
+
+    const [order] = await company.all('orders');
+    const manager = await device(company.manager, `/approvals/${order.id}`);
+    await button(manager, 'Proof of Business card').click();
+    await button(manager, 'Next proof').click();
+    await expect(proof(manager)).toHaveAccessibleName(/Cy Ray/);
+  });
+});
