@@ -33,7 +33,11 @@ const LINKS = {
 
 function stackScreens(routes: Route[], tab: Tab | null): ReactElement[] {
   return routes.map(route => (
-    <Stack.Screen key={route.name} name={route.name} options={{ title: route.title }}>
+    <Stack.Screen
+      key={route.name}
+      name={route.name}
+      options={{ title: route.title, ...(route.opaque && { presentation: 'card' }) }}
+    >
       {() => <ScreenHost route={route} tab={tab} />}
     </Stack.Screen>
   ));

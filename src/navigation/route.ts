@@ -19,6 +19,8 @@ export interface Route {
   /** Everyone, unless listed. Others get "No access". */
   roles?: readonly Role[];
   admin?: AdminEntry;
+  /** Over the tabs, it hides them, so that the keyboard cannot reach what it covers. */
+  opaque?: boolean;
   Screen: OnDemand<object>;
 }
 

@@ -1,3 +1,4 @@
+export * from './BatchDialog';
 export * from './Button';
 export * from './Chips';
 export * from './Dialog';
