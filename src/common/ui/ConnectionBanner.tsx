@@ -23,10 +23,12 @@ export function ConnectionBanner(): ReactElement | null {
   if (!online) {
     return (
       <Row role="status" aria-label="Connection" gap="sm" style={styles.banner}>
-        <WifiOff size={16} color={theme.card} />
-        <Txt kind="label" ink="card">
-          Offline
-        </Txt>
+        <Row gap="sm">
+          <WifiOff size={16} color={theme.card} />
+          <Txt kind="label" ink="card">
+            Offline
+          </Txt>
+        </Row>
         {confirmedAt !== null && (
           <Txt kind="small" ink="card" style={styles.detail}>
             Last updated {ageWords(now - confirmedAt)}. Submitting, approving and saving need a

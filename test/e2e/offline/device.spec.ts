@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
+import { claimsOf } from '../../../domain/users/user';
 import { addPicture } from '../../support/addPicture';
 import {
   addToCart,
@@ -17,7 +18,7 @@ import {
 import { banner, expect, readyForOffline, storage, storedText, test } from './tablet';
 
 test.describe('the tablet', { tag: '@offline' }, () => {
-  test('keeps nothing of someone who signs out or is disabled', async ({
+  test('drops the copy of someone who signs out, is demoted or is disabled', async ({
     page,
     company,
     signal,
@@ -44,6 +45,14 @@ test.describe('the tablet', { tag: '@offline' }, () => {
     await expect(tab(page, 'Cart')).toHaveAccessibleName('Cart');
     await readyForOffline(page);
     expect(await storedText(page)).not.toMatch(new RegExp(`Maya|Rep kit|data:image|${rep.id}`));
+
+    await company.addItem({ name: 'Manager pack', sku: 'M-1', visibleToRoles: ['approver'] });
+    await readyForOffline(page, 'Manager pack');
+    const demoted = { ...manager, role: 'orderer' } as const;
+    await company.context.auth.setCustomUserClaims(manager.id, claimsOf(demoted));
+    await company.org.users.doc(manager.id).set(demoted);
+    await readyForOffline(page, 'Rep kit', '/me/', '/organisation/');
+    expect(await storedText(page)).not.toContain('Manager pack');
 
     await company.org.users.doc(manager.id).update({ active: false });
     await expect(page.getByRole('alert')).toHaveText('Account disabled');
