@@ -35,4 +35,6 @@ module.exports = {
   moduleNameMapper: { '^@?firebase/firestore$': path.join(firestore, 'dist/index.node.cjs.js') },
   // The first run compiles React Native itself.
   testTimeout: 300_000,
+  // Request timeouts of the last app to run would hold the process for half a minute.
+  forceExit: true,
 };

@@ -17,6 +17,7 @@ export class DeviceCopy {
   private readonly writing = new Set<string>();
   private readonly checksums = new Map<string, number>();
   private changes: Promise<void> = Promise.resolve();
+  private removals: Promise<void> = Promise.resolve();
   private closed = false;
 
   constructor(
@@ -27,6 +28,7 @@ export class DeviceCopy {
   }
 
   async read(name: string): Promise<string | undefined> {
+    await this.removals;
     if (this.closed) return undefined;
     const unwritten = this.unwritten.get(name);
     if (unwritten) return unwritten();
@@ -42,15 +44,17 @@ export class DeviceCopy {
 
   remove(unwanted: (name: string) => boolean): Promise<void> {
     for (const name of this.unwritten.keys()) if (unwanted(name)) this.unwritten.delete(name);
-    return this.inTurn(async () => {
+    this.removals = this.inTurn(async () => {
       const own = (await this.storage.getAllKeys()).filter(key => key.startsWith(this.prefix));
       const keys = own.filter(key => unwanted(this.nameOf(key)));
       for (const key of keys) this.checksums.delete(this.nameOf(key));
       await this.storage.removeMany(keys);
     });
+    return this.removals;
   }
 
   async namesStartingWith(start: string): Promise<string[]> {
+    await this.removals;
     const keys = await this.storage.getAllKeys().catch(() => []);
     const stored = keys.filter(key => key.startsWith(this.keyOf('head', start)));
     const unwritten = [...this.unwritten.keys()].filter(name => name.startsWith(start));

@@ -73,6 +73,14 @@ test('a copy is its user’s alone, and takes nothing once closed', async () => 
   expect(storage.disk.size).toBe(0);
 });
 
+test('what is being removed cannot be read meanwhile', async () => {
+  const storage = phoneStorage();
+  await storage.save('orders', 'everyone’s');
+  const copy = storage.copyOf('maya');
+  void copy.remove(() => true);
+  expect(await copy.read('orders')).toBeUndefined();
+});
+
 test('trimming drops the oldest of one kind', async () => {
   const storage = phoneStorage();
   for (const name of ['orders/x', 'order/c', 'order/a', 'order/b']) await storage.save(name, name);
