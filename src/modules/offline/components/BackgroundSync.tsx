@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SECOND } from '../../../../domain/time/durations';
 import { useElapsed } from '../../../common/hooks/useElapsed';
+import { useMembership } from '../../../stores/membership';
 import { useCartChanges } from '../hooks/useCartChanges';
 import { useReadAhead } from '../hooks/useReadAhead';
 
@@ -14,6 +15,8 @@ function ReadAhead(): null {
 
 /** Draws nothing, so that its queries redraw no screen. */
 export function BackgroundSync(): ReactElement | null {
+  const { role, departmentId } = useMembership().user;
   useCartChanges();
-  return useElapsed(HEAD_START_MS) ? <ReadAhead /> : null;
+  // A change of either empties the copy, so it is filled again.
+  return useElapsed(HEAD_START_MS) ? <ReadAhead key={`${role} ${departmentId}`} /> : null;
 }

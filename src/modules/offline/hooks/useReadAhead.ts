@@ -7,6 +7,7 @@ import { useCatalog } from '../../catalog/hooks/useCatalog';
 import { useInvoiceList } from '../../invoices/hooks/useInvoices';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useOrderList } from '../../orders/hooks/useOrders';
+import { keepTemplates } from '../../personalisation/services/keepTemplates';
 import { keepDailyLists, keepOrderDetails, keepThumbnails } from '../services/readAhead';
 
 function useWhileOnline<T>(
@@ -27,12 +28,14 @@ export function useReadAhead(): void {
   const membership = useMembership();
   const online = useOnline();
   const today = useToday();
+  const items = useCatalog().data;
 
   useBudget(membership.user.departmentId);
   useLocation(membership.user.locationId);
   useInvoiceList({});
   useWhileOnline(useOrderList({}).pages.data?.rows, keepOrderDetails);
-  useWhileOnline(useCatalog().data, keepThumbnails);
+  useWhileOnline(items, keepThumbnails);
+  useWhileOnline(items, keepTemplates);
   useEffect(() => {
     if (online) void keepDailyLists(membership, today);
   }, [online, membership, today]);
