@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { BudgetUse } from '../budgets/budget';
 import { defineContract, returns } from '../calls/contract';
 import { idField, textField } from '../fields';
 import type { OrderOutcome } from '../orders/contracts';
@@ -13,6 +14,10 @@ export interface ApprovalAction {
   approverName: string;
   decision: 'approve' | 'reject';
   comment: string;
+  /** The approver whom a delegate decided for. */
+  onBehalfOfId: string | null;
+  /** The quantities that were lowered, in words. */
+  lowered: string;
   at: Instant;
 }
 
@@ -27,10 +32,21 @@ export const decideApprovalCall = defineContract({
       step: z.int().min(0),
       decision: z.enum(['approve', 'reject']),
       comment: textField,
+      /** Lower quantities to approve, by line id. */
+      quantities: z.record(idField, z.int('Enter a whole number').min(0)).default({}),
     })
     .refine(({ decision, comment }) => decision === 'approve' || comment !== '', {
       path: ['comment'],
       message: 'A comment is required to reject an order',
     }),
   result: returns<OrderOutcome>(),
+});
+
+/** For someone who decides an order without being able to read its department. */
+export const budgetOfOrderCall = defineContract({
+  name: 'budgetOfOrder',
+  endpoint: 'actions',
+  roles: DECIDERS,
+  input: z.object({ orderId: idField }),
+  result: returns<BudgetUse>(),
 });

@@ -2,6 +2,8 @@
 export const LINKED_SCREENS = {
   order: 'orders/:orderId?',
   approval: 'approvals/:orderId?',
+  cart: 'cart',
+  waiting: 'admin/waiting',
   stock: 'admin/stock/:itemId?',
 } as const;
 

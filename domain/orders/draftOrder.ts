@@ -75,6 +75,8 @@ export function draftOrder(parts: OrderParts): Order {
     approvalChain: freezeChain(department.approvers),
     approvalStep: 0,
     holder: null,
+    stepSince: now,
+    remindedDay: null,
     readerIds: [...new Set([user.id, ...department.approvalChain])],
     openDestinations: shipTo.locationIds.length,
     shipmentsInTransit: 0,

@@ -50,6 +50,9 @@ export interface Order extends Totals {
   approvalStep: number;
   /** Who decides the current step: a user's id, `HELD_BY_ADMINS`, or null when not pending. */
   holder: string | null;
+  /** When it came to its current holder. */
+  stepSince: Instant;
+  remindedDay: Day | null;
   /** Who may read it besides the admins. */
   readerIds: string[];
 

@@ -1,5 +1,5 @@
 import sum from 'lodash/sum';
-import { taxOn, type Amount } from '../money/amounts';
+import { taxOn, type Amount, type TaxRate } from '../money/amounts';
 import type { PricingSettings } from '../organisation/organisation';
 
 export interface Totals {
@@ -14,10 +14,15 @@ export function shippingFor(goods: Amount, settings: PricingSettings): Amount {
   return freeShippingOver !== null && goods >= freeShippingOver ? 0 : shippingFee;
 }
 
-/** Takes the value of the goods going to each destination. Tax is on goods and shipping. */
+/** Takes the value of the goods going to each destination. */
 export function totalsOf(goodsByDestination: Amount[], settings: PricingSettings): Totals {
   const subtotal = sum(goodsByDestination);
   const shipping = sum(goodsByDestination.map(goods => shippingFor(goods, settings)));
-  const tax = taxOn(subtotal + shipping, settings.taxRate);
+  return totalsWith(subtotal, shipping, settings.taxRate);
+}
+
+/** Tax is on goods and shipping. */
+export function totalsWith(subtotal: Amount, shipping: Amount, taxRate: TaxRate): Totals {
+  const tax = taxOn(subtotal + shipping, taxRate);
   return { subtotal, shipping, tax, total: subtotal + shipping + tax };
 }

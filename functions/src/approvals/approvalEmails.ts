@@ -1,4 +1,5 @@
 import type { Activity } from '../../../domain/activity/activity';
+import { isInForce } from '../../../domain/approvals/delegation';
 import { HELD_BY_ADMINS, isEligible } from '../../../domain/approvals/route';
 import { screenPath } from '../../../domain/emails/screenPaths';
 import { formatAmount } from '../../../domain/money/format';
@@ -8,18 +9,25 @@ import type { OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
 import { getOrder, orderLink, orderTables } from '../orders/orderEmails';
 import { activeAdmins } from '../users/admins';
+import { readHoldersDelegation } from './delegations';
 
 /** The activity's `refId` is the holder that the order was sent to. */
 export async function emailHolders(context: OrgContext, activity: Activity): Promise<void> {
   const { db, org } = context;
   const order = await getOrder(context, activity.subject.id);
   const holder = activity.refId ?? HELD_BY_ADMINS;
+  const now = context.clock.now();
+  const delegateIds = (await readHoldersDelegation(db, org, { ...order, holder }))
+    .filter(delegation => isInForce(delegation, now))
+    .map(delegation => delegation.delegateId);
+  const eligible = (id: string): boolean => isEligible(id, order.userId, order.approvalChain);
   const holders =
     holder === HELD_BY_ADMINS
-      ? rowsOf(await activeAdmins(org).get()).filter(admin =>
-          isEligible(admin.id, order.userId, order.approvalChain),
-        )
-      : await readAll(db, [org.users.doc(holder)]);
+      ? rowsOf(await activeAdmins(org).get()).filter(admin => eligible(admin.id))
+      : await readAll(
+          db,
+          [holder, ...delegateIds.filter(eligible)].map(id => org.users.doc(id)),
+        );
   const about = activity.subject.name;
   await emailOnce(
     context,
@@ -39,12 +47,30 @@ export const approvalNeededEmail: EmailWriter = async (context, { refId }) => {
   };
 };
 
-export const rejectedEmail: EmailWriter = async (context, { refId }) => {
+async function getDecision(context: OrgContext, refId: string) {
   const action = found(await context.org.approvalActions.doc(refId).get(), 'decision');
-  const order = await getOrder(context, action.orderId);
+  return { action, order: await getOrder(context, action.orderId) };
+}
+
+export const rejectedEmail: EmailWriter = async (context, { refId }) => {
+  const { action, order } = await getDecision(context, refId);
   return {
     subject: `Order ${order.number} was rejected`,
     paragraphs: [`${action.approverName} rejected your order and wrote:`, action.comment],
+    tables: orderTables(order),
+    link: orderLink(order),
+  };
+};
+
+export const loweredEmail: EmailWriter = async (context, { refId }) => {
+  const { action, order } = await getDecision(context, refId);
+  return {
+    subject: `Order ${order.number} has lower quantities`,
+    paragraphs: [
+      action.lowered,
+      `${action.approverName} made this change and wrote:`,
+      action.comment,
+    ],
     tables: orderTables(order),
     link: orderLink(order),
   };

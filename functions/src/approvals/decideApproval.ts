@@ -1,71 +1,90 @@
 import type { decideApprovalCall } from '../../../domain/approvals/contracts';
-import { holdsCurrentStep } from '../../../domain/approvals/holder';
+import { coveredBy, type Delegation } from '../../../domain/approvals/delegation';
+import { holdsCurrentStep, requireAtStep } from '../../../domain/approvals/holder';
 import { withOutcome } from '../../../domain/approvals/route';
-import type { ParsedInputOf } from '../../../domain/calls/contract';
 import { noAccess, Refusal } from '../../../domain/calls/refusal';
 import { canReadOrder, type Order } from '../../../domain/orders/order';
-import { requireMove } from '../../../domain/orders/status';
 import type { User } from '../../../domain/users/user';
 import type { Handler } from '../common/feature';
 import type { Work } from '../common/work';
-import { decideOnOrder } from '../orders/decideOnOrder';
-import { recordOnOrder, writeOrder } from '../orders/orderStore';
+import { readOrder, recordOnOrder, writeOrder } from '../orders/orderStore';
 import { approveOrder, readApprovalFacts } from './approveOrder';
+import { readHoldersDelegation } from './delegations';
+import { readLowering } from './lowerOrder';
 import { awaitDecision, readRoute } from './routing';
 
-type Decision = ParsedInputOf<typeof decideApprovalCall>;
-
-function requireHolder(user: User, order: Order, step: number): void {
-  if (!canReadOrder(user, order)) throw noAccess();
-  requireMove(order, 'decide');
-  if (step !== order.approvalStep) {
-    throw new Refusal('stale', `Order ${order.number} is at another step of its approval`);
-  }
+/** Gives the delegation that the user decides under, if the step is not their own. */
+async function requireHolder(
+  { tx, org, now }: Work,
+  user: User,
+  order: Order,
+  step: number,
+): Promise<Delegation | undefined> {
+  const delegations = order.holder === user.id ? [] : await readHoldersDelegation(tx, org, order);
+  const covering = coveredBy(user.id, delegations, now);
+  if (!canReadOrder(user, order) && covering.length === 0) throw noAccess();
+  requireAtStep(order, step);
   if (order.userId === user.id) throw new Refusal('noAccess', 'You cannot decide your own order');
-  if (!holdsCurrentStep(user, order)) {
+  if (!holdsCurrentStep(user, order, covering)) {
     throw new Refusal('noAccess', `Order ${order.number} is waiting for someone else`);
   }
+  return covering[0];
 }
 
-function recordDecision(work: Work, user: User, order: Order, decision: Decision): void {
-  const action = work.org.approvalActions.doc(`${order.id}-${decision.step}`);
-  work.tx.create(action, {
-    ...decision,
-    id: action.id,
-    approverId: user.id,
-    approverName: user.displayName,
-    at: work.now,
-  });
-  const rejected = decision.decision === 'reject';
-  recordOnOrder(work, order, {
-    type: rejected ? 'order.rejected' : 'order.stepApproved',
-    title: rejected ? 'Rejected' : 'Approved',
-    detail: decision.comment,
-    refId: action.id,
-  });
+/** Reads what an approved step leads to, and gives the function that takes the order there. */
+async function readNextMove(work: Work, order: Order): Promise<() => Order> {
+  const route = await readRoute(work, order);
+  if (route.kind === 'waiting') return () => awaitDecision(work, order, route);
+  const facts = await readApprovalFacts(work, order);
+  return () => approveOrder(work, { ...order, approvalChain: route.chain }, facts);
 }
 
-export const decideApproval: Handler<typeof decideApprovalCall> = (call, decision) =>
-  decideOnOrder(call, decision.orderId, async (work, before) => {
-    const { user } = call;
-    requireHolder(user, before, decision.step);
-    const outcome = decision.decision === 'reject' ? 'rejected' : 'approved';
-    const approvalChain = withOutcome(before.approvalChain, decision.step, outcome, user.id);
-    const order = { ...before, approvalChain };
+export const decideApproval: Handler<typeof decideApprovalCall> = ({ commit, user }, input) =>
+  commit(async work => {
+    const { orderId, step, decision, comment } = input;
+    const rejected = decision === 'reject';
+    const before = await readOrder(work, orderId);
+    const delegation = await requireHolder(work, user, before, step);
+    const lowering = await readLowering(
+      work,
+      before,
+      rejected ? { comment, quantities: {} } : input,
+    );
+    const order = {
+      ...lowering.order,
+      approvalChain: withOutcome(
+        before.approvalChain,
+        step,
+        rejected ? 'rejected' : 'approved',
+        user.id,
+      ),
+      readerIds: [...new Set([...before.readerIds, user.id])],
+    };
+    const moveOn = rejected
+      ? (): Order => ({ ...order, status: 'rejected', holder: null })
+      : await readNextMove(work, order);
 
-    if (outcome === 'rejected') {
-      recordDecision(work, user, order, decision);
-      return writeOrder(work, before, { ...order, status: 'rejected', holder: null });
-    }
-
-    const route = await readRoute(work, order);
-    if (route.kind === 'waiting') {
-      recordDecision(work, user, order, decision);
-      return writeOrder(work, before, awaitDecision(work, order, route));
-    }
-
-    const facts = await readApprovalFacts(work, order);
-    recordDecision(work, user, order, decision);
-    const approved = approveOrder(work, { ...order, approvalChain: route.chain }, facts);
-    return writeOrder(work, before, approved);
+    const action = work.org.approvalActions.doc(`${orderId}-${step}`);
+    work.tx.create(action, {
+      id: action.id,
+      orderId,
+      step,
+      decision,
+      comment,
+      approverId: user.id,
+      approverName: user.displayName,
+      onBehalfOfId: delegation?.id ?? null,
+      lowered: lowering.summary,
+      at: work.now,
+    });
+    const approvedType = lowering.summary ? 'order.lowered' : 'order.stepApproved';
+    const verb = rejected ? 'Rejected' : 'Approved';
+    recordOnOrder(work, order, {
+      type: rejected ? 'order.rejected' : approvedType,
+      title: delegation ? `${verb} for ${delegation.approverName}` : verb,
+      detail: [lowering.summary, comment].filter(Boolean).join('\n'),
+      refId: action.id,
+    });
+    lowering.write();
+    return writeOrder(work, before, moveOn());
   });

@@ -1,9 +1,5 @@
-import {
-  ADMINS_NAME,
-  HELD_BY_ADMINS,
-  routeApproval,
-  type Route,
-} from '../../../domain/approvals/route';
+import { holderName } from '../../../domain/approvals/holder';
+import { routeApproval, type Route } from '../../../domain/approvals/route';
 import type { Order } from '../../../domain/orders/order';
 import { canDecide } from '../../../domain/users/user';
 import { readAll, rowsOf } from '../common/documents';
@@ -31,12 +27,19 @@ export function awaitDecision(
   order: Order,
   { chain, step, holder }: Extract<Route, { kind: 'waiting' }>,
 ): Order {
-  const name = holder === HELD_BY_ADMINS ? ADMINS_NAME : chain[step]?.approverName;
+  const waiting: Order = {
+    ...order,
+    status: 'pendingApproval',
+    approvalChain: chain,
+    approvalStep: step,
+    holder,
+    stepSince: work.now,
+  };
   recordOnOrder(work, order, {
     ...BY_THE_SYSTEM,
     type: 'order.awaitingDecision',
-    title: `Sent to ${name}`,
+    title: `Sent to ${holderName(waiting)}`,
     refId: holder,
   });
-  return { ...order, status: 'pendingApproval', approvalChain: chain, approvalStep: step, holder };
+  return waiting;
 }

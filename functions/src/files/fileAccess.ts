@@ -1,6 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { StoredFile } from '../../../domain/files/storedFile';
-import { canReadOrder } from '../../../domain/orders/order';
+import { mayReadOrder } from '../approvals/delegations';
 import type { Call } from '../common/feature';
 import type { OrgStore } from '../common/orgStore';
 import type { Work } from '../common/work';
@@ -17,10 +17,11 @@ export function attachToOrder(work: Work, file: FileRecord, orderId: string): vo
 }
 
 export async function mayReadFile(
-  { org, user }: Call,
+  call: Call,
   file: StoredFile,
   orderId: string | null,
 ): Promise<boolean> {
+  const { org, user } = call;
   if (file.access === 'admins') return user.role === 'admin';
   if (file.access !== 'owner' || file.ownerId === user.id) return true;
   if (orderId === null) return false;
@@ -29,5 +30,5 @@ export async function mayReadFile(
     org.orders.doc(orderId).get(),
   ]);
   const order = orderDoc.data();
-  return usage.exists && order !== undefined && canReadOrder(user, order);
+  return usage.exists && order !== undefined && mayReadOrder(call, order);
 }

@@ -38,7 +38,7 @@ export const STOREFRONT_ROUTES: Route[] = [
   }),
   route('Cart', {
     title: 'Cart',
-    path: 'cart',
+    path: LINKED_SCREENS.cart,
     place: 'overTabs',
     load: async () => (await import('../../modules/cart/screens/CartSheet')).CartSheet,
   }),

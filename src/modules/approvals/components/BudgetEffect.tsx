@@ -4,11 +4,11 @@ import { formatAmount } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
 import { Loaded, Panel, Pill, Row, Txt } from '../../../common/ui';
 import { BudgetMeter } from '../../budgets/components/BudgetMeter';
-import { useBudget } from '../../budgets/hooks/useBudget';
+import { useBudgetOfOrder } from '../hooks/useBudgetOfOrder';
 
 /** What approving would leave, short enough for a list. */
 export function BudgetEffectMark({ order }: { order: Order }): ReactElement | null {
-  const budget = useBudget(order.departmentId, order.month).data;
+  const budget = useBudgetOfOrder(order).data;
   if (!budget || budget.remaining === null) return null;
   if (budgetRefusal(budget, order)) return <Pill label="Over budget" mood="danger" />;
   return (
@@ -17,10 +17,8 @@ export function BudgetEffectMark({ order }: { order: Order }): ReactElement | nu
 }
 
 export function BudgetEffect({ order }: { order: Order }): ReactElement | null {
-  const loadable = useBudget(order.departmentId, order.month);
+  const loadable = useBudgetOfOrder(order);
   const money = (amount: number): string => formatAmount(amount, order.currency);
-  // An order keeps its chain, so its approver may no longer approve for the department.
-  if (loadable.error?.code === 'noAccess') return null;
   return (
     <Loaded from={loadable} skeleton={{ rows: 1, height: 76 }}>
       {budget => {

@@ -1,53 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import MessageSquare from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 import { decideApprovalCall, type ApprovalAction } from '../../../../domain/approvals/contracts';
 import type { Order } from '../../../../domain/orders/order';
 import { useCall } from '../../../common/hooks/useCall';
-import { useCallForm } from '../../../common/hooks/useCallForm';
-import {
-  announce,
-  Button,
-  Column,
-  FormDialog,
-  IconButton,
-  Notice,
-  OfflineNotice,
-  Row,
-  TextField,
-} from '../../../common/ui';
+import { announce, Button, Column, Notice, OfflineNotice, Row } from '../../../common/ui';
+import { DecisionDialog } from './DecisionDialog';
 
 type Decision = ApprovalAction['decision'];
-
-interface CommentProps {
-  order: Order;
-  decision: Decision;
-  onDone: () => void;
-  onClose: () => void;
-}
-
-function CommentDialog({ order, decision, onDone, onClose }: CommentProps): ReactElement {
-  const initial = { orderId: order.id, step: order.approvalStep, decision, comment: '' };
-  const form = useCallForm(decideApprovalCall, initial, onDone);
-  const verb = decision === 'reject' ? 'Reject' : 'Approve';
-  return (
-    <FormDialog
-      title={`${verb} order ${order.number}`}
-      form={form}
-      submitLabel={`${verb} order`}
-      destructive={decision === 'reject'}
-      onClose={onClose}
-    >
-      <TextField
-        label="Comment"
-        hint={`${order.userName} will see this.`}
-        multiline
-        autoFocus
-        {...form.bind('comment')}
-      />
-    </FormDialog>
-  );
-}
 
 export function DecisionActions({
   order,
@@ -79,10 +38,16 @@ export function DecisionActions({
         <Button
           label="Reject"
           look="outline"
-          grow
           online
           disabled={approval.pending}
           onPress={() => setCommenting('reject')}
+        />
+        <Button
+          label="Adjust"
+          look="outline"
+          online
+          disabled={approval.pending}
+          onPress={() => setCommenting('approve')}
         />
         <Button
           label="Approve"
@@ -92,15 +57,9 @@ export function DecisionActions({
           pending={approval.pending}
           onPress={approve}
         />
-        <IconButton
-          label="Add a comment and approve"
-          icon={MessageSquare}
-          look="soft"
-          onPress={() => setCommenting('approve')}
-        />
       </Row>
       {commenting && (
-        <CommentDialog
+        <DecisionDialog
           order={order}
           decision={commenting}
           onDone={() => finish(commenting)}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Order } from '../../../../domain/orders/order';
-import { daysBetween } from '../../../../domain/time/calendar';
 import { formatRecentDay, formatShortDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import { Pill } from '../../../common/ui';
 import { useToday } from '../../../stores/membership';
 import { OrderCard } from '../../orders/components/OrderCard';
+import { useDaysAtStep } from '../hooks/useApprovals';
 import { BudgetEffectMark } from './BudgetEffect';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 
 export function WaitingOrderCard({ order, ...card }: Props): ReactElement {
   const today = useToday();
-  const days = daysBetween(order.day, today);
+  const days = useDaysAtStep()(order);
   return (
     <OrderCard {...card} order={order} subtitle={dotted(order.userName, order.departmentName)}>
       {days > 1 ? (

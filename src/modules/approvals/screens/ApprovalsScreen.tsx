@@ -1,21 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { holdsCurrentStep } from '../../../../domain/approvals/holder';
 import { useFirstShown } from '../../../common/hooks/useFirstShown';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Loaded, Notice, Page, SplitView, StateMessage } from '../../../common/ui';
-import { useMembership } from '../../../stores/membership';
+import { Column, Loaded, Notice, Page, SplitView, StateMessage } from '../../../common/ui';
 import { TeamBudgets } from '../../budgets/components/TeamBudgets';
 import { OrderPane } from '../../orders/components/OrderPane';
+import { ApproveSeveral } from '../components/ApproveSeveral';
 import { BudgetEffect } from '../components/BudgetEffect';
+import { CoverPanel } from '../components/CoverPanel';
 import { DecisionActions } from '../components/DecisionActions';
 import { WaitingOrderCard } from '../components/WaitingOrderCard';
-import { useWaitingOrders } from '../hooks/useApprovals';
+import { useHoldsStep, useWaitingOrders } from '../hooks/useApprovals';
 
 export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactElement {
-  const { user } = useMembership();
+  const holdsStep = useHoldsStep();
   const { wide } = useLayout();
   const screens = useScreens();
   const waiting = useWaitingOrders();
@@ -45,7 +45,12 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
               advice="You get an email when an order needs you."
             />
           }
-          ListFooterComponent={TeamBudgets}
+          ListFooterComponent={
+            <Column gap="ms">
+              <TeamBudgets />
+              <CoverPanel />
+            </Column>
+          }
           maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
@@ -57,7 +62,7 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
       orderId={shownId}
       lead={order => order.status === 'pendingApproval' && <BudgetEffect order={order} />}
       actions={order =>
-        holdsCurrentStep(user, order) ? (
+        holdsStep(order) ? (
           <DecisionActions order={order} onDecided={backToList} />
         ) : (
           <Notice mood="info" message="This order is not waiting for you." />
@@ -67,7 +72,11 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
   );
 
   return (
-    <Page title="Approvals" back={detailOnly}>
+    <Page
+      title="Approvals"
+      back={detailOnly}
+      actions={<ApproveSeveral orders={waiting.data ?? []} />}
+    >
       <SplitView showsDetail={detailOnly} list={list} detail={detail} />
     </Page>
   );

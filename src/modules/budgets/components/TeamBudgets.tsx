@@ -8,7 +8,7 @@ import { useMyTeams } from '../../departments/hooks/useDepartments';
 import { useBudget } from '../hooks/useBudget';
 import { BudgetMeter } from './BudgetMeter';
 
-function TeamBudget({ departmentId }: { departmentId: string }): ReactElement {
+export function TeamBudget({ departmentId }: { departmentId: string }): ReactElement {
   const { currency } = useMembership().organisation;
   const money = (amount: number): string => formatAmount(amount, currency);
   return (

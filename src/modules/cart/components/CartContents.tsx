@@ -8,6 +8,7 @@ import { Button, Column, Loaded, Notice, OfflineNotice } from '../../../common/u
 import { useCart, useCartEntries } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
+import { AskForTopUp } from '../../budgets/components/AskForTopUp';
 import { useBudget } from '../../budgets/hooks/useBudget';
 import { TotalsTable } from '../../orders/components/TotalsTable';
 import { useMethodInForce } from '../../payments/hooks/useOfferedMethods';
@@ -49,7 +50,12 @@ export function CartContents({
   const totals = <TotalsTable totals={quote} currency={currency} />;
   const outlook = user.departmentId ? (
     <Loaded from={budget} skeleton={{ rows: 1, height: 104 }}>
-      {loaded => <CartOutlook budget={loaded} total={quote.total} />}
+      {loaded => (
+        <>
+          <CartOutlook budget={loaded} total={quote.total} />
+          {overBudget && <AskForTopUp overBy={Number(overBudget.data.overBy)} />}
+        </>
+      )}
     </Loaded>
   ) : (
     <Notice mood="caution" message="You need a department to order. Ask an administrator." />

@@ -1,11 +1,12 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { holdsCurrentStep } from '../../../../domain/approvals/holder';
 import { canManageOrder, type Order } from '../../../../domain/orders/order';
 import { canMove } from '../../../../domain/orders/status';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, Row } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
+import { RemindButton } from '../../approvals/components/RemindButton';
+import { useHoldsStep } from '../../approvals/hooks/useApprovals';
 import { PayOrderButton } from '../../invoices/components/PayOrderButton';
 import { RetryDraftDialog } from '../../payments/components/RetryDraftDialog';
 import { FulfilmentActions } from '../../shipments/components/FulfilmentActions';
@@ -15,6 +16,7 @@ import { CancelOrderDialog } from './CancelOrderDialog';
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const { user } = useMembership();
   const screens = useScreens();
+  const holdsStep = useHoldsStep();
   const reorder = useReorder();
   const [open, setOpen] = useState<'cancel' | 'retry' | null>(null);
   const close = (): void => setOpen(null);
@@ -33,7 +35,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
       )}
       {manages && (
         <Button
-          label="Reorder"
+          label={order.status === 'rejected' ? 'Put back in cart' : 'Reorder'}
           icon={RotateCcw}
           look={user.role === 'admin' || isDraft || order.cardState === 'due' ? 'outline' : 'solid'}
           grow
@@ -53,7 +55,8 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           onPress={() => setOpen('retry')}
         />
       )}
-      {holdsCurrentStep(user, order) && (
+      {order.holder !== null && order.userId === user.id && <RemindButton order={order} />}
+      {holdsStep(order) && (
         <Button
           label="Review"
           grow

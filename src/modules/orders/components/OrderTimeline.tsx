@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import type { Activity } from '../../../../domain/activity/activity';
-import { holdsCurrentStep } from '../../../../domain/approvals/holder';
-import { ADMINS_NAME, HELD_BY_ADMINS } from '../../../../domain/approvals/route';
+import { holderName } from '../../../../domain/approvals/holder';
+import { ADMINS_NAME } from '../../../../domain/approvals/route';
 import type { Order } from '../../../../domain/orders/order';
 import {
   ORDER_STATUS_NAMES,
   ORDER_STATUSES,
   SPENDING_STATUSES,
 } from '../../../../domain/orders/status';
-import { formatInstant } from '../../../../domain/time/format';
-import type { User } from '../../../../domain/users/user';
 import { dotted } from '../../../../domain/words';
 import { useOnline } from '../../../common/api/connection';
 import { Loaded } from '../../../common/ui';
-import { useMembership, useToday } from '../../../stores/membership';
+import { useHoldsStep } from '../../approvals/hooks/useApprovals';
+import { useInstantWords } from '../../organisation/hooks/useInstantWords';
 import { useTimeline } from '../hooks/useOrders';
 import { TimelineRail, type Milestone } from './TimelineRail';
 
@@ -28,13 +27,12 @@ const SETBACKS: Activity['type'][] = [
 /** What follows each of the spending statuses. */
 const STAGES = ['Production', 'Dispatch', 'Delivery'];
 
-function stepsAhead(order: Order, user: User): Milestone[] {
-  const { approvalChain, approvalStep, holder, userId } = order;
+function stepsAhead(order: Order, mine: boolean): Milestone[] {
+  const { approvalChain, approvalStep, userId } = order;
   return approvalChain.flatMap(({ approverId, approverName, outcome }, step): Milestone[] => {
     const caption = `Step ${step + 1} of ${approvalChain.length}`;
     if (step === approvalStep) {
-      const name = holder === HELD_BY_ADMINS ? ADMINS_NAME : approverName;
-      const title = holdsCurrentStep(user, order) ? 'Your approval' : `Waiting for ${name}`;
+      const title = mine ? 'Your approval' : `Waiting for ${holderName(order)}`;
       return [{ state: 'current', title, caption }];
     }
     const isOrderers = approverId === userId;
@@ -43,26 +41,26 @@ function stepsAhead(order: Order, user: User): Milestone[] {
   });
 }
 
-function milestonesAhead(order: Order, user: User): Milestone[] {
-  if (order.status === 'pendingApproval') return stepsAhead(order, user);
+function milestonesAhead(order: Order, mine: boolean): Milestone[] {
+  if (order.status === 'pendingApproval') return stepsAhead(order, mine);
   const reached = SPENDING_STATUSES.indexOf(order.status);
   return reached < 0 ? [] : STAGES.slice(reached).map(title => ({ state: 'ahead', title }));
 }
 
 export function OrderTimeline({ order }: { order: Order }): ReactElement {
-  const { user, organisation } = useMembership();
-  const today = useToday();
+  const holdsStep = useHoldsStep();
+  const when = useInstantWords();
   const passed = ({ type, title, detail, actorId, actorName, at }: Activity): Milestone => ({
     state: SETBACKS.includes(type) ? 'stopped' : 'done',
     title,
     detail,
-    caption: dotted(actorId && actorName, formatInstant(at, organisation.timeZone, today)),
+    caption: dotted(actorId && actorName, when(at)),
   });
   // The order itself knows when it entered each state, for when its records are not at hand.
   const statesReached = ORDER_STATUSES.flatMap((status): Milestone[] => {
     const at = order.statusAt[status];
     if (at === undefined) return [];
-    const caption = formatInstant(at, organisation.timeZone, today);
+    const caption = when(at);
     const state = SETBACKS.includes(`order.${status}`) ? 'stopped' : 'done';
     return [{ state, title: ORDER_STATUS_NAMES[status], caption }];
   });
@@ -78,7 +76,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
           milestones={[
             ...timeline.filter(({ type }) => type !== 'order.awaitingDecision').map(passed),
             ...(timeline.length === 0 ? statesReached : []),
-            ...milestonesAhead(order, user),
+            ...milestonesAhead(order, holdsStep(order)),
           ]}
         />
       )}
