@@ -1,10 +1,11 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { noAccess, Refusal } from '../../../domain/calls/refusal';
-import { canReadOrder, type Order } from '../../../domain/orders/order';
+import type { Order } from '../../../domain/orders/order';
 import { isPersonalised, type PersonalisedLine } from '../../../domain/orders/orderLine';
 import type { frozenSourceCall } from '../../../domain/personalisation/contracts';
 import type { ArtworkSource } from '../../../domain/templates/artworkSource';
 import type { BrandKit } from '../../../domain/templates/brandKit';
+import { mayReadOrder } from '../approvals/delegations';
 import { found } from '../common/documents';
 import type { Call, Handler } from '../common/feature';
 import type { OrgStore } from '../common/orgStore';
@@ -46,11 +47,11 @@ export function personalisedLineOf(order: Order, lineId: string): OrderedLine {
 }
 
 export async function readVisibleLine(
-  { org, user }: Call,
+  call: Call,
   { orderId, lineId }: LineAddress,
 ): Promise<OrderedLine> {
-  const order = (await org.orders.doc(orderId).get()).data();
-  if (!order || !canReadOrder(user, order)) throw noAccess();
+  const order = (await call.org.orders.doc(orderId).get()).data();
+  if (!order || !(await mayReadOrder(call, order))) throw noAccess();
   return personalisedLineOf(order, lineId);
 }
 
