@@ -109,7 +109,7 @@ test.describe('paying for an order', { tag: '@payments' }, () => {
     await expect(orderDetail(page)).toContainText('Cost centre 4100 · Retail marketing');
     await button(orderDetail(page), 'Invoice INV-1001').click();
     await expect(invoiceDetail(page)).toContainText(
-      /Fernhill Print Room.*Tax\$7\.10.*account 12345/s,
+      /Tax\$7\.10.*account 12345.*Fernhill Print Room/s,
     );
   });
 
