@@ -8,7 +8,6 @@ import { useInvoiceList } from '../../invoices/hooks/useInvoices';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useOrderList } from '../../orders/hooks/useOrders';
 import { keepTemplates } from '../../personalisation/services/keepTemplates';
-import { keepTemplates } from '../../personalisation/services/keepTemplates';
 import { keepDailyLists, keepOrderDetails, keepThumbnails } from '../services/readAhead';
 
 function useWhileOnline<T>(
