@@ -46,7 +46,10 @@ function notFilledIn(ids: string[], attributes: StoreAttribute[]): string | null
 }
 
 /** A store that the rules cannot decide on is kept, so that it is named and not silently missed. */
-function chooseStores(choice: StoreChoice, stores: Store[]): { store: Store; missing: string[] }[] {
+export function chooseStores(
+  choice: StoreChoice,
+  stores: Store[],
+): { store: Store; missing: string[] }[] {
   const added = new Set(choice.addedIds);
   const leftOut = new Set(choice.leftOutIds);
   const departments = new Set<string | null>(choice.departmentIds);

@@ -93,12 +93,12 @@ export interface Campaign extends Editable, CampaignFields {
   orderId: string | null;
 }
 
-export function fieldsOf(campaign: Campaign): CampaignFields {
+export function fieldsOf(campaign: CampaignFields): CampaignFields {
   const { name, inStoreOn, departmentId, note, stores, lines } = campaign;
   return { name, inStoreOn, departmentId, note, stores, lines };
 }
 
-export function copyOf(campaign: Campaign): CampaignFields {
+export function copyOf(campaign: CampaignFields): CampaignFields {
   const name = `Copy of ${campaign.name}`.slice(0, LIMITS.nameLength);
   return { ...fieldsOf(campaign), name, inStoreOn: null };
 }

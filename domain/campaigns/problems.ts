@@ -1,12 +1,24 @@
-import { Refusal } from '../calls/refusal';
+import { invalidField, Refusal } from '../calls/refusal';
 import { quoteRefusal, type Quote } from '../cart/quote';
 import { LIMITS } from '../limits';
 import { locationLabel } from '../locations/location';
+import type { Day } from '../time/calendar';
 import { countOf, formatCount } from '../words';
 import type { StoreRow } from './allocate';
-import { TOO_MANY_STORES } from './campaign';
+import { TOO_MANY_STORES, type CampaignFields } from './campaign';
 
 const MOST_NAMED = 5;
+
+/** What a draft may go without, but an order may not. */
+export function detailsRefusal(
+  { inStoreOn, departmentId }: CampaignFields,
+  today: Day,
+): Refusal | null {
+  if (inStoreOn === null || inStoreOn < today) {
+    return invalidField('inStoreOn', 'Choose an in-store date of today or later');
+  }
+  return departmentId ? null : invalidField('departmentId', 'Choose the paying department');
+}
 
 export function storesRefusal(stores: { label: string; reasons: string[] }[]): Refusal {
   const named = stores

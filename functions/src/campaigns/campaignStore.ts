@@ -1,6 +1,7 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
-import { invalidField, Refusal } from '../../../domain/calls/refusal';
+import { Refusal } from '../../../domain/calls/refusal';
 import type { Campaign } from '../../../domain/campaigns/campaign';
+import { detailsRefusal } from '../../../domain/campaigns/problems';
 import type { Department } from '../../../domain/departments/department';
 import type { Organisation } from '../../../domain/organisation/organisation';
 import type { EditTarget } from '../../../domain/records';
@@ -32,13 +33,10 @@ export async function readSubmittable(
   const organisation = found(orgDoc, 'organisation');
   requireDraft(campaign);
   requireVersion(campaign.version, target.version, 'campaign');
-  if (campaign.inStoreOn === null || campaign.inStoreOn < dayOf(now, organisation.timeZone)) {
-    throw invalidField('inStoreOn', 'Choose an in-store date of today or later');
-  }
-  if (campaign.departmentId === null) {
-    throw invalidField('departmentId', 'Choose the department that pays');
-  }
-  const department = found(await tx.get(org.departments.doc(campaign.departmentId)), 'department');
+  const refusal = detailsRefusal(campaign, dayOf(now, organisation.timeZone));
+  if (refusal) throw refusal;
+  const payer = org.departments.doc(String(campaign.departmentId));
+  const department = found(await tx.get(payer), 'department');
   return { campaign, organisation, department };
 }
 

@@ -1,0 +1,141 @@
+import noop from 'lodash/noop';
+import { useCallback, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Estate } from '../../../../domain/campaigns/allocate';
+import { formatDay } from '../../../../domain/time/format';
+import { dotted } from '../../../../domain/words';
+import { useLayout } from '../../../common/hooks/useLayout';
+import {
+  Button,
+  Column,
+  DiscardDialog,
+  Notice,
+  optionsOf,
+  Page,
+  Panel,
+  Row,
+} from '../../../common/ui';
+import { space } from '../../../theme';
+import { Segments } from '../../templates/components/Segments';
+import { useLeaveGuard } from '../../templates/hooks/useLeaveGuard';
+import type { CampaignDraft } from '../hooks/useCampaignDraft';
+import { useOutcome } from '../hooks/useOutcome';
+import type { ArtworkFindings, FindingsByLine } from '../services/artworkFindings';
+import { ArtworkChecks } from './ArtworkChecks';
+import { CampaignFigures } from './CampaignFigures';
+import { DraftGrid } from './grid/DraftGrid';
+import { DetailsSection } from './plan/DetailsSection';
+import { ItemsSection } from './plan/ItemsSection';
+import { StoresSection } from './plan/StoresSection';
+import { SubmitCampaignDialog } from './SubmitCampaignDialog';
+
+const PARTS = { details: 'Details', stores: 'Stores', items: 'Items', grid: 'Grid' };
+type Part = keyof typeof PARTS;
+
+interface Props {
+  draft: CampaignDraft;
+  estate: Estate;
+}
+
+/** The plan beside its grid, or where only one fits, each in turn. */
+export function CampaignEditor({ draft, estate }: Props): ReactElement {
+  const { fields, dirty } = draft;
+  const { wide, narrow } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const [chosenPart, setPart] = useState<Part>(fields.lines.length > 0 ? 'grid' : 'stores');
+  const part = wide && chosenPart === 'grid' ? 'items' : chosenPart;
+  const [openLineId, setOpenLineId] = useState<string | null>(null);
+  const [submitting, setSubmitting] = useState(false);
+  const [findings, setFindings] = useState<FindingsByLine>(new Map());
+  const noteFindings = useCallback(
+    (lineId: string, found: ArtworkFindings) => setFindings(all => new Map(all).set(lineId, found)),
+    [],
+  );
+  const outcome = useOutcome(fields, estate, findings);
+  const leaving = useLeaveGuard(dirty);
+  const work = { draft, estate, outcome };
+
+  const options = optionsOf(PARTS).filter(({ value }) => !wide || value !== 'grid');
+  const parts = <Segments label="Part" options={options} value={part} onChange={setPart} />;
+  const figures = <CampaignFigures quote={outcome.quote} departmentId={fields.departmentId} />;
+  const actions = (
+    <Row gap="sm">
+      <Button
+        label="Save draft"
+        look="outline"
+        online
+        disabled={!dirty}
+        pending={draft.saving}
+        onPress={() => void draft.save().catch(noop)}
+      />
+      <Button label="Review and submit" grow={narrow} online onPress={() => setSubmitting(true)} />
+    </Row>
+  );
+
+  return (
+    <Page
+      back
+      title={fields.name || 'Campaign'}
+      subtitle={dotted(
+        dirty ? 'Unsaved changes' : 'Draft saved',
+        fields.inStoreOn && `In store ${formatDay(fields.inStoreOn)}`,
+      )}
+      actions={!narrow && actions}
+    >
+      {/* It covers the tab bar, which would otherwise keep it clear of the home bar. */}
+      <Column grow gap="ms" style={!wide && { paddingBottom: bottom }}>
+        {!submitting && <Notice mood="danger" message={draft.refusal?.message} />}
+        {!wide && figures}
+        {!wide && parts}
+        <Row grow align="stretch" gap="md">
+          <Panel
+            role="region"
+            aria-label="Plan"
+            grow={!wide}
+            gap="none"
+            style={[styles.plan, wide && styles.beside, part === 'grid' && styles.hidden]}
+          >
+            {wide && <Column style={styles.parts}>{parts}</Column>}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+              {part === 'details' && <DetailsSection draft={draft} />}
+              {part === 'stores' && (
+                <StoresSection
+                  estate={estate}
+                  takingPart={outcome.grid.rows.length}
+                  value={fields.stores}
+                  onChange={stores => draft.change({ stores })}
+                />
+              )}
+              {(part === 'items' || part === 'grid') && (
+                <ItemsSection {...work} openLineId={openLineId} onOpen={setOpenLineId} />
+              )}
+            </ScrollView>
+          </Panel>
+          <Column grow style={!wide && part !== 'grid' && styles.hidden}>
+            {wide && figures}
+            <DraftGrid {...work} focusedLineId={openLineId} />
+          </Column>
+        </Row>
+        {narrow && actions}
+      </Column>
+      <ArtworkChecks fields={fields} estate={estate} onFound={noteFindings} />
+      {submitting && (
+        <SubmitCampaignDialog
+          draft={draft}
+          outcome={outcome}
+          onClose={() => setSubmitting(false)}
+        />
+      )}
+      {leaving && <DiscardDialog {...leaving} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  plan: { padding: 0 },
+  beside: { width: 340 },
+  parts: { padding: space.md, paddingBottom: space.xs },
+  section: { gap: space.md, padding: space.md },
+  hidden: { display: 'none' },
+});

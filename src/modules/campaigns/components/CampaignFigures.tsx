@@ -1,0 +1,70 @@
+import sumBy from 'lodash/sumBy';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { budgetRefusal } from '../../../../domain/budgets/budget';
+import type { CampaignQuote } from '../../../../domain/campaigns/price';
+import type { Amount } from '../../../../domain/money/amounts';
+import { formatAmount } from '../../../../domain/money/format';
+import { formatCount } from '../../../../domain/words';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { Column, Panel, Row, Txt } from '../../../common/ui';
+import { useMembership } from '../../../stores/membership';
+import { space } from '../../../theme';
+import { BudgetMeter } from '../../budgets/components/BudgetMeter';
+import { useBudget, type DepartmentBudget } from '../../budgets/hooks/useBudget';
+
+function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Column role="group" aria-label={label} gap="none">
+      <Txt kind="small">{label}</Txt>
+      <Txt kind={useLayout().narrow ? 'heading' : 'title'}>{value}</Txt>
+    </Column>
+  );
+}
+
+function BudgetAfter({ budget, total }: { budget: DepartmentBudget; total: Amount }): ReactElement {
+  const { currency } = useMembership().organisation;
+  const { remaining, department } = budget;
+  const over = budgetRefusal(budget, { total, currency, paymentMethod: 'budget' });
+  const left =
+    remaining === null ? 'No limit' : `Leaves ${formatAmount(remaining - total, currency)}`;
+  return (
+    <Column role="group" aria-label="Budget effect" gap="xs" grow>
+      <Row wrap gap="none" style={styles.apart}>
+        <Txt kind="small" numberOfLines={1}>
+          {department.name} budget
+        </Txt>
+        <Txt kind="label" ink={over ? 'danger' : 'text'}>
+          {over?.message ?? left}
+        </Txt>
+      </Row>
+      <BudgetMeter budget={budget} coming={total} />
+    </Column>
+  );
+}
+
+interface Props {
+  quote: CampaignQuote;
+  departmentId: string | null;
+}
+
+export function CampaignFigures({ quote, departmentId }: Props): ReactElement {
+  const { currency } = useMembership().organisation;
+  const { narrow } = useLayout();
+  const budget = useBudget(departmentId).data;
+  return (
+    <Panel style={styles.panel}>
+      <Row gap={narrow ? 'md' : 'xl'}>
+        {!narrow && <Figure label="Stores" value={formatCount(quote.values.size)} />}
+        {!narrow && <Figure label="Pieces" value={formatCount(sumBy(quote.lines, 'qty'))} />}
+        <Figure label="Total" value={formatAmount(quote.total, currency)} />
+        {budget && <BudgetAfter budget={budget} total={quote.total} />}
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: space.ms },
+  apart: { justifyContent: 'space-between', columnGap: space.sm },
+});

@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Share, StoreRow } from '../../../../../domain/campaigns/allocate';
+import { locationLabel } from '../../../../../domain/locations/location';
+import { formatAmount } from '../../../../../domain/money/format';
+import { formatCount } from '../../../../../domain/words';
+import { Tap, Txt } from '../../../../common/ui';
+import { corner, makeStyles, SMALLEST_TARGET, space } from '../../../../theme';
+import type { GridModel } from '../../services/gridModel';
+import { VALUE_WIDTH, type ColumnWindow } from './measures';
+
+export interface GridActions {
+  openStore: (storeId: string) => void;
+  openShare: (storeId: string, lineId: string) => void;
+}
+
+interface TargetProps {
+  label: string;
+  onPress: (() => void) | undefined;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function Target({ label, onPress, ...view }: TargetProps): ReactElement {
+  return onPress ? <Tap aria-label={label} onPress={onPress} {...view} /> : <View {...view} />;
+}
+
+function ShareFigure({ share: { qty, byHand, problem } }: { share: Share }): ReactElement {
+  const styles = useStyles();
+  const ink = problem ? 'danger' : byHand ? 'brandText' : qty === 0 ? 'quiet' : 'text';
+  const nothing = problem ? '?' : byHand ? '0' : '–';
+  return (
+    <View style={[styles.figure, byHand && styles.byHand, problem !== null && styles.troubled]}>
+      <Txt kind={byHand || problem ? 'strong' : 'body'} ink={ink} style={styles.digits}>
+        {qty > 0 ? formatCount(qty) : nothing}
+      </Txt>
+    </View>
+  );
+}
+
+interface Props {
+  row: StoreRow;
+  grid: GridModel;
+  shown: ColumnWindow;
+  actions?: GridActions;
+}
+
+export function GridRow({ row, grid, shown, actions }: Props): ReactElement {
+  const styles = useStyles();
+  const { store, shares, problems } = row;
+  const label = locationLabel(store);
+  const cell = (share: Share, place: number): ReactNode => {
+    const column = grid.columns[shown.first + place];
+    return (
+      column && (
+        <View key={place} role="cell" style={{ width: shown.width }}>
+          <Target
+            label={`${column.name} for ${label}: ${share.qty}${share.byHand ? ', set by hand' : ''}`}
+            onPress={actions && (() => actions.openShare(store.id, column.id))}
+            style={styles.share}
+          >
+            <ShareFigure share={share} />
+          </Target>
+        </View>
+      )
+    );
+  };
+  return (
+    <View role="row" style={styles.row}>
+      <View style={styles.cells}>
+        <View role="rowheader" style={styles.storeColumn}>
+          <Target
+            label={label}
+            onPress={actions && (() => actions.openStore(store.id))}
+            style={styles.store}
+          >
+            <Txt kind="control" numberOfLines={1}>
+              {store.name}
+            </Txt>
+            <Txt kind="small" numberOfLines={1}>
+              {store.storeCode}
+            </Txt>
+          </Target>
+        </View>
+        {shares.slice(shown.first, shown.first + shown.count).map(cell)}
+        {shown.showsValue && (
+          <Txt role="cell" kind="small" numberOfLines={1} style={[styles.value, styles.digits]}>
+            {formatAmount(grid.values.get(store.id) ?? 0, grid.currency)}
+          </Txt>
+        )}
+      </View>
+      {problems.length > 0 && (
+        <Txt role="cell" kind="small" ink="danger" style={styles.problems}>
+          {problems.join('. ')}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  row: { borderBottomWidth: 1, borderBottomColor: theme.border, paddingHorizontal: space.sm },
+  cells: { flexDirection: 'row', alignItems: 'center' },
+  storeColumn: { flex: 1, minWidth: 0 },
+  store: { minHeight: SMALLEST_TARGET + 2, justifyContent: 'center' },
+  share: { minHeight: SMALLEST_TARGET, alignItems: 'center', justifyContent: 'center' },
+  figure: { minWidth: 44, alignItems: 'center', padding: 6, borderRadius: corner.sm },
+  byHand: { backgroundColor: theme.brandTint },
+  troubled: { backgroundColor: theme.dangerTint },
+  digits: { fontVariant: ['tabular-nums'] },
+  value: { width: VALUE_WIDTH, textAlign: 'right' },
+  problems: { paddingBottom: space.sm },
+}));
