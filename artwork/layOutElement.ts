@@ -3,7 +3,7 @@ import type { Swatch } from '../domain/templates/brandKit';
 import type { TemplateElement } from '../domain/templates/element';
 import { parsePhotoValue, type PhotoValue } from '../domain/templates/photoValue';
 import { fieldKeysOf } from '../domain/templates/template';
-import { qrCode, qrText, rectangle } from './paths';
+import { outlineOf, qrCode, qrText } from './paths';
 import { setText } from './setText';
 import type { ArtworkInputs, Mark, Problem } from './types';
 import { fillWording, type PrintedValues } from './values';
@@ -87,12 +87,10 @@ export function layOutElement(
         return photo && picture(photo, Math.max);
       }
       case 'shape': {
-        const { shape, cornerRadius, width, height, swatchId, stroke } = element;
-        const radius =
-          shape === 'ellipse' ? Infinity : Math.min(cornerRadius, width / 2, height / 2);
+        const { swatchId, stroke } = element;
         return {
           kind: 'path',
-          steps: rectangle(element, radius),
+          steps: outlineOf(element),
           fill: swatchId ? swatch(swatchId) : null,
           stroke: stroke && { swatch: swatch(stroke.swatchId), width: stroke.width },
         };

@@ -30,6 +30,15 @@ export function rectangle({ x, y, width, height }: Box, radius = 0): PathStep[] 
   ];
 }
 
+export function outlineOf(element: Extract<TemplateElement, { type: 'shape' }>): PathStep[] {
+  const { shape, cornerRadius, x, y, width, height } = element;
+  if (shape === 'ellipse') return rectangle(element, Infinity);
+  if (shape === 'rectangle')
+    return rectangle(element, Math.min(cornerRadius, width / 2, height / 2));
+  const apex = x + (shape === 'wedge' ? width : width / 2);
+  return [['M', apex, y], ['L', x + width, y + height], ['L', x, y + height], ['Z']];
+}
+
 export function qrText(
   { content }: Extract<TemplateElement, { type: 'qr' }>,
   values: PrintedValues,

@@ -8,6 +8,17 @@ const fontSize = z.number().min(3).max(2_000);
 /** Points from the trim's top left corner. */
 const placed = z.object({ id: idField, x: position, y: position, width: extent, height: extent });
 
+/** A triangle's point is at the top, in the middle. A wedge rises to the right. */
+const shapeSchema = z.enum(['rectangle', 'ellipse', 'triangle', 'wedge']);
+export type Shape = z.infer<typeof shapeSchema>;
+
+export const SHAPE_NAMES: Record<Shape, string> = {
+  rectangle: 'Rectangle',
+  ellipse: 'Ellipse',
+  triangle: 'Triangle',
+  wedge: 'Wedge',
+};
+
 const qrContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('link'), url: textField }),
   z.object({
@@ -48,7 +59,7 @@ export const elementSchema = z.discriminatedUnion('type', [
   placed.extend({ type: z.literal('logo') }),
   placed.extend({
     type: z.literal('shape'),
-    shape: z.enum(['rectangle', 'ellipse']),
+    shape: shapeSchema,
     cornerRadius: z.number().min(0).default(0),
     swatchId: idField.nullable(),
     stroke: z.object({ swatchId: idField, width: extent }).nullable().default(null),

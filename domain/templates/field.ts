@@ -27,7 +27,9 @@ export const templateFieldSchema = z
   });
 export type TemplateField = z.infer<typeof templateFieldSchema>;
 
+export const FIELD_TOKENS = /\{\{[\w-]+\}\}/g;
+
 /** The keys that wording such as `Store {{storeCode}}` refers to. */
 export function keysIn(wording: string): string[] {
-  return (wording.match(/\{\{[\w-]+\}\}/g) ?? []).map(token => token.slice(2, -2));
+  return (wording.match(FIELD_TOKENS) ?? []).map(token => token.slice(2, -2));
 }

@@ -1,35 +1,32 @@
 import { colord } from 'colord';
 import type { Swatch } from './brandKit';
+import { colourOfInks, inksFor } from './inks';
 
 export const DEFAULT_FONT_IDS = ['inter', 'inter-bold', 'lato', 'lato-bold'] as const;
 export type DefaultFontId = (typeof DEFAULT_FONT_IDS)[number];
 
-/** A starting point by formula: a brand's own ink values belong in its kit. */
-function cmykOf(hex: string): Swatch['cmyk'] {
-  const { r, g, b } = colord(hex).toRgb();
-  const peak = Math.max(r, g, b);
-  const ink = (light: number): number => (peak === 0 ? 0 : Math.round(100 * (1 - light / peak)));
-  return [ink(r), ink(g), ink(b), Math.round(100 * (1 - peak / 255))];
-}
-
-export function screenColour({ cmyk: [c, m, y, k] }: Swatch): string {
-  const light = (ink: number): number => 255 * (1 - ink / 100) * (1 - k / 100);
-  return colord({ r: light(c), g: light(m), b: light(y) }).toHex();
-}
+export const screenColour = ({ cmyk }: Swatch): string => colourOfInks(cmyk);
 
 export function starterSwatches(brand: { primaryColor: string; accentColor: string }): Swatch[] {
-  const swatch = (id: string, name: string, hex: string): Swatch => ({
+  const swatch = (id: string, name: string, cmyk: Swatch['cmyk']): Swatch => ({
     id,
     name,
-    cmyk: cmykOf(hex),
+    cmyk,
     spot: null,
   });
+  const { h, s } = colord(brand.accentColor).toHsl();
   return [
-    swatch('primary', 'Primary', brand.primaryColor),
-    swatch('on-primary', 'Text on primary', colord(brand.primaryColor).isDark() ? '#fff' : '#000'),
-    swatch('accent', 'Accent', brand.accentColor),
-    swatch('black', 'Black', '#000'),
-    swatch('grey', 'Grey', '#4d4d4d'),
-    swatch('paper', 'Paper', '#fff'),
+    swatch('primary', 'Primary', inksFor(brand.primaryColor)),
+    swatch('on-primary', 'Text on primary', [
+      0,
+      0,
+      0,
+      colord(brand.primaryColor).isDark() ? 0 : 100,
+    ]),
+    swatch('accent', 'Accent', inksFor(brand.accentColor)),
+    swatch('tint', 'Tint', inksFor(colord({ h, s: s * 0.7, l: 91 }).toHex())),
+    swatch('black', 'Black', [0, 0, 0, 100]),
+    swatch('grey', 'Grey', [0, 0, 0, 75]),
+    swatch('paper', 'Paper', [0, 0, 0, 0]),
   ];
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { parseOrRefuse } from '../../../domain/calls/refusal';
 import { formatPhotoValue, parsePhotoValue } from '../../../domain/templates/photoValue';
+import { starterTemplates } from '../../../domain/templates/starters';
 import { templateSchema } from '../../../domain/templates/template';
 import { TRIM_PRESETS } from '../../../domain/templates/trim';
 
@@ -49,4 +50,8 @@ test('carries a photo and its crop in a string', () => {
   const photo = { fileId: 'f1', x: 0.25, y: 1, zoom: 1.5 };
   expect(parsePhotoValue(formatPhotoValue(photo))).toEqual(photo);
   for (const bad of ['', 'f1', 'f1:2:0:1', '../f1:0:0:1']) expect(parsePhotoValue(bad)).toBeNull();
+});
+
+test("braces in an organisation's name are not taken for a field", () => {
+  expect(starterTemplates({ name: 'The {{{Brace}}} Co', hasLogo: false })).toHaveLength(4);
 });
