@@ -1,16 +1,20 @@
+import './textDecoder';
 import { create, type Font } from 'fontkit';
+import type { Direction } from './lines';
+import { PairCache } from './shaping/PairCache';
+import { RecentRuns } from './shaping/RecentRuns';
+import { shapeInFull, type ShapedRun } from './shaping/shapedRun';
 
-/** Lengths are in ems, with y upwards. */
-export interface ShapedRun {
-  glyphs: { id: number; x: number; y: number; codePoints: number[] }[];
-  width: number;
-}
-
-const RUNS_KEPT = 2_000;
+/** Learning pairs pays only over many texts, so a first proof does not wait for it. */
+const TEXTS_BEFORE_PAIRS = 200;
+const INVISIBLE = /[\n\u200b-\u200f]/;
 
 export class Typeface {
   readonly font: Font;
-  private readonly runs = new Map<string, ShapedRun>();
+  private readonly recent = { ltr: new RecentRuns(), rtl: new RecentRuns() };
+  private readonly printable = new Set<string>();
+  private pairs: PairCache | undefined;
+  private textsShaped = 0;
 
   constructor(bytes: Uint8Array) {
     const opened = create(bytes);
@@ -20,28 +24,20 @@ export class Typeface {
 
   /** The first visible character that this font cannot print. */
   missingFrom(text: string): string | undefined {
-    return [...text].find(
-      character =>
-        !/[\n\u200b-\u200f]/.test(character) &&
-        !this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
-    );
+    for (const character of text) {
+      if (this.printable.has(character) || INVISIBLE.test(character)) continue;
+      if (!this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+      this.printable.add(character);
+    }
+    return undefined;
   }
 
-  /** Only whole runs are kept: shaping word by word would change the kerning. */
-  shape(text: string, direction: 'ltr' | 'rtl'): ShapedRun {
-    const known = this.runs.get(direction + text);
-    if (known) return known;
-
-    const { glyphs, positions } = this.font.layout(text, [], undefined, undefined, direction);
-    const em = this.font.unitsPerEm;
-    const run: ShapedRun = { glyphs: [], width: 0 };
-    glyphs.forEach(({ id, codePoints }, index) => {
-      const { xOffset = 0, yOffset = 0, xAdvance = 0 } = positions[index] ?? {};
-      run.glyphs.push({ id, codePoints, x: run.width + xOffset / em, y: yOffset / em });
-      run.width += xAdvance / em;
+  /** Never word by word, which would change the kerning. */
+  shape(text: string, direction: Direction): ShapedRun {
+    return this.recent[direction].get(text, () => {
+      if (++this.textsShaped === TEXTS_BEFORE_PAIRS) this.pairs = new PairCache(this.font);
+      const kerned = direction === 'ltr' ? this.pairs?.shape(text) : null;
+      return kerned ?? shapeInFull(this.font, text, direction);
     });
-    if (this.runs.size >= RUNS_KEPT) this.runs.clear();
-    this.runs.set(direction + text, run);
-    return run;
   }
 }

@@ -7,7 +7,7 @@ import { readValues } from './values';
 /** Each element's last result, so that a keystroke lays out only what uses its field. */
 const latest = new WeakMap<
   object,
-  ElementLayout & { inputs: ArtworkInputs; used: (string | undefined)[] }
+  ElementLayout & { inputs: ArtworkInputs; keys: string[]; used: (string | undefined)[] }
 >();
 
 /** The one layout behind proof and print file. Its `problems` are the preflight. */
@@ -15,13 +15,14 @@ export function layOut(inputs: ArtworkInputs, values: Values): Layout {
   const { trim, bleed } = inputs.template;
   const { printed, problems } = readValues(inputs, values);
 
-  function markOf(part: object, fieldKeys: string[], work: () => ElementLayout): Mark | null {
-    const used = fieldKeys.map(key => printed.get(key));
+  function markOf(part: object, keysOf: () => string[], work: () => ElementLayout): Mark | null {
     let result = latest.get(part);
+    const keys = result?.keys ?? keysOf();
+    const used = keys.map(key => printed.get(key));
     if (result?.inputs !== inputs || result.used.some((value, index) => value !== used[index])) {
       const { mark, problems: found } = work();
       if (mark) mark.fixed = used.length === 0;
-      result = { mark, problems: found, inputs, used };
+      result = { mark, problems: found, inputs, keys, used };
       latest.set(part, result);
     }
     problems.push(...result.problems);
@@ -30,9 +31,18 @@ export function layOut(inputs: ArtworkInputs, values: Values): Layout {
 
   const pages = inputs.template.pages.map(({ name, background, elements }) => {
     const marks = [
-      background && markOf(background, [], () => layOutBackground(background, inputs)),
+      background &&
+        markOf(
+          background,
+          () => [],
+          () => layOutBackground(background, inputs),
+        ),
       ...elements.map(element =>
-        markOf(element, fieldKeysOf(element), () => layOutElement(element, inputs, printed)),
+        markOf(
+          element,
+          () => fieldKeysOf(element),
+          () => layOutElement(element, inputs, printed),
+        ),
       ),
     ];
     return { name, marks: marks.filter(mark => mark !== null) };

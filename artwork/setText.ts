@@ -1,6 +1,7 @@
 import type { TemplateElement } from '../domain/templates/element';
 import { directionOf, runsOf, wrap, type Direction } from './lines';
-import type { ShapedRun, Typeface } from './Typeface';
+import type { ShapedRun } from './shaping/shapedRun';
+import type { Typeface } from './Typeface';
 
 type TextElement = Extract<TemplateElement, { type: 'text' }>;
 
@@ -38,12 +39,13 @@ export function setText(
   text: string,
 ): { size: number; lines: TextLine[]; fits: boolean } {
   const { width, height, lineHeight, minSize } = element;
+  const paragraphs = text.split('\n');
+  const unbroken = paragraphs.map(each => shapeLine(face, each, directionOf(each)));
   const shrunkBy = (steps: number): { size: number; runs: ShapedRun[]; fits: boolean } => {
     const size = Math.max(minSize, element.size - steps * SIZE_STEP);
     const room = Math.floor(height / (size * lineHeight) + 1e-6);
-    const runs = text
-      .split('\n')
-      .flatMap(paragraph => setParagraph(face, paragraph, room > 1 ? width / size : Infinity));
+    const runs =
+      room > 1 ? paragraphs.flatMap(each => setParagraph(face, each, width / size)) : unbroken;
     return {
       size,
       runs,
@@ -69,7 +71,8 @@ export function setText(
   const top = element.y + (height - runs.length * leading) * SHARE[element.verticalAlign];
   const baseline = top + (leading + (size * (ascent + descent)) / unitsPerEm) / 2;
   const lines = runs.map((run, index) => ({
-    ...run,
+    glyphs: run.glyphs,
+    width: run.width,
     x: element.x + (width - run.width * size) * SHARE[element.align],
     y: baseline + index * leading,
   }));

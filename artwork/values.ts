@@ -1,4 +1,4 @@
-import { keysIn, type TemplateField } from '../domain/templates/field';
+import { FIELD_TOKENS, type TemplateField } from '../domain/templates/field';
 import { formatPhone } from '../domain/templates/phone';
 import { parsePhotoValue } from '../domain/templates/photoValue';
 import type { ArtworkInputs, Problem, Values } from './types';
@@ -43,11 +43,16 @@ export function fillWording(
   values: PrintedValues,
   escape = (value: string): string => value,
 ): string {
-  return wording
-    .split('\n')
-    .filter(line => keysIn(line).length === 0 || keysIn(line).some(key => values.get(key)))
-    .map(line =>
-      line.replace(/\{\{([\w-]+)\}\}/g, (_, key: string) => escape(values.get(key) ?? '')).trim(),
-    )
-    .join('\n');
+  const lines: string[] = [];
+  for (const line of wording.split('\n')) {
+    let [fields, filled] = [0, 0];
+    const text = line.replace(FIELD_TOKENS, token => {
+      const value = values.get(token.slice(2, -2)) ?? '';
+      fields += 1;
+      if (value) filled += 1;
+      return escape(value);
+    });
+    if (fields === 0 || filled > 0) lines.push(text.trim());
+  }
+  return lines.join('\n');
 }

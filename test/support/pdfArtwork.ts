@@ -6,6 +6,7 @@ import { DEFAULT_FONT_IDS, starterSwatches } from '../../domain/templates/swatch
 import { templateSchema } from '../../domain/templates/template';
 import { defaultFontBytes } from '../../functions/src/fonts/defaultFonts';
 import { writePrintFile } from '../../functions/src/pdf/printFile';
+import { pdfRaster } from './pdfReader';
 
 const fonts = new Map(DEFAULT_FONT_IDS.map(id => [id, new Typeface(defaultFontBytes(id))]));
 
@@ -29,7 +30,7 @@ export const starterValues = {
 };
 
 export const starterInputs = (hasLogo = true, primaryColor = '#14594a') =>
-  starterTemplates({ name: 'Alder Outfitters', hasLogo }).map(template => ({
+  starterTemplates({ name: 'Alder Outfitters', hasLogo, logoAspect: 1 }).map(template => ({
     template,
     kit: {
       swatches: starterSwatches({ primaryColor, accentColor: '#e8833a' }),
@@ -68,6 +69,15 @@ export function cardWith(elements, { background = null, morePages = [], design, 
   return { ...card, ...inputs, template };
 }
 
+export const pdfBackground = ({ width, height }) => ({
+  kind: 'pdf',
+  fileId: 'art',
+  previewFileId: 'preview',
+  pageIndex: 0,
+  width,
+  height,
+});
+
 export const printRun = (inputs, rows, options = {}) => ({
   inputs,
   rows,
@@ -94,4 +104,26 @@ export async function proofRaster(layout, pageIndex, scale) {
       `<svg width="${width * scale}" height="${height * scale}" viewBox="0 0 ${width} ${height}">${body.join('')}</svg>`,
     ),
   ).flatten({ background: '#fff' });
+}
+
+/** For each layout, how many pixels of its proof differ from the trimmed PDF by over half. */
+export async function differingPixels(pdf, layouts) {
+  const [{ width, pages }] = layouts;
+  const scale = Math.ceil(2500 / width);
+  // Scaling down evens out the two renderers' anti-aliasing.
+  const grey = raster =>
+    raster
+      .resize((width * scale) / 4)
+      .greyscale()
+      .raw()
+      .toBuffer();
+  const differing = layouts.map(() => 0);
+  for (const page of pages.keys()) {
+    const printed = await grey(await pdfRaster(pdf, page, scale));
+    for (const [index, layout] of layouts.entries()) {
+      const shown = await grey(await proofRaster(layout, page, scale));
+      differing[index] += shown.filter((level, at) => Math.abs(level - printed[at]) > 127).length;
+    }
+  }
+  return differing;
 }

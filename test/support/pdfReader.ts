@@ -31,3 +31,10 @@ export async function darkIn(raster) {
   return (x, y) =>
     data[Math.floor(y * info.height) * info.width + Math.floor(x * info.width)] < 128;
 }
+
+/** How many pages there are, and the last one's text. */
+export const pdfEnding = bytes =>
+  reading(bytes, document => {
+    const pageCount = document.getPageCount();
+    return { pageCount, text: document.getPage(pageCount - 1).getText() };
+  });

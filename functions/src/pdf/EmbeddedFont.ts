@@ -2,10 +2,11 @@ import { createHash } from 'node:crypto';
 import chunk from 'lodash/chunk';
 import type { TextLine } from '../../../artwork/setText';
 import type { Typeface } from '../../../artwork/Typeface';
-import { numbers, pdfName, utf16Hex, type PdfFile } from './PdfFile';
+import { numbers, pdfName, rounded, utf16Hex, type PdfFile } from './PdfFile';
 
 interface UsedGlyph {
   cid: number;
+  /** Its two bytes, as they stand in a literal string. */
   code: string;
   width: number;
   text: string;
@@ -25,18 +26,18 @@ export class EmbeddedFont {
 
   /** Operators that put each glyph where the layout did, on a page whose y runs downwards. */
   show(line: TextLine, size: number): string {
-    let operators = `1 0 0 -1 ${numbers(line.x, line.y)} Tm[<`;
+    let operators = `1 0 0 -1 ${rounded(line.x)} ${rounded(line.y)} Tm[(`;
     let pen = 0;
     let rise = 0;
     for (const { id, x, y, codePoints } of line.glyphs) {
       const glyph = this.used.get(id) ?? this.include(id, codePoints);
-      if (y !== rise) operators += `>]TJ ${numbers(y * size)} Ts[<`;
+      if (y !== rise) operators += `)]TJ ${numbers(y * size)} Ts[(`;
       rise = y;
       const kern = Math.round(pen - x * 1000);
-      operators += kern === 0 ? glyph.code : `>${kern}<${glyph.code}`;
+      operators += kern === 0 ? glyph.code : `)${kern}(${glyph.code}`;
       pen += glyph.width - kern;
     }
-    return `${operators}>]TJ${rise === 0 ? '' : ' 0 Ts'}`;
+    return `${operators})]TJ${rise === 0 ? '' : ' 0 Ts'}`;
   }
 
   writeTo(file: PdfFile): string {
@@ -83,7 +84,9 @@ export class EmbeddedFont {
     const width = Math.round(((font.getGlyph(id)?.advanceWidth ?? 0) * 1000) / font.unitsPerEm);
     const glyph = {
       cid,
-      code: cid.toString(16).padStart(4, '0'),
+      code: String.fromCharCode(cid >> 8, cid & 255)
+        .replace(/[()\\]/g, '\\$&')
+        .replace(/\r/g, '\\r'),
       width,
       text: String.fromCodePoint(...codePoints),
     };
@@ -94,7 +97,7 @@ export class EmbeddedFont {
   private unicodeMap(): string {
     const pairs = [...this.used.values()]
       .filter(glyph => glyph.text)
-      .map(({ code, text }) => `<${code}><${utf16Hex(text)}>`);
+      .map(({ cid, text }) => `<${cid.toString(16).padStart(4, '0')}><${utf16Hex(text)}>`);
     return [
       '/CIDInit/ProcSet findresource begin 12 dict begin begincmap',
       '/CIDSystemInfo<</Registry(Adobe)/Ordering(UCS)/Supplement 0>>def',

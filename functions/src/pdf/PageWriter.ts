@@ -5,7 +5,7 @@ import type { ImportedPdf } from './backgrounds/ImportedPdf';
 import { builtInProfile } from './colourProfiles';
 import { EmbeddedFont } from './EmbeddedFont';
 import { embedImage, type ImageQuality } from './embedImage';
-import { numbers, PdfFile, pdfName } from './PdfFile';
+import { numbers, PdfFile, pdfName, rounded } from './PdfFile';
 
 export type ReadFile = (fileId: string) => Promise<Uint8Array>;
 type MarkOf<Kind> = Extract<Mark, { kind: Kind }>;
@@ -18,6 +18,8 @@ interface Resource {
 const PATH_OPERATORS = { M: 'm', L: 'l', C: 'c', Z: 'h' };
 /** Below this size, black made of four inks blurs when the plates are out of register. */
 const SMALL_TEXT = 24;
+/** PDF's own limit would leave points on corners that the proof shows cut off. */
+const SVG_MITRE_LIMIT = 4;
 
 export const clipTo = ({ x, y, width, height }: Box): string =>
   `${numbers(x, y, width, height)} re W n`;
@@ -63,7 +65,7 @@ export class PageWriter {
 
   /** The `contents` measure from the page's top left corner. */
   addPage({ width, height }: Size, contents: string[], boxes = ''): void {
-    const downwards = this.sharedContent(`1 0 0 -1 0 ${numbers(height)} cm`);
+    const downwards = this.sharedContent(`1 0 0 -1 0 ${rounded(height)} cm`);
     this.pages.push(
       this.file.object(
         `<</Type/Page/Parent ${this.treeId} 0 R/Resources ${this.resourcesId} 0 R` +
@@ -126,7 +128,7 @@ export class PageWriter {
     const font = this.fonts.get(face) ?? new EmbeddedFont(face, `/F${this.fonts.size}`);
     this.fonts.set(face, font);
     const shown = lines.map(line => font.show(line, size)).join(' ');
-    return `BT${font.name} ${numbers(size)} Tf ${shown} ET`;
+    return `BT${font.name} ${rounded(size)} Tf ${shown} ET`;
   }
 
   private keep(key: string, kind: Resource['kind'], ref: string): Resource {
@@ -144,7 +146,7 @@ export class PageWriter {
   private path(mark: MarkOf<'path'>): string {
     const fill = mark.fill ? this.ink(mark.fill, 'fill') : '';
     const stroke = mark.stroke
-      ? `${this.ink(mark.stroke.swatch, 'stroke')} ${numbers(mark.stroke.width)} w`
+      ? `${this.ink(mark.stroke.swatch, 'stroke')} ${numbers(mark.stroke.width)} w ${SVG_MITRE_LIMIT} M`
       : '';
     if (!fill && !stroke) return '';
     const path = mark.steps

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { deflateSync } from 'node:zlib';
 
-export const numbers = (...values: number[]): string =>
-  values.map(value => Math.round(value * 1000) / 1000).join(' ');
+export const rounded = (value: number): number => Math.round(value * 1000) / 1000;
+export const numbers = (...values: number[]): string => values.map(rounded).join(' ');
 export const utf16Hex = (text: string): string =>
   Buffer.from(text, 'utf16le').swap16().toString('hex');
 export const pdfName = (text: string): string =>

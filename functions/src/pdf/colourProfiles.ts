@@ -1,8 +1,13 @@
+import { deflateSync } from 'node:zlib';
 import memoize from 'lodash/memoize';
 import sharp from 'sharp';
 import { Refusal } from '../../../domain/calls/refusal';
+import { requireProfileFits } from '../../../domain/templates/printBudget';
 
-/** sharp hands out its built-in profiles only as part of an image. */
+/**
+ * sharp hands out its built-in profiles only as part of an image. By their own copyright tags, the
+ * sRGB one is CC0 and the CMYK one, by Graeme W. Gill, is in the public domain.
+ */
 export const builtInProfile = memoize(async (name: 'srgb' | 'cmyk'): Promise<Buffer> => {
   const dot = sharp({ create: { width: 1, height: 1, channels: 3, background: '#fff' } });
   const { icc } = await sharp(await dot.withIccProfile(name).jpeg().toBuffer()).metadata();
@@ -26,4 +31,5 @@ export function inspectProfile(bytes: Buffer): void {
   if (tags.some(at => bytes.readUInt32BE(at + 4) + bytes.readUInt32BE(at + 8) > bytes.length))
     throw damaged;
   if (!tags.some(at => word(at) === 'B2A0')) throw damaged;
+  requireProfileFits(deflateSync(bytes).length);
 }

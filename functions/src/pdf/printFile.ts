@@ -13,6 +13,8 @@ import { addImposed, addOneUp, requireGrid, type PaintedRow } from './sheets';
 const INDEX_BYTES = 20;
 /** A page's own object, apart from the list of its row's contents. */
 const PAGE_BYTES = 240;
+/** A first row larger than this leaves so little room that a run would need a file for every few. */
+const CROWDED = LIMITS.uploadBytes * 0.9;
 
 export interface PrintRun extends PressDetails {
   inputs: ArtworkInputs;
@@ -45,7 +47,11 @@ async function paintPage(writer: PageWriter, marks: Mark[]): Promise<string> {
   return contents.join(' ');
 }
 
-async function writeRows(run: PrintRun, toRow: number, images: ImageQuality): Promise<PrintFile> {
+async function writeRows(
+  run: PrintRun,
+  toRow: number,
+  images: ImageQuality,
+): Promise<PrintFile & { isCrowded: boolean }> {
   const { rows, sheet, fromRow = 0, maxBytes = LIMITS.uploadBytes } = run;
   const { trim, bleed } = run.inputs.template;
   const piece = { ...trim, bleed };
@@ -55,16 +61,19 @@ async function writeRows(run: PrintRun, toRow: number, images: ImageQuality): Pr
 
   const painted: PaintedRow[] = [];
   let pageBytes = 0;
+  let firstRowBytes = 0;
   for (const values of rows.slice(fromRow, toRow)) {
     const { pages, problems } = layOut(run.inputs, values);
     if (problems[0])
       throw new Refusal('invalid', `Row ${fromRow + painted.length + 1}: ${problems[0].message}`);
     const rewind = writer.checkpoint();
-    const row: PaintedRow = [];
-    for (const { marks } of pages) row.push(await paintPage(writer, marks));
+    // Every row is kept, and an array that is pushed to reserves room for many more.
+    const row: PaintedRow = new Array<string>(pages.length);
+    for (const [index, { marks }] of pages.entries()) row[index] = await paintPage(writer, marks);
     for (const contents of row) pageBytes += PAGE_BYTES + contents.length;
     // Font subsets are written last, and nearly always fit in the fiftieth that is left for them.
     const size = writer.file.size + writer.file.objectCount * INDEX_BYTES + pageBytes;
+    firstRowBytes ||= size;
     if (painted.length > 0 && size > maxBytes * 0.98) {
       rewind();
       break;
@@ -75,19 +84,22 @@ async function writeRows(run: PrintRun, toRow: number, images: ImageQuality): Pr
 
   if (sheet) addImposed(writer, piece, painted, { name: sheet, repeat: rows.length === 1 });
   else addOneUp(writer, piece, painted);
-  return { bytes: writer.finish(metadata), nextRow: fromRow + painted.length };
+  const nextRow = fromRow + painted.length;
+  const isCrowded = nextRow < rows.length && firstRowBytes > CROWDED;
+  return { bytes: writer.finish(metadata), nextRow, isCrowded };
 }
 
 /**
  * Writes rows until the file is full or time is up. Images lose quality only when one row alone
- * would not fit.
+ * would all but fill it.
  */
 export async function writePrintFile(run: PrintRun): Promise<PrintFile> {
   const { rows, fromRow = 0, maxBytes = LIMITS.uploadBytes } = run;
   if (fromRow >= rows.length) throw new Refusal('invalid', 'There are no rows to print');
   for (const images of IMAGE_QUALITIES) {
     for (let toRow = rows.length; toRow > fromRow;) {
-      const file = await writeRows(run, toRow, images);
+      const { isCrowded, ...file } = await writeRows(run, toRow, images);
+      if (isCrowded && images !== IMAGE_QUALITIES.at(-1)) break;
       if (file.bytes.length <= maxBytes) return file;
       toRow = (fromRow + file.nextRow) >> 1;
     }

@@ -5,18 +5,9 @@ import { backgroundCautions } from '../../../artwork/background';
 import { layOut } from '../../../artwork/layOut';
 import { inspectBackground } from '../../../functions/src/pdf/inspectBackground';
 import { writeProof } from '../../../functions/src/pdf/printFile';
-import { cardWith, print, textElement } from '../../support/pdfArtwork';
+import { cardWith, pdfBackground, print, textElement } from '../../support/pdfArtwork';
 import { darkIn, pdfRaster } from '../../support/pdfReader';
 import { designersPdf, layeredPage } from '../../support/pdfSamples';
-
-const backgroundOf = ({ width, height }) => ({
-  kind: 'pdf',
-  fileId: 'art',
-  previewFileId: 'preview',
-  pageIndex: 0,
-  width,
-  height,
-});
 
 test.each([0, 90, 180, 270])('a page turned by %i shows and prints as it opens', async rotate => {
   const bytes = await designersPdf({
@@ -25,7 +16,7 @@ test.each([0, 90, 180, 270])('a page turned by %i shows and prints as it opens',
     rotate,
   });
   const [page] = await inspectBackground(bytes);
-  const layout = layOut(cardWith([], { background: backgroundOf(page) }), {});
+  const layout = layOut(cardWith([], { background: pdfBackground(page) }), {});
   const corners = async raster => {
     const isDark = await darkIn(raster);
     return [isDark(0.1, 0.1), isDark(0.9, 0.1), isDark(0.9, 0.9), isDark(0.1, 0.9)];
@@ -49,7 +40,7 @@ test("a page's own trim is lined up with the template's, and its marks are left 
   });
   const [page] = await inspectBackground(bytes);
   expect(page).toMatchObject({ width: 270, height: 162, bleed: 9, trim: { width: 252 } });
-  const layout = layOut(cardWith([], { background: backgroundOf(page) }), {});
+  const layout = layOut(cardWith([], { background: pdfBackground(page) }), {});
   const isDark = await darkIn(await pdfRaster(await writeProof(layout, async () => bytes), 0, 2));
   expect([isDark(0.49, 0.51), isDark(0.51, 0.51), isDark(0.49, 0.49)]).toEqual([
     true,
@@ -61,7 +52,7 @@ test("a page's own trim is lined up with the template's, and its marks are left 
 test('a background is stored once, as vectors, and its hidden layers stay hidden', async () => {
   const bytes = await designersPdf(layeredPage);
   const [page] = await inspectBackground(bytes);
-  const inputs = cardWith([textElement()], { background: backgroundOf(page) });
+  const inputs = cardWith([textElement()], { background: pdfBackground(page) });
   const printed = await print(inputs, [{ words: 'A' }, { words: 'B' }], {
     readFile: async () => bytes,
   });
@@ -77,10 +68,10 @@ test('a background is stored once, as vectors, and its hidden layers stay hidden
 
 test('a PDF of the wrong size is never stretched', () => {
   const check = size => {
-    const inputs = cardWith([], { background: backgroundOf(size) });
+    const inputs = cardWith([], { background: pdfBackground(size) });
     return [
       ...layOut(inputs, {}).problems.map(problem => problem.message),
-      ...backgroundCautions(inputs.template, backgroundOf(size)),
+      ...backgroundCautions(inputs.template, pdfBackground(size)),
     ].join();
   };
   expect(check({ width: 270, height: 162 })).toBe('');

@@ -1,5 +1,6 @@
 import { directionOf, runsOf, splitRun, wrap, type Direction } from '../../../../artwork/lines';
-import type { ShapedRun, Typeface } from '../../../../artwork/Typeface';
+import type { ShapedRun } from '../../../../artwork/shaping/shapedRun';
+import type { Typeface } from '../../../../artwork/Typeface';
 import type { Weight } from '../../fonts/defaultFonts';
 import { faceFor } from '../../fonts/fallbackFonts';
 import type { PageWriter } from '../PageWriter';
