@@ -109,8 +109,7 @@ export class RecordPlanner<T extends Editable, Fields> {
 
     const changing = fieldNamesOf(sheet).filter(name => !isEqual(held?.[name], fields[name]));
     if (changing.length === 0) return { ...report, outcome: 'unchanged', detail: '' };
-    const only = (values: Fields): Partial<Fields> =>
-      pick<Fields>(values, changing) as Partial<Fields>;
+    const only = (values: Fields): Partial<Fields> => pick<Fields>(values, changing);
     return {
       ...report,
       outcome: held ? 'changed' : 'created',
