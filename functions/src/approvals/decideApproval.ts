@@ -7,7 +7,8 @@ import { canReadOrder, type Order } from '../../../domain/orders/order';
 import type { User } from '../../../domain/users/user';
 import type { Handler } from '../common/feature';
 import type { Work } from '../common/work';
-import { readOrder, recordOnOrder, writeOrder } from '../orders/orderStore';
+import { decideOnOrder } from '../orders/decideOnOrder';
+import { recordOnOrder, writeOrder } from '../orders/orderStore';
 import { approveOrder, readApprovalFacts } from './approveOrder';
 import { readHoldersDelegation } from './delegations';
 import { readLowering } from './lowerOrder';
@@ -39,11 +40,11 @@ async function readNextMove(work: Work, order: Order): Promise<() => Order> {
   return () => approveOrder(work, { ...order, approvalChain: route.chain }, facts);
 }
 
-export const decideApproval: Handler<typeof decideApprovalCall> = ({ commit, user }, input) =>
-  commit(async work => {
+export const decideApproval: Handler<typeof decideApprovalCall> = (call, input) =>
+  decideOnOrder(call, input.orderId, async (work, before) => {
+    const { user } = call;
     const { orderId, step, decision, comment } = input;
     const rejected = decision === 'reject';
-    const before = await readOrder(work, orderId);
     const delegation = await requireHolder(work, user, before, step);
     const lowering = await readLowering(
       work,
