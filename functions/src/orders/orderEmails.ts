@@ -38,6 +38,7 @@ export function orderTables(order: Order): EmailContent['tables'] {
   costs.push(['Total', money(order.total)]);
 
   const delivery: [string, string][] = [['Ship to', order.locationName]];
+  if (order.campaign) delivery.unshift(['Campaign', order.campaign.name]);
   if (order.neededBy) delivery.push(['Needed by', formatDay(order.neededBy)]);
   if (order.note) delivery.push(['Note', order.note]);
   return [costs, delivery];

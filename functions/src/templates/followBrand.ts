@@ -29,7 +29,8 @@ async function drawStarters(
   const fonts = await openFonts(context, defaults);
   const prints = (design: TemplateDesign): boolean =>
     faultsIn(layoutInputsOf(artworkSourceOf({ design, images: [] }, kit), fonts)).length === 0;
-  const withLogo = starterTemplates({ name, hasLogo: true });
+  const logoAspect = kit.logo ? kit.logo.width / kit.logo.height : undefined;
+  const withLogo = starterTemplates({ name, hasLogo: true, logoAspect });
   const withName = starterTemplates({ name, hasLogo: false });
 
   return Object.values(STARTER_IDS).flatMap((starterId, index) => {

@@ -25,7 +25,7 @@ export function OrderAgain({ orders }: { orders: Order[] }): ReactElement | null
   const reorder = useReorder();
 
   const ownLines = orders
-    .filter(order => order.userId === user.id)
+    .filter(order => order.userId === user.id && !order.campaign)
     .flatMap(order => order.lines.map(line => ({ order, line })));
   const offers = uniqBy(ownLines, ({ line }) => line.itemId).flatMap(({ order, line }) => {
     const item = catalog?.get(line.itemId);

@@ -33,7 +33,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           onPress={() => setOpen('cancel')}
         />
       )}
-      {manages && (
+      {manages && !order.campaign && (
         <Button
           label={order.status === 'rejected' ? 'Put back in cart' : 'Reorder'}
           icon={RotateCcw}
@@ -46,7 +46,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           }}
         />
       )}
-      {isDraft && order.userId === user.id && (
+      {isDraft && order.userId === user.id && !order.campaign && (
         <Button
           label="Retry payment"
           grow

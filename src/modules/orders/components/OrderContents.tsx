@@ -4,6 +4,7 @@ import { formatAmount } from '../../../../domain/money/format';
 import { canManageOrder, type Order } from '../../../../domain/orders/order';
 import { Notice, Panel, Rule, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
+import { CampaignLink } from '../../campaigns/components/CampaignLink';
 import { OrderInvoice } from '../../invoices/components/OrderInvoice';
 import { OrderLineRow } from './OrderLineRow';
 import { TotalsTable } from './TotalsTable';
@@ -15,6 +16,7 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
   const credited = formatAmount(order.credited, order.currency);
   return (
     <>
+      <CampaignLink order={order} />
       <View>
         {order.lines.map(line => (
           <OrderLineRow key={line.id} order={order} line={line} />

@@ -47,7 +47,7 @@ export function listedOrders(
     ...compact([
       status && where('status', '==', status),
       departmentId && where('departmentId', '==', departmentId),
-      locationId && where('locationId', '==', locationId),
+      locationId && where('locationIds', 'array-contains', locationId),
       start !== undefined && where('createdAt', '>=', start),
       end !== undefined && where('createdAt', '<', end),
     ]),
@@ -58,7 +58,7 @@ export function listedOrders(
 export function orderMatcher(filters: OrderFilters, timeZone: string): (order: Order) => boolean {
   const { status, departmentId, locationId } = filters;
   const { start = -Infinity, end = Infinity } = instantsOf(filters, timeZone);
-  const wanted = pickBy({ status, departmentId, locationId });
+  const wanted = pickBy({ status, departmentId, locationIds: locationId && [locationId] });
   return order => isMatch(order, wanted) && order.createdAt >= start && order.createdAt < end;
 }
 

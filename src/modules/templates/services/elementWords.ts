@@ -1,4 +1,4 @@
-import type { TemplateElement } from '../../../../domain/templates/element';
+import { SHAPE_NAMES, type TemplateElement } from '../../../../domain/templates/element';
 import { keysIn, type TemplateField } from '../../../../domain/templates/field';
 import { tokenOf } from './designEdits';
 
@@ -30,7 +30,7 @@ export function elementName(element: TemplateElement, fields: TemplateField[]): 
     case 'image':
       return element.source.kind === 'field' ? labelOf(element.source.key) : ELEMENT_KINDS.image;
     case 'shape':
-      return element.shape === 'ellipse' ? 'Ellipse' : 'Rectangle';
+      return SHAPE_NAMES[element.shape];
     default:
       return ELEMENT_KINDS[element.type];
   }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SHAPE_NAMES } from '../../../../../domain/templates/element';
 import { optionsOf, Row } from '../../../../common/ui';
 import type { ElementOf } from '../../services/designEdits';
 import { ELEMENT_LIMITS } from '../../services/limitsOf';
@@ -8,7 +9,7 @@ import { property, type Inspected } from './property';
 import { Section } from './Section';
 import { SwatchField } from './SwatchField';
 
-const SHAPES = optionsOf({ rectangle: 'Rectangle', ellipse: 'Ellipse' });
+const SHAPES = optionsOf(SHAPE_NAMES);
 
 export function ShapeSection(inspected: Inspected<ElementOf<'shape'>>): ReactElement {
   const { editor, element } = inspected;
