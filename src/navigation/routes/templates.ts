@@ -29,6 +29,7 @@ export const TEMPLATE_ROUTES: Route[] = [
     title: 'Template editor',
     path: 'admin/templates/:templateId',
     place: 'overTabs',
+    opaque: true,
     roles: ADMINS,
     load: async () =>
       (await import('../../modules/templates/screens/TemplateEditorScreen')).TemplateEditorScreen,

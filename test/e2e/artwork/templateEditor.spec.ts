@@ -163,6 +163,7 @@ test('@artwork unsaved edits survive leaving by mistake, and a save by someone e
     (await company.all('templates')).find(({ id }) => id === STARTER_IDS.businessCard);
   await signIn(page, company.admin, '/admin/templates');
   await button(page, 'Business card').click();
+  await expect(page.getByRole('navigation', { includeHidden: true })).toBeHidden();
   await button(page, 'Zoom in').click();
   const zoomed = (await sheet(page).boundingBox())!;
   await dragOnCard(page, [1, 0.95], [1.3, 0.95]);
