@@ -17,6 +17,7 @@ export const EMAIL_TYPE_NAMES = {
   paymentNeeded: 'Payment needed',
   topUp: 'Budget top-up',
   deliveryProblem: 'Delivery problem',
+  problemAnswered: 'Problem answered',
 } as const;
 export type EmailType = keyof typeof EMAIL_TYPE_NAMES;
 

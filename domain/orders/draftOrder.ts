@@ -9,7 +9,7 @@ import { PAYMENT_METHOD_NAMES, type PaymentMethod } from '../payments/paymentMet
 import type { Instant } from '../records';
 import { dayOf, monthOf } from '../time/calendar';
 import type { User } from '../users/user';
-import type { Destination, Order } from './order';
+import { UNTOUCHED_DESTINATION, type Destination, type Order } from './order';
 import type { Totals } from './totals';
 
 type Given = 'id' | 'number' | 'requestId' | 'lines' | 'paymentMethod' | 'neededBy' | 'note';
@@ -96,10 +96,7 @@ export function wholeOrderTo(order: Order, location: Location): Destination {
     orderId: order.id,
     address: { name, storeCode, addressLines },
     quantities: Object.fromEntries(order.lines.map(line => [line.id, line.qty])),
-    shipped: {},
-    closed: {},
     value: order.total,
-    credited: 0,
-    creditedUnits: {},
+    ...UNTOUCHED_DESTINATION,
   };
 }

@@ -11,6 +11,11 @@ import type { OrderLine } from './orderLine';
 import type { OrderStatus } from './status';
 import type { Totals } from './totals';
 
+export interface Tracking {
+  carrier: string;
+  trackingNumber: string;
+}
+
 /** Names, prices and the chain are frozen at submit. */
 export interface Order extends Totals {
   id: string;
@@ -59,7 +64,7 @@ export interface Order extends Totals {
   /** Destinations with something left to ship. */
   openDestinations: number;
   shipmentsInTransit: number;
-  latestTracking: { carrier: string; trackingNumber: string } | null;
+  latestTracking: Tracking | null;
 
   createdAt: Instant;
   /** The day and month of submission, which a later change of time zone does not move. */
@@ -85,7 +90,24 @@ export interface Destination {
   /** Its share of what the order was credited. */
   credited: Amount;
   creditedUnits: LineQuantities;
+  /** The shipments that have not arrived. */
+  inTransit: (Tracking & { id: string })[];
+  /** Set when the store has put its share of a campaign up. */
+  installation: { photoId: string; byName: string; at: Instant } | null;
 }
+
+/** A destination before anything has happened to it. */
+export const UNTOUCHED_DESTINATION: Omit<
+  Destination,
+  'id' | 'orderId' | 'address' | 'quantities' | 'value'
+> = {
+  shipped: {},
+  closed: {},
+  credited: 0,
+  creditedUnits: {},
+  inTransit: [],
+  installation: null,
+};
 
 export function canReadOrder(user: Pick<User, 'id' | 'role'>, order: Order): boolean {
   const inChain = user.role === 'approver' && order.readerIds.includes(user.id);

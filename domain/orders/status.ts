@@ -37,7 +37,6 @@ const MOVES = {
   cancel: { from: ['draft', 'pendingApproval', 'approved'], phrase: 'be cancelled' },
   produce: { from: ['approved'], phrase: 'go into production' },
   ship: { from: ['inProduction', 'shipped'], phrase: 'be shipped' },
-  deliver: { from: ['shipped'], phrase: 'be marked delivered' },
   // Earlier than this an order is cancelled instead, which reverses all of it.
   credit: { from: ['inProduction', 'shipped', 'delivered'], phrase: 'be credited' },
 } satisfies Record<string, { from: OrderStatus[]; phrase: string }>;

@@ -1,5 +1,6 @@
-import type { Destination, LineQuantities } from '../orders/order';
+import type { Destination, LineQuantities, Order } from '../orders/order';
 import type { Instant } from '../records';
+import { formatCount } from '../words';
 
 export interface Shipment {
   id: string;
@@ -12,6 +13,10 @@ export interface Shipment {
   carrier: string;
   trackingNumber: string;
   quantities: LineQuantities;
+  /** Sent free, beyond what was ordered. */
+  replacement: boolean;
+  /** Shared by the shipments that were sent together. */
+  dispatchId: string | null;
   shippedAt: Instant;
   deliveredAt: Instant | null;
 }
@@ -34,4 +39,15 @@ export function unitsOf(quantities: LineQuantities, lineId: string): number {
 export function addQuantities(a: LineQuantities, b: LineQuantities): LineQuantities {
   const ids = Object.keys({ ...a, ...b });
   return Object.fromEntries(ids.map(id => [id, unitsOf(a, id) + unitsOf(b, id)]));
+}
+
+/** "3 × Spring poster, 50 × Flyer". */
+export function describeContents(
+  { lines }: Pick<Order, 'lines'>,
+  quantities: LineQuantities,
+): string {
+  return lines
+    .filter(line => unitsOf(quantities, line.id) > 0)
+    .map(line => `${formatCount(unitsOf(quantities, line.id))} × ${line.itemName}`)
+    .join(', ');
 }

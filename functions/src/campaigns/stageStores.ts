@@ -16,7 +16,7 @@ import { artworkValuesFor } from '../../../domain/campaigns/storeArtwork';
 import type { Job } from '../../../domain/jobs/job';
 import { locationLabel } from '../../../domain/locations/location';
 import { requireExpectedTotal } from '../../../domain/orders/draftOrder';
-import type { Destination } from '../../../domain/orders/order';
+import { UNTOUCHED_DESTINATION, type Destination } from '../../../domain/orders/order';
 import type { DataRun } from '../../../domain/personalisation/dataRun';
 import { transact, type OrgContext } from '../common/work';
 import { readStoreAttributes } from '../locations/storeAttributes';
@@ -105,11 +105,8 @@ function destinationOf(
     orderId,
     address: { name, storeCode, addressLines },
     quantities: Object.fromEntries(quantities.filter(([, qty]) => qty > 0)),
-    shipped: {},
-    closed: {},
     value: quote.values.get(id) ?? 0,
-    credited: 0,
-    creditedUnits: {},
+    ...UNTOUCHED_DESTINATION,
   };
 }
 

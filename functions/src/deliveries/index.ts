@@ -1,3 +1,25 @@
-import type { Feature } from '../common/feature';
+import {
+  answerProblemCall,
+  confirmReceiptCall,
+  reportProblemCall,
+} from '../../../domain/deliveries/problem';
+import { ofType, serve, type Feature } from '../common/feature';
+import { emailOrdererOn } from '../orders/orderEmails';
+import { answerProblem } from './answerProblem';
+import { confirmReceipt } from './confirmReceipt';
+import { emailAdminsOfProblem, problemEmail } from './problemEmails';
+import { PROBLEM_ANSWERED, PROBLEM_REPORTED } from './problemStore';
+import { reportProblem } from './reportProblem';
 
-export const deliveries: Feature = {};
+export const deliveries: Feature = {
+  useCases: [
+    serve(confirmReceiptCall, confirmReceipt),
+    serve(reportProblemCall, reportProblem),
+    serve(answerProblemCall, answerProblem),
+  ],
+  reactions: [
+    { to: ofType(PROBLEM_REPORTED), run: emailAdminsOfProblem },
+    emailOrdererOn(PROBLEM_ANSWERED, 'problemAnswered'),
+  ],
+  emails: { deliveryProblem: problemEmail, problemAnswered: problemEmail },
+};

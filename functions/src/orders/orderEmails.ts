@@ -44,7 +44,7 @@ export function orderTables(order: Order): EmailContent['tables'] {
   return [costs, delivery];
 }
 
-export function orderLink(order: Order): EmailContent['link'] {
+export function orderLink(order: Pick<Order, 'id'>): EmailContent['link'] {
   return { label: 'View order', path: screenPath('order', order.id) };
 }
 

@@ -12,8 +12,10 @@ export const shippedEmail: EmailWriter = async (context, { refId }) => {
     return qty > 0 ? [[line.itemName, formatCount(qty)]] : [];
   });
   return {
-    subject: `Order ${order.number} has shipped`,
-    paragraphs: [`A shipment is on its way to ${shipment.locationName}.`],
+    subject: `${order.campaign?.name ?? `Order ${order.number}`} has shipped`,
+    paragraphs: [
+      `A ${shipment.replacement ? 'replacement' : 'shipment'} is on its way to ${shipment.locationName}.`,
+    ],
     tables: [
       [
         ['Carrier', shipment.carrier],
@@ -21,6 +23,7 @@ export const shippedEmail: EmailWriter = async (context, { refId }) => {
       ],
       contents,
     ],
-    link: orderLink(order),
+    // A store's staff cannot read a campaign's order. Their share of it is on Home.
+    link: order.campaign ? { label: 'See what is coming', path: '' } : orderLink(order),
   };
 };

@@ -25,6 +25,7 @@ export const KEPT_QUERIES: ReadonlyMap<string, Keeping> = new Map(
     waitingOrders: { most: 1, rows: 'order' },
     timeline: { most: 500 },
     shipments: { most: 500 },
+    sharesComing: { most: 1 },
     invoice: { most: 500 },
     invoices: { most: 10, rows: 'invoice' },
     unpaidInvoices: { most: 5, rows: 'invoice' },

@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fromByteArray } from 'base64-js';
 import { thumbnailOf } from '../../../domain/files/storedFile';
 import { MINUTE } from '../../../domain/time/durations';
 import { isOnline } from '../api/connection';
 import { unreachable, withTimeout } from '../api/failures';
 import { publicFileAddress } from '../api/fileTransfer';
+import { dataUriOf } from '../utils/dataUri';
 import { keptOrFetched } from './queryCopy';
 
 type Size = 'thumbnail' | 'picture';
@@ -14,7 +14,7 @@ async function fetchDataUri(url: string): Promise<string> {
   const response = await fetch(publicFileAddress(url), { cache: 'no-store' });
   const type = response.headers.get('Content-Type');
   if (!response.ok || !type?.startsWith('image/')) throw unreachable();
-  return `data:${type};base64,${fromByteArray(new Uint8Array(await response.arrayBuffer()))}`;
+  return dataUriOf({ contentType: type, bytes: new Uint8Array(await response.arrayBuffer()) });
 }
 
 export function loadPicture(size: Size, url: string): Promise<string> {

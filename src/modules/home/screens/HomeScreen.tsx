@@ -8,6 +8,7 @@ import { useMembership } from '../../../stores/membership';
 import { ApprovalsOnHome } from '../../approvals/components/ApprovalsOnHome';
 import { BudgetBanner } from '../../budgets/components/BudgetBanner';
 import { ComingToStore } from '../../rollout/components/ComingToStore';
+import { OpenProblems } from '../../deliveries/components/OpenProblems';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactElement {
       {user.role === 'admin' && <SetupChecklist />}
       <HomeTiles />
       <ApprovalsOnHome />
+      {user.role === 'admin' && <OpenProblems />}
       <ComingToStore />
       {user.role === 'admin' && <OpenStockAlerts />}
       <Loaded from={useLatestOrders(5)} skeleton={{ rows: 1, columns: 2, height: 400 }}>

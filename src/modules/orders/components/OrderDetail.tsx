@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { OrderProblems } from '../../deliveries/components/OrderProblems';
 import { CardNotice } from '../../payments/components/CardNotice';
 import { OrderShipments } from '../../shipments/components/OrderShipments';
 import { OrderActions } from './OrderActions';
@@ -11,6 +12,7 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactElement {
       lead={order => (
         <>
           <CardNotice order={order} />
+          <OrderProblems order={order} />
           <OrderShipments order={order} />
         </>
       )}

@@ -19,6 +19,7 @@ import { TimelineRail, type Milestone } from './TimelineRail';
 const SETBACKS: Activity['type'][] = [
   'order.rejected',
   'order.cancelled',
+  'order.problemReported',
   'payment.declined',
   'payment.unused',
   'payment.needed',

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/order';
 import { markDeliveredCall } from '../../../../domain/shipments/contracts';
-import { unitsOf, type Shipment } from '../../../../domain/shipments/shipment';
+import { describeContents, type Shipment } from '../../../../domain/shipments/shipment';
 import { dayOf } from '../../../../domain/time/calendar';
 import { formatShortDay } from '../../../../domain/time/format';
-import { dotted, formatCount } from '../../../../domain/words';
+import { dotted } from '../../../../domain/words';
 import { useCall } from '../../../common/hooks/useCall';
 import { announce, Button, Column, IconTile, Notice, Panel, Row, Txt } from '../../../common/ui';
 import { useMembership, useToday } from '../../../stores/membership';
+import { ReceiptActions } from '../../deliveries/components/ReceiptActions';
 
 export function ShipmentPanel({
   order,
@@ -24,9 +25,6 @@ export function ShipmentPanel({
   const deliver = useCall(markDeliveredCall, { onDone: () => announce('Marked as delivered') });
   const { id, carrier, trackingNumber, quantities, shippedAt, deliveredAt } = shipment;
   const day = (at: number): string => formatShortDay(dayOf(at, organisation.timeZone), today);
-  const contents = order.lines
-    .filter(line => unitsOf(quantities, line.id) > 0)
-    .map(line => `${formatCount(unitsOf(quantities, line.id))} × ${line.itemName}`);
 
   return (
     <Panel inset role="group" aria-label="Shipment">
@@ -42,7 +40,9 @@ export function ShipmentPanel({
               deliveredAt ? `Arrived ${day(deliveredAt)}` : 'On its way',
             )}
           </Txt>
-          <Txt kind="small">{contents.join(', ')}</Txt>
+          <Txt kind="small">
+            {dotted(shipment.replacement && 'Replacement', describeContents(order, quantities))}
+          </Txt>
         </Column>
         {user.role === 'admin' && deliveredAt === null && (
           <Button
@@ -54,6 +54,7 @@ export function ShipmentPanel({
           />
         )}
       </Row>
+      <ReceiptActions order={order} shipment={shipment} />
       <Notice mood="danger" message={deliver.refusal?.message} />
     </Panel>
   );

@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { useEffect, useMemo, useState } from 'react';
 import type { Typeface } from '../../../../artwork/Typeface';
 import type { Refusal } from '../../../../domain/calls/refusal';
@@ -7,6 +6,7 @@ import type { ImageAsset } from '../../../../domain/templates/stored';
 import { unreachable } from '../../../common/api/failures';
 import { useFiles } from '../../../common/hooks/useFiles';
 import { together, type Loadable } from '../../../common/ui';
+import { dataUriOf } from '../../../common/utils/dataUri';
 import type { OutgoingFile } from '../../../services/files';
 import type * as engineModule from '../services/engine';
 
@@ -78,11 +78,7 @@ export function useArtworkFiles(
       images && {
         engine,
         faces: openOnce(fonts, openedFaces, ({ bytes }) => new engine.Typeface(bytes)),
-        previews: openOnce(
-          images,
-          openedPreviews,
-          ({ contentType, bytes }) => `data:${contentType};base64,${fromByteArray(bytes)}`,
-        ),
+        previews: openOnce(images, openedPreviews, dataUriOf),
       },
     [engine, fonts, images],
   );

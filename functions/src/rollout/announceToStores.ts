@@ -1,0 +1,69 @@
+import chunk from 'lodash/chunk';
+import type { Activity } from '../../../domain/activity/activity';
+import { readAll, rowsOf, unlessDoneBefore } from '../common/documents';
+import type { JobKind } from '../common/feature';
+import { transact, type OrgContext } from '../common/work';
+import { emailOnce } from '../emails/queueEmail';
+import { startJob } from '../jobs/queue';
+import { getOrder } from '../orders/orderEmails';
+import { readOrder } from '../orders/orderStore';
+import { writeShare } from './shareStore';
+
+const STORES_PER_STEP = 200;
+/** The most values that an `in` filter takes. */
+const STORES_PER_QUERY = 30;
+
+/** Brings every store's share into line with the order as it is now. */
+export const sharesJob: JobKind<{ orderId: string }> = {
+  name: 'storeShares',
+  lane: 'light',
+  step: (context, { state, progress }) =>
+    transact(context, null, async work => {
+      const order = await readOrder(work, state.orderId);
+      const ids = order.locationIds.slice(progress.done, progress.done + STORES_PER_STEP);
+      const refs = ids.map(id => work.org.destinationsOf(order.id).doc(id));
+      for (const destination of await readAll(work.tx, refs)) writeShare(work, order, destination);
+      const done = progress.done + ids.length;
+      return { state, progress: { ...progress, done }, finished: done >= order.locationIds.length };
+    }),
+};
+
+export async function followCampaign(context: OrgContext, activity: Activity): Promise<void> {
+  const { id: orderId, campaign, locationIds } = await getOrder(context, activity.subject.id);
+  if (!campaign) return;
+  const job = {
+    id: `shares-${activity.id}`,
+    title: `Telling the stores about ${campaign.name}`,
+    state: { orderId },
+    total: locationIds.length,
+  };
+  await unlessDoneBefore(transact(context, null, work => startJob(work, sharesJob, job)));
+}
+
+/** Each shipment of a dispatch is announced to the staff of its own store. */
+export async function emailStores(
+  context: OrgContext,
+  { refId, subject }: Activity,
+): Promise<void> {
+  const { org } = context;
+  const shipments = rowsOf(await org.shipments.where('dispatchId', '==', refId).get());
+  for (const some of chunk(shipments, STORES_PER_QUERY)) {
+    const staff = rowsOf(
+      await org.users
+        .where(
+          'locationId',
+          'in',
+          some.map(shipment => shipment.locationId),
+        )
+        .get(),
+    );
+    for (const { id, locationId } of some) {
+      const readers = staff.filter(user => user.locationId === locationId);
+      await emailOnce(
+        context,
+        { type: 'shipped', refId: id, about: subject.name, occasion: id },
+        readers,
+      );
+    }
+  }
+}
