@@ -26,16 +26,16 @@ export async function addCard(company: Company, more = {}) {
   });
 }
 
-/** Publishes the card again, once `change` has altered its design in place. */
-export async function republishCard(company: Company, change: (design: any) => unknown) {
+/** What publishes the card again, once `change` has altered its design in place. */
+export async function changedCard(company: Company, change: (design: any) => unknown) {
   const template = (await templatesOf(company.org).doc(STARTER_IDS.businessCard).get()).data()!;
   const design = designOf(template);
   change(design);
-  await company.call(company.admin, publishTemplateCall, {
-    target: editTargetOf(template),
-    design,
-  });
+  return { target: editTargetOf(template), design };
 }
+
+export const republishCard = async (company: Company, change: (design: any) => unknown) =>
+  company.call(company.admin, publishTemplateCall, await changedCard(company, change));
 
 /** A change that gives the card a photo one inch square. */
 export function withPortrait(design) {

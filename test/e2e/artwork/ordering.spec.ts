@@ -1,6 +1,7 @@
 import { pdfRaster } from '../../support/pdfReader';
-import { addCard, republishCard, withPortrait } from '../../support/personalised';
+import { addCard, withPortrait } from '../../support/personalised';
 import { flag } from '../../support/pictures';
+import { addStarters } from '../../support/starters';
 import { expect, test } from '../support/fixtures';
 import {
   button,
@@ -15,10 +16,50 @@ import {
   submitCart,
   tab,
 } from '../support/steps';
-import { giveFile, pdfFrom, printFileOn, proof } from './orderingSteps';
+import { setNumbers, sheet } from './editorSteps';
+import { giveFile, pdfFrom, printFileOn, proof, publishCard } from './orderingSteps';
 
 test.describe('ordering from a template', { tag: '@artwork' }, () => {
   test.slow();
+
+  test('a template built in the editor is ordered singly and from a file', async ({
+    page,
+    company,
+  }) => {
+    await addStarters(company);
+    await signIn(page, company.admin, '/admin/templates');
+    await button(page, 'New template').click();
+    await field(page, 'Name').fill('Badge');
+    await button(page, 'Create').click();
+    await expect(sheet(page)).toBeVisible();
+    await button(page, 'Add Text').click();
+    await field(page, 'Wording').fill('Ask for');
+    await button(page, 'New field').click();
+    await field(page, 'Label').fill('Full name');
+    await button(page, 'Add field').click();
+    await setNumbers(page, { X: 0.25, Y: 0.25, Width: 3, Height: 1 });
+    await page.getByRole('button', { name: 'Publish', exact: true }).click();
+    await button(dialog(page), 'Publish').click();
+    await expect(screen(page).getByText('Version 1 is live')).toBeVisible();
+
+    const { id: templateId } = (await company.all('templates')).find(
+      ({ name }) => name === 'Badge',
+    );
+    const badge = await company.addItem({ name: 'Badge', sku: 'BA-100', templateId });
+    await page.goto(`/catalog/${badge.id}`);
+    await field(page, 'Full name').fill('Sofía Griffin');
+    await button(page, 'Add to cart').click();
+    await button(screen(page), 'Badge').click();
+    await chip(page, 'From data').click();
+    await giveFile(button(page, 'Choose a spreadsheet'), 'staff.csv', 'full name\nAnn Lee\nBo Kim');
+    await button(dialog(page), 'Check 2 rows').click();
+    await expect(proof(page)).toHaveAccessibleName(/Ann Lee/);
+    await button(page, 'Add to cart').click();
+    await submitCart(page);
+
+    expect((await printFileOn(page, 0)).pages).toEqual(['Ask for Sofía Griffin']);
+    expect((await printFileOn(page, 1)).pages).toEqual(['Ask for Ann Lee', 'Ask for Bo Kim']);
+  });
 
   test('a card prints as its proof showed, though the template is then edited', async ({
     page,
@@ -26,7 +67,7 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     device,
   }) => {
     const card = await addCard(company);
-    await republishCard(company, withPortrait);
+    await publishCard(company, withPortrait);
     await signIn(page, company.rep, `/catalog/${card.id}`);
 
     await expect(field(page, 'Name')).toHaveValue('Maya Rep');
@@ -77,7 +118,7 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     await button(dialog(page), 'Submit · $200.00').click();
     await expect(orderStatus(page)).toHaveText('Pending approval');
 
-    await republishCard(company, design => {
+    await publishCard(company, design => {
       design.pages[0].elements.find(({ id }) => id === 'name').text = 'Dr {{name}}';
     });
     const [order] = await company.all('orders');
@@ -169,7 +210,7 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     await page.getByLabel('Search lists').fill('tea');
     await expect(button(page, 'Store teams')).toContainText('3 rows');
     const [{ id: listId }] = await company.all('dataLists');
-    await republishCard(company, design => (design.sourceDataset = { kind: 'list', listId }));
+    await publishCard(company, design => (design.sourceDataset = { kind: 'list', listId }));
 
     const rep = await device(company.rep, `/catalog/${card.id}`);
     await chip(rep, 'From data').click();

@@ -33,11 +33,13 @@ interface Props {
   chooseArtwork?: () => ChosenArtwork | string;
   /** Reports each edit of the artwork, after which that answer no longer stands. */
   watchArtwork?: (onEdit: () => void) => () => void;
+  /** The artwork is still being loaded or checked. */
+  waiting?: boolean;
   onSaved: () => void;
 }
 
 export function AddToCart(props: Props): ReactElement {
-  const { item, entry, run, chooseArtwork, watchArtwork, onSaved } = props;
+  const { item, entry, run, chooseArtwork, watchArtwork, waiting, onSaved } = props;
   const { currency } = useMembership().organisation;
   const others = useCartEntries().filter(({ id }) => id !== entry?.id);
   const setSize = run?.setSize ?? 1;
@@ -84,10 +86,10 @@ export function AddToCart(props: Props): ReactElement {
           <Txt kind="small">
             {dotted(
               rules && describeQuantityRules(rules),
-              run && qty > 0 && `${formatCount(qty)} in all`,
               inCart > 0 && `${formatCount(inCart)} ${entry ? 'more ' : ''}in your cart`,
             )}
           </Txt>
+          {run && qty > 0 && <Txt kind="small">{countOf(qty, 'piece')} in all</Txt>}
         </Column>
         <QuantityStepper
           label={label}
@@ -97,7 +99,11 @@ export function AddToCart(props: Props): ReactElement {
         />
       </Row>
       <FieldError message={artworkProblem ?? (tried || !rules ? problem : null)} />
-      <Button label={dotted(entry ? 'Save to cart' : 'Add to cart', cost)} onPress={save} />
+      <Button
+        label={dotted(entry ? 'Save to cart' : 'Add to cart', cost)}
+        disabled={waiting}
+        onPress={save}
+      />
     </Column>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { Column, Panel } from '../../../common/ui';
+import { Column, Panel, Rule } from '../../../common/ui';
 import { space } from '../../../theme';
+import { useSoftKeyboard } from '../../templates/hooks/useSoftKeyboard';
 
 export const ITEM_SKELETON = { rows: 1, columns: 2, height: 480 };
 
@@ -15,15 +16,19 @@ interface Props {
 
 /** Artwork beside the details in landscape, and above them in portrait. */
 export function ItemLayout({ artwork, children, footer }: Props): ReactElement {
-  const { wide } = useLayout();
+  const { wide, narrow } = useLayout();
+  const cramped = useSoftKeyboard() && narrow;
   return (
     <Column grow style={wide && styles.beside}>
       <View style={styles.artwork}>{artwork}</View>
-      <Panel style={wide ? styles.side : styles.below}>
+      <Panel gap="none" style={[wide ? styles.side : styles.below, cramped && styles.cramped]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.details}>
           {children}
         </ScrollView>
-        {footer}
+        <Column gap="ms">
+          <Rule />
+          {footer}
+        </Column>
       </Panel>
     </Column>
   );
@@ -34,5 +39,6 @@ const styles = StyleSheet.create({
   artwork: { flex: 1 },
   side: { width: 340 },
   below: { maxHeight: '56%' },
-  details: { gap: space.ms },
+  cramped: { maxHeight: '72%' },
+  details: { gap: space.ms, paddingBottom: space.ms },
 });

@@ -61,7 +61,7 @@ export function DataListEditor({ list, onClose }: Props): ReactElement {
   const scopeName = (column: string): string => {
     if (column === EVERYONE) return 'Everyone';
     const heading = headings[Number(column)];
-    return heading === undefined ? 'Choose' : `Staff of the store whose code is in “${heading}”`;
+    return heading === undefined ? 'Choose' : `The store in “${heading}”`;
   };
 
   return (
@@ -101,7 +101,7 @@ export function DataListEditor({ list, onClose }: Props): ReactElement {
       {outline && (
         <OptionPicker
           label="Who may order a row"
-          hint="Staff get their own location and their department’s. Admins get every row."
+          hint="With a column of store codes, staff get only their own and their department’s stores."
           error={scope.error}
           values={() => [EVERYONE, ...headings.map((_, column) => String(column))]}
           nameOf={scopeName}

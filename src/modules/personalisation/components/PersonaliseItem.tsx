@@ -87,16 +87,19 @@ export function PersonaliseItem({
   function chooseArtwork(): ChosenArtwork | string {
     if (way === 'data') {
       if (!dataRunId) return 'Choose the data first';
-      if (!check.finished || !rows.data) return 'Wait until every row has been checked';
+      if (!check.finished || !rows.data) return 'The rows have not all been checked';
       return check.failure ?? { personalisation: valuesAt(0), dataRunId };
     }
     form.store.setState({ tried: true });
     const personalisation = valuesAt(0);
     const layout = form.artwork.data?.layOut(personalisation);
-    if (!layout) return 'Wait until the proof has loaded';
+    if (!layout) return 'The proof did not load';
     return reasonsFor(fields, layout.problems)[0] ?? { personalisation, dataRunId };
   }
 
+  const waiting = dataRunId
+    ? !(check.finished && rows.data) && !check.error && !rows.error
+    : !form.artwork.data && !form.artwork.error;
   const columns = columnTargetsOf(fields).map(({ label }) => label);
   const share = <ShareProof of={() => ({ itemId: item.id, values: valuesAt(shown.row) })} />;
   return (
@@ -120,6 +123,7 @@ export function PersonaliseItem({
           entry={entry}
           run={run}
           chooseArtwork={chooseArtwork}
+          waiting={waiting}
           watchArtwork={form.store.subscribe}
           onSaved={() => setSaved(true)}
         />

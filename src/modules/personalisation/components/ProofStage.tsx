@@ -27,13 +27,13 @@ interface Props {
   /** Something wrong that the layout cannot know of. */
   fault?: string;
   action: ReactNode;
-  /** Takes the place of the legend. */
   pager?: ReactNode;
+  caption?: string;
 }
 
 /** A proof on its grey ground, with the controls for looking at it. */
 export function ProofStage(props: Props): ReactElement {
-  const { artwork, values, focusedKey = null, fault, action, pager } = props;
+  const { artwork, values, focusedKey = null, fault, action, pager, caption } = props;
   const styles = useStyles();
   const { wide, narrow } = useLayout();
   // Above a keyboard there is room for the proof or its controls, and not for both.
@@ -110,11 +110,9 @@ export function ProofStage(props: Props): ReactElement {
                 />
               </View>
             )}
-            {!pager && (
-              <Txt kind="small" grow>
-                Dashed line is the trim
-              </Txt>
-            )}
+            <Txt kind="small" grow numberOfLines={2}>
+              {caption ?? 'Dashed line is the trim'}
+            </Txt>
           </Row>
           <ZoomButtons zoom={zoom} most={MOST_ZOOM} step={1.45} zoomBy={zoomBy} />
         </Row>

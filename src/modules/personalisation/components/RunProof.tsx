@@ -63,6 +63,7 @@ export function RunProof({ artwork, rows, index, action }: Props): ReactElement 
       artwork={{ ...both, data: both.data?.artwork }}
       values={row?.values ?? {}}
       fault={row?.fault}
+      caption={row?.label}
       action={action}
       pager={rows.data && <RowPager count={rows.data.length} {...index} />}
     />
