@@ -25,5 +25,5 @@ export const PROOF_PATH = 'proofs/:orderId/:lineId';
 
 /** Relative to the app's address, and open only to those who may read the order. */
 export function proofUrlOf(orderId: string, lineId: string): string {
-  return PROOF_PATH.replace(':orderId', orderId).replace(':lineId', lineId);
+  return `orders/${PROOF_PATH}`.replace(':orderId', orderId).replace(':lineId', lineId);
 }

@@ -40,7 +40,7 @@ test.concurrent(
     expect((await company.printed(later.orderId))[0]).toMatch(/Dr Maya Okafor\s+207\.555\.0142/);
 
     const [line] = (await company.order(orderId)).lines;
-    expect(line).toMatchObject({ proofUrl: `proofs/${orderId}/${line.id}` });
+    expect(line).toMatchObject({ proofUrl: `orders/proofs/${orderId}/${line.id}` });
     expect(line.personalisation).toEqual(maya.personalisation);
     const address = { orderId, lineId: line.id };
     const proof = await company.call(manager, proofPdfCall, { ...address, row: 0 });

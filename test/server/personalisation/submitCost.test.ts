@@ -20,7 +20,7 @@ test('a submit needs no PDF or image library, and the font reader only for artwo
   }
   const cards: any = [[card, 50, { personalisation: { name: 'Maya' } }]];
 
-  const light = await serverWithout('sharp', 'pdf-lib', 'heic-decode');
+  const light = await serverWithout('sharp', '@cantoo/pdf-lib', '@hyzyla/pdfium', 'heic-decode');
   expect(await light.submit(rep, cards)).toMatchObject({ status: 'approved' });
   const lighter = await serverWithout('fontkit');
   expect(await lighter.submit(rep, [[poster, 1]])).toMatchObject({ status: 'approved' });
