@@ -15,16 +15,12 @@ const SIZE_STEP = 0.25;
 const SHARE = { left: 0, top: 0, centre: 0.5, middle: 0.5, right: 1, bottom: 1 };
 
 function shapeLine(face: Typeface, text: string, base: Direction): ShapedRun {
-  const [first = { glyphs: [], width: 0 }, ...rest] = runsOf(text, base).map(run =>
-    face.shape(run.text, run.direction),
-  );
-  return rest.reduce(
-    (line, { glyphs, width }) => ({
-      glyphs: [...line.glyphs, ...glyphs.map(glyph => ({ ...glyph, x: glyph.x + line.width }))],
-      width: line.width + width,
-    }),
-    first,
-  );
+  if (!text) return { glyphs: [], width: 0 };
+  const shaped = runsOf(text, base).map(run => face.shape(run.text, run.direction));
+  return shaped.reduce((line, { glyphs, width }) => ({
+    glyphs: [...line.glyphs, ...glyphs.map(glyph => ({ ...glyph, x: glyph.x + line.width }))],
+    width: line.width + width,
+  }));
 }
 
 function setParagraph(face: Typeface, paragraph: string, ems: number): ShapedRun[] {

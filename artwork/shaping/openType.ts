@@ -14,7 +14,7 @@ export interface LayoutTable {
 
 interface Lookup {
   lookupType: number;
-  flags: { flags: { ignoreBaseGlyphs: boolean } };
+  flags: { flags: { ignoreBaseGlyphs: boolean; ignoreLigatures: boolean } };
   subTables: Subtable[];
 }
 
@@ -31,7 +31,10 @@ export interface ClassDef {
 
 type Each<Name extends string, Value> = Partial<Record<Name, Value>>;
 
-export type Rule = Each<'backtrack' | 'input' | 'classes' | 'components' | 'lookahead', number[]>;
+export type Rule = { glyph?: number } & Each<
+  'backtrack' | 'input' | 'classes' | 'components' | 'lookahead',
+  number[]
+>;
 
 export type Subtable = {
   version?: number;

@@ -1,15 +1,20 @@
 import memoize from 'lodash/memoize';
 import type { Font } from 'fontkit';
-import type { ClassDef, Coverage, LayoutTable, Rule, Subtable, Tables } from './openType';
+import type { ClassDef, Coverage, Rule, Subtable, Tables } from './openType';
 
 type GlyphTest = (glyphId: number) => boolean;
 
 /** Glyphs in a row that may make a font do more than kern one pair after another. */
-export type Trigger = GlyphTest[];
+export interface Trigger {
+  tests: GlyphTest[];
+  /** The glyph that they become, when the rule is a plain ligature. */
+  ligature?: number;
+}
 
-const EVERY_GLYPH: Trigger = [() => true];
+const EVERY_GLYPH: Trigger = { tests: [() => true] };
 /** These apply only around a fraction slash. */
 const FRACTION_FEATURES = ['frac', 'numr', 'dnom'];
+const GLYPH_CLASSES = { ligature: 2, mark: 3 };
 /** OpenType's lookup types, from 1. */
 const KINDS = {
   GSUB: ['glyph', 'glyph', 'glyph', 'ligature', 'context', 'context', 'extension', 'glyph'],
@@ -42,12 +47,13 @@ function ofRule(table: Subtable, rule: Rule, set: number): Trigger {
     const place = placeIn(table.coverage, id);
     return place >= 0 && set === (byClass ? classOf(id, classes) : place);
   };
-  return [
+  const inOrder = [
     ...tests(rule.backtrack, table.backtrackClassDef).reverse(),
     first,
     ...tests(rule.input ?? rule.classes ?? rule.components, classes),
     ...tests(rule.lookahead, table.lookaheadClassDef),
   ];
+  return { tests: inOrder, ligature: rule.glyph };
 }
 
 function ofRuleSets(table: Subtable, sets: (Rule[] | null)[]): Trigger[] {
@@ -62,7 +68,9 @@ function ofContext(table: Subtable): Trigger[] {
   const { backtrackCoverage = [], lookaheadCoverage = [] } = table;
   const input = table.inputCoverage ?? table.coverages;
   if (!input) return [EVERY_GLYPH];
-  return [[...[...backtrackCoverage].reverse(), ...input, ...lookaheadCoverage].map(covered)];
+  return [
+    { tests: [...backtrackCoverage].reverse().concat(input, lookaheadCoverage).map(covered) },
+  ];
 }
 
 function ofSubtable(name: keyof typeof KINDS, type: number, table: Subtable): Trigger[] {
@@ -70,7 +78,7 @@ function ofSubtable(name: keyof typeof KINDS, type: number, table: Subtable): Tr
   const coverage = table.coverage ?? table.markCoverage ?? table.mark1Coverage;
   if (kind === 'kern') return [];
   if (kind === 'context') return ofContext(table);
-  if (kind === 'glyph' && coverage) return [[covered(coverage)]];
+  if (kind === 'glyph' && coverage) return [{ tests: [covered(coverage)] }];
   if (kind === 'ligature' && table.ligatureSets)
     return ofRuleSets({ coverage }, table.ligatureSets.toArray());
   if (kind === 'extension' && table.extension)
@@ -78,13 +86,23 @@ function ofSubtable(name: keyof typeof KINDS, type: number, table: Subtable): Tr
   return [EVERY_GLYPH];
 }
 
-function ofTable(name: keyof typeof KINDS, table: LayoutTable, features: string[]): Trigger[] {
+/** A rule that looks past a glyph joins two that are not neighbours. */
+function lookedPast({ GDEF }: Tables, kind: keyof typeof GLYPH_CLASSES): Trigger {
+  const classes = GDEF?.glyphClassDef;
+  if (!classes && kind === 'ligature') return EVERY_GLYPH;
+  return { tests: [id => classOf(id, classes) === GLYPH_CLASSES[kind]] };
+}
+
+function ofTable(name: keyof typeof KINDS, tables: Tables, features: string[]): Trigger[] {
+  const table = tables[name];
+  if (!table?.featureList) return [];
   const used = table.featureList.filter(({ tag }) => features.includes(tag));
   const indexes = new Set(used.flatMap(({ feature }) => feature.lookupListIndexes));
   return [...indexes].flatMap(index => {
     const { lookupType, subTables, flags } = table.lookupList.get(index);
     if (flags.flags.ignoreBaseGlyphs) return [EVERY_GLYPH];
-    return subTables.flatMap(subtable => ofSubtable(name, lookupType, subtable));
+    const triggers = subTables.flatMap(subtable => ofSubtable(name, lookupType, subtable));
+    return flags.flags.ignoreLigatures ? [...triggers, lookedPast(tables, 'ligature')] : triggers;
   });
 }
 
@@ -98,11 +116,9 @@ export function triggersOf(font: Font): Trigger[] {
   const features = Object.keys(font.layout('a').features).filter(
     tag => !FRACTION_FEATURES.includes(tag),
   );
-  // Rules can look past ligatures and marks, whose classes follow that of base glyphs.
-  const skippable: Trigger = [id => classOf(id, tables.GDEF?.glyphClassDef) > 1];
-  const ofRules = (['GSUB', 'GPOS'] as const).flatMap(name => {
-    const table = tables[name];
-    return table?.featureList ? ofTable(name, table, features) : [];
-  });
-  return [skippable, ...ofRules];
+  return [
+    lookedPast(tables, 'mark'),
+    ...ofTable('GSUB', tables, features),
+    ...ofTable('GPOS', tables, features),
+  ];
 }
