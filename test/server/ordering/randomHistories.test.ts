@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+import { seededChance } from '../../../dev/samples/pastOrder';
+import { Refusal } from '../../../domain/calls/refusal';
+import { findDifferences } from '../../../functions/src/consistency/findDifferences';
+import { gatewayDifferences } from '../../support/gatewayDifferences';
+import { definiteAnswer } from '../../support/inProcess';
+import { enterOpeningStock } from '../../support/ledgeredStock';
+import { decidersOf, lookAt, possibleActions } from '../../support/orderActions';
+import { payingCompany } from '../payments/support';
+
+const FIRST_SEED = Number(process.env.PROPERTY_SEED ?? 1);
+const HISTORIES = 3;
+const STEPS = 45;
+/** These feed all the others, so they are tried more often. */
+const FORWARD = ['submit', 'approve', 'produce', 'reportProblem'];
+
+function canBeMoved(order, view) {
+  if (order.status === 'pendingApproval') return decidersOf(order, view).length > 0;
+  if (order.status === 'approved' && order.paymentMethod === 'card')
+    return ['paid', 'due'].includes(order.cardState);
+  if (order.status !== 'shipped') return order.cardState !== 'authorising';
+  return (
+    order.openDestinations > 0 ||
+    view.shipments.some(each => each.orderId === order.id && each.deliveredAt === null)
+  );
+}
+
+async function liveThrough(seed: number) {
+  const company = await payingCompany({ settings: { shippingFee: 4_95, taxRate: 8_8750 } });
+  await company.addPerson('owen', 'Owen Admin', 'admin');
+  await company.addItem({
+    name: 'Banner',
+    sku: 'B',
+    unitPrice: 173_333,
+    stockOnHand: 60,
+    reorderPoint: 45,
+  });
+  await enterOpeningStock(company);
+  await company.addItem({
+    name: 'Decal',
+    sku: 'D',
+    unitPrice: 20_350,
+    stocked: false,
+    stockOnHand: 0,
+  });
+
+  const chance = seededChance(seed);
+  const [offered, done] = [new Set<string>(), [] as string[]];
+  let view = await lookAt(company);
+  for (let step = 0; step < STEPS; step++) {
+    const possible = possibleActions(company, view, chance);
+    possible.forEach(({ name }) => offered.add(name));
+    const untried = possible.filter(({ name }) => !done.includes(name));
+    const forward = possible.filter(({ name }) => FORWARD.includes(name));
+    const { name, make } = chance.pick(
+      chance.happens(0.4) ? forward : [...untried, chance.pick(possible)],
+    );
+
+    const [user, contract, input] = await make();
+    const answer = await definiteAnswer(() => company.call(user, contract, input, `step-${step}`));
+    if (!(answer instanceof Refusal)) done.push(name);
+    await company.settle();
+
+    view = await lookAt(company);
+    const wrong = [
+      ...(await findDifferences(company.org)),
+      ...(await gatewayDifferences(await company.ledger(), [company])),
+      ...view.orders
+        .filter(order => !canBeMoved(order, view))
+        .map(order => `Order ${order.number} is stuck`),
+    ];
+    expect(wrong, `seed ${seed}, after ${done.join(', ')}`).toEqual([]);
+  }
+  return { offered, done };
+}
+
+test(
+  'after each step of a random history the books agree, and no order is stuck',
+  { timeout: 400_000 },
+  async () => {
+    const histories = await Promise.all(
+      Array.from({ length: HISTORIES }, (_, at) => liveThrough(FIRST_SEED + at * 7_919)),
+    );
+    const done = new Set(histories.flatMap(history => history.done));
+    expect(
+      histories.flatMap(({ offered }) => [...offered]).filter(name => !done.has(name)),
+    ).toEqual([]);
+    expect([...done]).toEqual(expect.arrayContaining(['retryDraft', 'replace', 'credit']));
+  },
+);
