@@ -23,6 +23,21 @@ export function chargesOf({ lines, subtotal, shipping, tax, total }: Order): Cha
   return { lines: lines.map(billedLine), subtotal, shipping, tax, amount: total };
 }
 
+export function sumOfCharges(all: Charges[]): Charges {
+  const lines = new Map<string, Charges['lines'][number]>();
+  for (const line of all.flatMap(charges => charges.lines)) {
+    const { qty = 0, amount = 0 } = lines.get(line.id) ?? {};
+    lines.set(line.id, { ...line, qty: qty + line.qty, amount: amount + line.amount });
+  }
+  return {
+    lines: [...lines.values()],
+    subtotal: sumBy(all, 'subtotal'),
+    shipping: sumBy(all, 'shipping'),
+    tax: sumBy(all, 'tax'),
+    amount: sumBy(all, 'amount'),
+  };
+}
+
 function requireCreditable(destination: Destination, quantities: LineQuantities): void {
   for (const [lineId, qty] of Object.entries(quantities)) {
     const left =

@@ -53,7 +53,7 @@ export function decidersOf(order: any, { users, delegations }: View): User[] {
   );
 }
 
-/** Every kind of order action that someone could try now, by name. Some will be refused. */
+/** Every kind of order action, and those that someone could try now. Some will be refused. */
 export function possibleActions(company: Company, view: View, { pick, happens, between }: Chance) {
   const { admin } = company;
   const { users, items, orders, shipments, invoices, deliveryProblems } = view;
@@ -186,5 +186,8 @@ export function possibleActions(company: Company, view: View, { pick, happens, b
       ];
     }),
   };
-  return Object.entries(actions).flatMap(([name, make]) => (make ? [{ name, make }] : []));
+  return {
+    names: Object.keys(actions),
+    possible: Object.entries(actions).flatMap(([name, make]) => (make ? [{ name, make }] : [])),
+  };
 }

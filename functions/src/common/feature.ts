@@ -63,6 +63,8 @@ export interface EmailContent {
   tables: [label: string, value: string][][];
   /** `path` is a screen's address. */
   link: { label: string; path: string };
+  /** A page outside the app, such as a carrier's. */
+  outsideLink?: { label: string; url: string };
 }
 
 export type EmailWriter = (

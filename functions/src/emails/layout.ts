@@ -10,6 +10,7 @@ export function emailText(content: EmailContent, brand: Branding, url: string): 
     content.subject,
     ...content.paragraphs,
     ...content.tables.map(rows => rows.map(([label, value]) => `${label}: ${value}`).join('\n')),
+    ...(content.outsideLink ? [`${content.outsideLink.label}: ${content.outsideLink.url}`] : []),
     `${content.link.label}: ${url}`,
     brand.name,
   ].join('\n\n');
@@ -34,6 +35,9 @@ export function emailHtml(content: EmailContent, brand: Branding, url: string): 
   const logo = brand.logoUrl
     ? `<img src="cid:${LOGO_CID}" height="40" alt="" style="vertical-align:middle;margin-right:12px">`
     : '';
+  const outsideLink = content.outsideLink
+    ? `<p style="margin:0 0 20px"><a href="${escape(content.outsideLink.url)}" style="color:#141a24;font-weight:600">${escape(content.outsideLink.label)}</a></p>`
+    : '';
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -49,6 +53,7 @@ export function emailHtml(content: EmailContent, brand: Branding, url: string): 
       <div style="width:40px;margin:0 0 16px;border-top:3px solid ${escape(brand.accentColor)}"></div>
       ${content.paragraphs.map(text => `<p style="margin:0 0 16px">${asHtml(text)}</p>`).join('')}
       ${content.tables.map(tableHtml).join('')}
+      ${outsideLink}
       <a href="${escape(url)}" style="display:inline-block;padding:14px 24px;border-radius:14px;font-weight:600;text-decoration:none;${brandFill}">${escape(content.link.label)}</a>
     </td></tr>
   </table>

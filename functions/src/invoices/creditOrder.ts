@@ -1,4 +1,4 @@
-import { chargesToCredit } from '../../../domain/invoices/charges';
+import { sumOfCharges, chargesToCredit } from '../../../domain/invoices/charges';
 import type { Charges } from '../../../domain/invoices/invoice';
 import type { Amount } from '../../../domain/money/amounts';
 import { formatAmount } from '../../../domain/money/format';
@@ -22,13 +22,13 @@ export function grantCredit(work: Work, order: Order, charges: Charges, reason: 
   });
 }
 
-interface CreditRequest {
-  /** Both as they stand in this transaction. */
-  order: Order;
+interface Share {
   destination: Destination;
   quantities: LineQuantities;
-  reason: string;
 }
+
+/** The order and destinations as they stand in this transaction. Several shares make one credit. */
+type CreditRequest = { order: Order; reason: string } & (Share | { shares: Share[] });
 
 /**
  * Credits some of a destination's units at their frozen prices and tax, and gives that back to the
@@ -38,20 +38,23 @@ interface CreditRequest {
 export function creditOrder(
   work: Work,
   request: CreditRequest,
-): { order: Order; destination: Destination; amount: Amount } {
-  const { quantities, reason } = request;
+): { order: Order; destinations: Destination[]; amount: Amount } {
   requireMove(request.order, 'credit');
-  const charges = chargesToCredit(request.order, request.destination, quantities);
-  const { amount } = charges;
+  const order = { ...request.order };
+  const credits = ('shares' in request ? request.shares : [request]).map(share => {
+    const charges = chargesToCredit(order, share.destination, share.quantities);
+    order.credited += charges.amount;
+    const destination = {
+      ...share.destination,
+      credited: share.destination.credited + charges.amount,
+      creditedUnits: addQuantities(share.destination.creditedUnits, share.quantities),
+    };
+    work.tx.set(work.org.destinationsOf(order.id).doc(destination.id), destination);
+    return { charges, destination };
+  });
 
-  const order = { ...request.order, credited: request.order.credited + amount };
-  const destination = {
-    ...request.destination,
-    credited: request.destination.credited + amount,
-    creditedUnits: addQuantities(request.destination.creditedUnits, quantities),
-  };
-  work.tx.set(work.org.destinationsOf(order.id).doc(destination.id), destination);
+  const charges = sumOfCharges(credits.map(credit => credit.charges));
   writeOrder(work, request.order, order);
-  if (amount > 0) grantCredit(work, order, charges, reason);
-  return { order, destination, amount };
+  if (charges.amount > 0) grantCredit(work, order, charges, request.reason);
+  return { order, destinations: credits.map(credit => credit.destination), amount: charges.amount };
 }

@@ -12,16 +12,18 @@ export async function readItems({ tx, org }: Work, lines: { itemId: string }[]):
   return new Map((await readAll(tx, refs)).map(item => [item.id, item]));
 }
 
-/** Makes one change for each item, of its sum over the lines. */
+/** Makes one change for each item, of its sum over the lines. Returns the items as they now are. */
 export function changeStockOfLines(
   work: Work,
   items: Items,
   lines: { itemId: string; qty: number }[],
   change: Omit<StockChange, 'qty'>,
-): void {
+): Items {
+  const changed = new Map(items);
   for (const [itemId, qty] of quantitiesByItem(lines)) {
     const item = items.get(itemId);
     if (!item) throw new Error(`Item ${itemId} was not read before its stock was changed`);
-    changeStock(work, item, { ...change, qty });
+    changed.set(itemId, changeStock(work, item, { ...change, qty }));
   }
+  return changed;
 }
