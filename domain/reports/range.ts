@@ -89,6 +89,7 @@ export function presetRange(preset: Preset, today: Day): DayRange {
 
 export function rangeProblem(range: DayRange): string | null {
   if (range.to < range.from) return 'This is before the first day';
+  if (range.from < '2000' || range.to >= '3000') return 'Choose dates from 2000 to 2999';
   return lengthOf(range) > LONGEST_RANGE_DAYS ? 'Choose at most two years' : null;
 }
 

@@ -55,6 +55,7 @@ describe('ranges', () => {
     expect(rangeProblem({ from: '2027-01-02', to: '2027-01-01' })).toBe(
       'This is before the first day',
     );
+    expect(rangeProblem({ from: '0000-01-01', to: '0000-01-02' })).toMatch('from 2000');
     expect(rangeProblem({ from: '2027-01-01', to: '2028-12-31' })).toBeNull();
     expect(rangeProblem({ from: '2027-01-01', to: '2029-01-01' })).toBe('Choose at most two years');
   });

@@ -35,7 +35,7 @@ export const FEED_NAMES = {
   alerts: 'Alerts',
 };
 
-function keyOf<Key extends string>(
+function oneOfNamed<Key extends string>(
   names: Record<Key, string>,
   usual: NoInfer<Key>,
 ): z.ZodType<Key> {
@@ -51,13 +51,13 @@ export type RangeChoice = z.infer<typeof rangeChoiceSchema>;
 
 /** These come from the screen's address, so whatever is not valid there is ignored. */
 export const reportParamsSchema = rangeChoiceSchema.extend({
-  view: keyOf(VIEW_NAMES, 'usage'),
+  view: oneOfNamed(VIEW_NAMES, 'usage'),
   measure: z.enum(MEASURES).catch('spend'),
   by: z.enum(DIMENSIONS).catch('item'),
-  group: keyOf(GROUP_NAMES, 'department'),
-  tracked: keyOf(TRACKED_NAMES, 'orders'),
-  shelf: keyOf(SHELF_NAMES, 'all'),
-  feed: keyOf(FEED_NAMES, 'all'),
+  group: oneOfNamed(GROUP_NAMES, 'department'),
+  tracked: oneOfNamed(TRACKED_NAMES, 'orders'),
+  shelf: oneOfNamed(SHELF_NAMES, 'all'),
+  feed: oneOfNamed(FEED_NAMES, 'all'),
 });
 export type ReportParams = z.infer<typeof reportParamsSchema>;
 
