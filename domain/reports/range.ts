@@ -1,3 +1,5 @@
+import partition from 'lodash/partition';
+import times from 'lodash/times';
 import moment from 'moment';
 import { addDays, DAY_FORMAT, daysBetween, type Day, type Month } from '../time/calendar';
 import { formatDay } from '../time/format';
@@ -97,8 +99,8 @@ export function rangeProblem(range: DayRange): string | null {
 export function cutInto(range: DayRange, unit: CalendarUnit): DayRange[] {
   const pieces: DayRange[] = [];
   for (let from = range.from; ;) {
-    const { to } = unitAround(from, unit);
-    if (daysBetween(to, range.to) <= 0) return [...pieces, { from, to: range.to }];
+    const to = unit === 'day' ? from : unitAround(from, unit).to;
+    if (to >= range.to) return [...pieces, { from, to: range.to }];
     pieces.push({ from, to });
     from = addDays(to, 1);
   }
@@ -115,23 +117,26 @@ export function previousRange(range: DayRange): DayRange {
   return { from: addMonths(range.from, -cutInto(range, 'month').length), to };
 }
 
+function daysOfMonth(month: Month): Day[] {
+  const count = moment.utc(month).daysInMonth();
+  return times(count, index => `${month}-${String(index + 1).padStart(2, '0')}`);
+}
+
 /**
  * The fewest books whose totals make up a range, each with the sign to add it by. Most of a
  * month is that month less its other days.
  */
 export function booksFor(range: DayRange): Map<string, 1 | -1> {
   const books = new Map<string, 1 | -1>();
-  const daysOf = (span: DayRange): Day[] => cutInto(span, 'day').map(day => day.from);
   for (const piece of cutInto(range, 'month')) {
-    const month = unitAround(piece.from, 'month');
-    const outside = lengthOf(month) - lengthOf(piece);
-    if (lengthOf(piece) <= outside + 1) {
-      for (const day of daysOf(piece)) books.set(day, 1);
-      continue;
+    const month = monthOfDay(piece.from);
+    const [inside, outside] = partition(daysOfMonth(month), day => holds(piece, day));
+    if (inside.length <= outside.length + 1) {
+      for (const day of inside) books.set(day, 1);
+    } else {
+      books.set(month, 1);
+      for (const day of outside) books.set(day, -1);
     }
-    books.set(monthOfDay(piece.from), 1);
-    if (outside === 0) continue;
-    for (const day of daysOf(month)) if (!holds(piece, day)) books.set(day, -1);
   }
   return books;
 }

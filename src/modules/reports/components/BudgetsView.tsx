@@ -1,16 +1,19 @@
 import Wallet from 'lucide-react-native/icons/wallet';
+import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { formatAmount } from '../../../../domain/money/format';
 import { budgetSheet } from '../../../../domain/reports/exports';
 import type { BudgetPace } from '../../../../domain/reports/pace';
 import type { Day } from '../../../../domain/time/calendar';
 import { formatShortDay } from '../../../../domain/time/format';
+import { countOf } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Loaded, StateMessage } from '../../../common/ui';
 import { useMembership, useToday } from '../../../stores/membership';
 import { BudgetMeter } from '../../budgets/components/BudgetMeter';
 import { useBudgetPaces } from '../hooks/useReports';
 import { ExportOnceLoaded } from './ExportOnceLoaded';
+import { FigureCard, FigureCards } from './FigureCards';
 import { FigureTable } from './FigureTable';
 import type { Cell, TableColumn } from './TableRow';
 
@@ -53,6 +56,26 @@ function budgetColumns(currency: string, today: Day): TableColumn<BudgetPace>[] 
   ];
 }
 
+function Overview({ paces, currency }: { paces: BudgetPace[]; currency: string }): ReactElement {
+  const having = (...outlooks: BudgetPace['outlook'][]): string =>
+    countOf(paces.filter(pace => outlooks.includes(pace.outlook)).length, 'budget');
+  return (
+    <FigureCards>
+      <FigureCard label="On track" value={having('within')} caption="Enough for the period" />
+      <FigureCard
+        label="Running out"
+        value={having('runsOut', 'usedUp', 'over')}
+        caption="At this pace, or already"
+      />
+      <FigureCard
+        label="Awaiting approval"
+        value={formatAmount(sumBy(paces, 'awaiting'), currency)}
+        caption="In all departments"
+      />
+    </FigureCards>
+  );
+}
+
 export function BudgetsView(): ReactElement {
   const { currency } = useMembership().organisation;
   const { open } = useScreens();
@@ -62,6 +85,7 @@ export function BudgetsView(): ReactElement {
       {paces => (
         <FigureTable
           label="Budgets"
+          summary={<Overview paces={paces} currency={currency} />}
           rows={paces}
           columns={budgetColumns(currency, today)}
           under={pace => <BudgetMeter budget={pace} coming={pace.awaiting} />}

@@ -49,10 +49,14 @@ export function orderColumns({ group, now, timeZone }: Setting): TableColumn<Ord
       weight: 4.2,
       cell: order => ({
         text: `Order ${order.number}`,
-        note: dotted(formatShortDay(order.day, today), order[OTHER_NAME[group]]),
+        note: order[OTHER_NAME[group]],
       }),
     },
-    { title: 'Status', weight: 3.1, cell: statusCell },
+    {
+      title: 'Status',
+      weight: 3.2,
+      cell: order => ({ ...statusCell(order), note: `Placed ${formatShortDay(order.day, today)}` }),
+    },
     {
       title: 'Needed by',
       weight: 2.1,

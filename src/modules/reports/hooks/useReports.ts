@@ -7,12 +7,11 @@ import type { Order } from '../../../../domain/orders/order';
 import { paceOf, type BudgetPace } from '../../../../domain/reports/pace';
 import { booksFor, monthOfDay, type DayRange } from '../../../../domain/reports/range';
 import { recentRange, stockCoverOf, type StockCover } from '../../../../domain/reports/stockCover';
-import type { BookPage } from '../../../../domain/reports/totals';
 import { figuresIn, usageBooks, usageOf, type Usage } from '../../../../domain/reports/usage';
 import type { Shipment } from '../../../../domain/shipments/shipment';
 import { watchList } from '../../../common/api/firestore';
 import { activeOnly } from '../../../common/api/pages';
-import { allSources } from '../../../common/api/source';
+import { allSources, mapSource } from '../../../common/api/source';
 import { useLive } from '../../../common/hooks/useLive';
 import type { Paged } from '../../../common/hooks/usePaged';
 import { together, type Loadable } from '../../../common/ui';
@@ -32,20 +31,20 @@ import {
 } from '../services/reportQueries';
 import { useSortedList } from './useSortedList';
 
-/** The same object until its days change, so that a report is not added up on every render. */
+/** The same object until its days change, so that what depends on it is worked out once. */
 export function useRange(choice: RangeChoice): DayRange {
   const { from, to } = rangeOf(choice, useToday());
   return useMemo(() => ({ from, to }), [from, to]);
 }
 
-function useBooks(books: string[]): Loadable<BookPage[]> {
-  return useLive(['reportBooks', books], watchBooks(useMembership().user.orgId, books));
-}
-
+/** Added up once as the totals arrive, however many components show it. */
 export function useUsage(range: DayRange): Loadable<Usage> {
-  const { data: pages, error, refetch } = useBooks(useMemo(() => usageBooks(range), [range]));
-  const data = useMemo(() => pages && usageOf(range, pages), [range, pages]);
-  return { data, error, refetch };
+  const { orgId } = useMembership().user;
+  const source = useMemo(
+    () => mapSource(watchBooks(orgId, usageBooks(range)), pages => usageOf(range, pages)),
+    [orgId, range],
+  );
+  return useLive(['usage', range], source);
 }
 
 export function useStockCover(): Loadable<StockCover[]> {
@@ -54,7 +53,10 @@ export function useStockCover(): Loadable<StockCover[]> {
   const parts = together({
     listed: useCatalog(),
     hidden: useLive(['itemsHiddenFromAdmins'], watchItemsHiddenFromAdmins(organisation.id)),
-    pages: useBooks(useMemo(() => [...booksFor(recentRange(today)).keys()], [today])),
+    pages: useLive(
+      ['recentBooks', today],
+      watchBooks(organisation.id, [...booksFor(recentRange(today)).keys()]),
+    ),
   });
   const { listed, hidden, pages } = parts.data ?? {};
   const data = useMemo(() => {
