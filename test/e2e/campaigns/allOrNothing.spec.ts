@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page, Request, Route } from '@playwright/test';
 import { campaignLine, campaignSteps } from '../../../dev/samples/campaignSteps';
 import { stagedRef } from '../../../functions/src/campaigns/stagedOrder';
 import { expect, test } from '../support/fixtures';
@@ -12,17 +12,18 @@ import {
   screen,
   signIn,
 } from '../support/steps';
-import { figure, plan, submitCampaign, tick, totals } from './editorSteps';
+import { figure, plan, tick, totals } from './editorSteps';
 
-/** Resolves once `interrupt` has had the request that would place the order. */
-function interruptPlacing(page: Page, interrupt: (route: Route) => Promise<unknown>) {
-  return new Promise<void>(resolve => {
-    void page.route('**/submitOrder', async route => {
-      if (!route.request().postData()?.includes('submitCampaign')) return route.continue();
-      await interrupt(route);
-      resolve();
-    });
-  });
+/** Submits the campaign, and gives `interrupt` the request that would place its order. */
+async function submitInterrupted(page: Page, interrupt: (route: Route) => Promise<void>) {
+  const places = (request: Request) => Boolean(request.postData()?.includes('submitCampaign'));
+  await page.route('**/submitOrder', route =>
+    places(route.request()) ? interrupt(route) : route.continue(),
+  );
+  await button(page, 'Review and submit').click();
+  const interrupted = page.waitForEvent('requestfailed', { predicate: places, timeout: 60_000 });
+  await button(dialog(page), 'Submit').click();
+  await interrupted;
 }
 
 test('an interrupted submit leaves the whole order or none, and cancelling gives it all back @campaigns', async ({
@@ -45,7 +46,7 @@ test('an interrupted submit leaves the whole order or none, and cancelling gives
   await signIn(page, company.admin, `/admin/campaigns/${id}`);
 
   await test.step('cut off before the order is placed', async () => {
-    await Promise.all([interruptPlacing(page, route => route.abort()), submitCampaign(page)]);
+    await submitInterrupted(page, route => route.abort());
     await expect(dialog(page)).toContainText('Cropmark did not answer');
     await page.reload();
     await expect(figure(page, 'Budget effect')).toContainText('Leaves $380.00');
@@ -61,7 +62,7 @@ test('an interrupted submit leaves the whole order or none, and cancelling gives
 
   await test.step('cut off after it is placed', async () => {
     const loseTheAnswer = (route: Route) => route.fetch().then(() => route.abort());
-    await Promise.all([interruptPlacing(page, loseTheAnswer), submitCampaign(page)]);
+    await submitInterrupted(page, loseTheAnswer);
     await expect(screen(page).getByText('Approved', { exact: true })).toBeVisible();
     const orders = await company.all('orders');
     expect(orders).toMatchObject([{ total: 120_00 }]);

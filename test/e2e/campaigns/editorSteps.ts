@@ -22,8 +22,3 @@ export async function addCondition(page: Page, attribute: string, ...choices: st
   for (const choice of choices) await tick(page, choice);
   await button(dialog(page), 'Use this condition').click();
 }
-
-export async function submitCampaign(page: Page) {
-  await button(page, 'Review and submit').click();
-  await button(dialog(page), 'Submit').click();
-}

@@ -103,7 +103,7 @@ async function settleProblems(page: Page) {
   await button(page, 'Review and submit').click();
   await expect(dialog(page)).toContainText('Fix or leave out 2 stores');
   await expect(button(dialog(page), 'Submit')).toBeDisabled();
-  await button(dialog(page), 'Keep editing').click();
+  await button(dialog(page), 'Cancel').click();
 
   await button(page, 'Show them').click();
   await expect(grid(page)).toContainText('Windows is not filled in');
@@ -173,6 +173,10 @@ test('a launch for 400 stores, from import to one store’s confirmation @campai
 
   await test.step('approve', async () => {
     const manager = await device(company.manager, `/approvals/${order.id}`);
+    await button(orderDetail(manager), 'Spring launch').click();
+    await expect(totals(manager)).toHaveText(TOTALS_ROW);
+    await button(screen(manager), 'Back').click();
+    await photograph(manager, 'approval');
     await button(orderDetail(manager), 'Approve').click();
     await expect(screen(page).getByText('Approved', { exact: true })).toBeVisible();
     await manager.close();

@@ -44,7 +44,7 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
   const { wide, narrow } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [chosenPart, setPart] = useState<Part>(fields.lines.length > 0 ? 'grid' : 'stores');
-  const part = wide && chosenPart === 'grid' ? 'items' : chosenPart;
+  const part = !narrow && chosenPart === 'grid' ? 'items' : chosenPart;
   const [openLineId, setOpenLineId] = useState<string | null>(null);
   const [submitting, setSubmitting] = useState(false);
   const [findings, setFindings] = useState<FindingsByLine>(new Map());
@@ -56,9 +56,9 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
   const leaving = useLeaveGuard(dirty);
   const work = { draft, estate, outcome };
 
-  const options = optionsOf(PARTS).filter(({ value }) => !wide || value !== 'grid');
+  const options = optionsOf(PARTS).filter(({ value }) => narrow || value !== 'grid');
   const parts = <Segments label="Part" options={options} value={part} onChange={setPart} />;
-  const figures = <CampaignFigures quote={outcome.quote} departmentId={fields.departmentId} />;
+  const figures = <CampaignFigures outcome={outcome} departmentId={fields.departmentId} />;
   const actions = (
     <Row gap="sm">
       <Button
@@ -87,16 +87,20 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
       <Column grow gap="ms" style={!wide && { paddingBottom: bottom }}>
         {!submitting && <Notice mood="danger" message={draft.refusal?.message} />}
         {!wide && figures}
-        {!wide && parts}
+        {narrow && parts}
         <Row grow align="stretch" gap="md">
           <Panel
             role="region"
             aria-label="Plan"
-            grow={!wide}
+            grow={narrow}
             gap="none"
-            style={[styles.plan, wide && styles.beside, part === 'grid' && styles.hidden]}
+            style={[
+              styles.plan,
+              !narrow && { width: wide ? 340 : 290 },
+              part === 'grid' && styles.hidden,
+            ]}
           >
-            {wide && <Column style={styles.parts}>{parts}</Column>}
+            {!narrow && <Column style={styles.parts}>{parts}</Column>}
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
               {part === 'details' && <DetailsSection draft={draft} />}
               {part === 'stores' && (
@@ -112,7 +116,7 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
               )}
             </ScrollView>
           </Panel>
-          <Column grow style={!wide && part !== 'grid' && styles.hidden}>
+          <Column grow style={narrow && part !== 'grid' && styles.hidden}>
             {wide && figures}
             <DraftGrid {...work} focusedLineId={openLineId} />
           </Column>
@@ -134,7 +138,6 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   plan: { padding: 0 },
-  beside: { width: 340 },
   parts: { padding: space.md, paddingBottom: space.xs },
   section: { gap: space.md, padding: space.md },
   hidden: { display: 'none' },

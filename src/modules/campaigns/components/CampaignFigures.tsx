@@ -2,7 +2,6 @@ import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { budgetRefusal } from '../../../../domain/budgets/budget';
-import type { CampaignQuote } from '../../../../domain/campaigns/price';
 import type { Amount } from '../../../../domain/money/amounts';
 import { formatAmount } from '../../../../domain/money/format';
 import { formatCount } from '../../../../domain/words';
@@ -12,6 +11,7 @@ import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { BudgetMeter } from '../../budgets/components/BudgetMeter';
 import { useBudget, type DepartmentBudget } from '../../budgets/hooks/useBudget';
+import type { Outcome } from '../hooks/useOutcome';
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -44,18 +44,19 @@ function BudgetAfter({ budget, total }: { budget: DepartmentBudget; total: Amoun
 }
 
 interface Props {
-  quote: CampaignQuote;
+  outcome: Outcome;
   departmentId: string | null;
 }
 
-export function CampaignFigures({ quote, departmentId }: Props): ReactElement {
+export function CampaignFigures({ outcome: { quote, grid }, departmentId }: Props): ReactElement {
+  const stores = grid.columns.length > 0 ? quote.values.size : grid.rows.length;
   const { currency } = useMembership().organisation;
   const { narrow } = useLayout();
   const budget = useBudget(departmentId).data;
   return (
     <Panel style={styles.panel}>
       <Row gap={narrow ? 'md' : 'xl'}>
-        {!narrow && <Figure label="Stores" value={formatCount(quote.values.size)} />}
+        {!narrow && <Figure label="Stores" value={formatCount(stores)} />}
         {!narrow && <Figure label="Pieces" value={formatCount(sumBy(quote.lines, 'qty'))} />}
         <Figure label="Total" value={formatAmount(quote.total, currency)} />
         {budget && <BudgetAfter budget={budget} total={quote.total} />}

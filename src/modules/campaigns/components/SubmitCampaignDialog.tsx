@@ -78,7 +78,7 @@ export function SubmitCampaignDialog({ draft, outcome, onClose }: Props): ReactE
       <OfflineNotice />
       <Row>
         <Button
-          label={progress ? 'Stop' : 'Keep editing'}
+          label={progress ? 'Stop' : 'Cancel'}
           look="outline"
           disabled={progress?.placing}
           onPress={close}

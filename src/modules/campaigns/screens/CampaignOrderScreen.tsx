@@ -3,21 +3,27 @@ import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { formatAmount } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
+import { SPENDING_STATUSES } from '../../../../domain/orders/status';
 import { formatDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Button, Loaded, Page, Row } from '../../../common/ui';
+import { Button, Chips, Column, Loaded, optionsOf, Page, Row } from '../../../common/ui';
 import { StatusPill } from '../../orders/components/StatusPill';
 import { useOrder } from '../../orders/hooks/useOrders';
+import { RolloutProgress } from '../../rollout/components/RolloutProgress';
 import { FrozenGrid } from '../components/grid/FrozenGrid';
 import { NewCampaignDialog } from '../components/NewCampaignDialog';
 import { OrderStanding } from '../components/OrderStanding';
 import { useCampaign } from '../hooks/useCampaigns';
 
+const VIEWS = { rollout: 'Rollout', allocation: 'Allocation' };
+
 function SubmittedCampaign({ order }: { order: Order }): ReactElement {
   const screens = useScreens();
   const campaign = useCampaign(order.campaign?.id).data;
+  const [view, setView] = useState<keyof typeof VIEWS>('rollout');
   const [copying, setCopying] = useState(false);
+  const rollsOut = SPENDING_STATUSES.includes(order.status);
   return (
     <Page
       back
@@ -47,7 +53,16 @@ function SubmittedCampaign({ order }: { order: Order }): ReactElement {
       }
     >
       {campaign && <OrderStanding order={order} campaign={campaign} />}
-      <FrozenGrid order={order} />
+      {rollsOut && (
+        <Chips label="View" options={optionsOf(VIEWS)} value={view} onChange={setView} />
+      )}
+      <Column grow>
+        {rollsOut && view === 'rollout' ? (
+          <RolloutProgress order={order} />
+        ) : (
+          <FrozenGrid order={order} />
+        )}
+      </Column>
       {copying && campaign && (
         <NewCampaignDialog original={campaign} onClose={() => setCopying(false)} />
       )}

@@ -5,7 +5,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StoreRow } from '../../../../../domain/campaigns/allocate';
-import { useLayout } from '../../../../common/hooks/useLayout';
 import { Column, IconButton, NoMatches, Row, SearchBox, Txt } from '../../../../common/ui';
 import { space } from '../../../../theme';
 import { ExportButton } from '../../../spreadsheets/components/ExportButton';
@@ -14,6 +13,7 @@ import { GridHeadings, GridTotals } from './GridEdges';
 import { GridRow, type GridActions } from './GridRow';
 import {
   NARROWEST_COLUMN,
+  ROOM_FOR_VALUES,
   STORE_WIDTH,
   VALUE_WIDTH,
   WIDEST_COLUMN,
@@ -26,7 +26,7 @@ function useColumnWindow(
   columns: number,
   focus: number,
 ): [ColumnWindow, (first: number) => void] {
-  const showsValue = !useLayout().narrow;
+  const showsValue = gridWidth >= ROOM_FOR_VALUES;
   const room = gridWidth - 2 * space.sm - STORE_WIDTH - (showsValue ? VALUE_WIDTH : 0);
   const count = Math.max(Math.min(Math.floor(room / NARROWEST_COLUMN), columns), 1);
   const [turned, setTurned] = useState({ first: 0, focus });

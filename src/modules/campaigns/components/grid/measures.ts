@@ -1,3 +1,5 @@
+/** A narrower grid gives the column of money to another item. */
+export const ROOM_FOR_VALUES = 540;
 export const STORE_WIDTH = 150;
 export const VALUE_WIDTH = 92;
 export const NARROWEST_COLUMN = 76;
