@@ -34,6 +34,9 @@ const SEEN = [
   'deliveryProblems',
 ] as const;
 
+/** These feed all the others, so they are tried more often. */
+export const FORWARD_ACTIONS = ['submit', 'approve', 'produce', 'reportProblem'];
+
 /** A company as its people see it when they choose what to do next. */
 export async function lookAt(company: Company) {
   const seen = await Promise.all(SEEN.map(async path => [path, await company.all(path)]));

@@ -5,14 +5,12 @@ import { findDifferences } from '../../../functions/src/consistency/findDifferen
 import { gatewayDifferences } from '../../support/gatewayDifferences';
 import { definiteAnswer } from '../../support/inProcess';
 import { enterOpeningStock } from '../../support/ledgeredStock';
-import { decidersOf, lookAt, possibleActions } from '../../support/orderActions';
+import { decidersOf, FORWARD_ACTIONS, lookAt, possibleActions } from '../../support/orderActions';
 import { payingCompany } from '../payments/support';
 
 const FIRST_SEED = Number(process.env.PROPERTY_SEED ?? 1);
 const HISTORIES = 2;
 const MOST_STEPS = 200;
-/** These feed all the others, so they are tried more often. */
-const FORWARD = ['submit', 'approve', 'produce', 'reportProblem'];
 
 function canBeMoved(order, view) {
   if (order.status === 'pendingApproval') return decidersOf(order, view).length > 0;
@@ -53,7 +51,7 @@ async function liveThrough(seed: number) {
     const neverDone = names.filter(name => !done.includes(name));
     if (neverDone.length === 0 || step === MOST_STEPS) return neverDone;
     const untried = possible.filter(({ name }) => !done.includes(name));
-    const forward = possible.filter(({ name }) => FORWARD.includes(name));
+    const forward = possible.filter(({ name }) => FORWARD_ACTIONS.includes(name));
     const { name, make } = chance.pick(
       untried.length > 0 && chance.happens(0.6) ? untried : [...forward, chance.pick(possible)],
     );
