@@ -17,12 +17,16 @@ export function elementsOf({ pages }: Pick<TemplateDesign, 'pages'>): TemplateEl
 /** The fonts and swatches that a design names. */
 export function kitIdsOf(design: TemplateDesign): string[] {
   const ids = elementsOf(design).flatMap(element => [
+    element.type === 'logo' && LOGO_KIT_ID,
     element.type === 'text' && element.fontId,
     'swatchId' in element && element.swatchId,
     element.type === 'shape' && element.stroke?.swatchId,
   ]);
   return [...new Set(ids.filter(id => typeof id === 'string'))];
 }
+
+/** Stands for the logo among the ids of fonts and swatches. */
+export const LOGO_KIT_ID = 'logo';
 
 /** Takes from the kit only what the design uses. */
 export function artworkSourceOf(
