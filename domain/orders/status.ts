@@ -37,6 +37,7 @@ const MOVES = {
   cancel: { from: ['draft', 'pendingApproval', 'approved'], phrase: 'be cancelled' },
   produce: { from: ['approved'], phrase: 'go into production' },
   ship: { from: ['inProduction', 'shipped'], phrase: 'be shipped' },
+  closeRest: { from: ['shipped'], phrase: 'have its rest closed' },
   // Earlier than this an order is cancelled instead, which reverses all of it.
   credit: { from: ['inProduction', 'shipped', 'delivered'], phrase: 'be credited' },
 } satisfies Record<string, { from: OrderStatus[]; phrase: string }>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineContract, returns } from '../calls/contract';
-import { idField, nameField } from '../fields';
+import { idField, nameField, textField } from '../fields';
 import type { OrderOutcome } from '../orders/contracts';
 import { ADMINS } from '../users/user';
 
@@ -34,5 +34,34 @@ export const markDeliveredCall = defineContract({
   endpoint: 'markDelivered',
   roles: ADMINS,
   input: z.object({ shipmentId: idField }),
+  result: returns<OrderOutcome>(),
+});
+
+export const markAllDeliveredCall = defineContract({
+  name: 'markAllDelivered',
+  endpoint: 'markDelivered',
+  roles: ADMINS,
+  input: z.object({ orderId: idField }),
+  result: returns<OrderOutcome>(),
+});
+
+export const correctTrackingCall = defineContract({
+  name: 'correctTracking',
+  endpoint: 'actions',
+  roles: ADMINS,
+  input: z.object({ shipmentId: idField, carrier: nameField, trackingNumber: nameField }),
+  result: returns<OrderOutcome>(),
+});
+
+export const closeRestCall = defineContract({
+  name: 'closeRest',
+  endpoint: 'actions',
+  roles: ADMINS,
+  input: z.object({
+    orderId: idField,
+    /** Null closes the rest of every destination. */
+    locationId: idField.nullable(),
+    reason: textField.min(1, 'Say why the rest will not ship'),
+  }),
   result: returns<OrderOutcome>(),
 });

@@ -1,6 +1,7 @@
-import type { Destination, LineQuantities, Order } from '../orders/order';
+import type { Destination, LineQuantities, Order, Tracking } from '../orders/order';
+import type { OrderLine } from '../orders/orderLine';
 import type { Instant } from '../records';
-import { formatCount } from '../words';
+import { dotted, formatCount } from '../words';
 
 export interface Shipment {
   id: string;
@@ -12,6 +13,8 @@ export interface Shipment {
   locationName: string;
   carrier: string;
   trackingNumber: string;
+  /** Its carrier or number was changed after it was sent. */
+  corrected: boolean;
   quantities: LineQuantities;
   /** Sent free, beyond what was ordered. */
   replacement: boolean;
@@ -41,13 +44,22 @@ export function addQuantities(a: LineQuantities, b: LineQuantities): LineQuantit
   return Object.fromEntries(ids.map(id => [id, unitsOf(a, id) + unitsOf(b, id)]));
 }
 
+/** The lines that have units among these, each with that quantity. */
+export function linesWith({ lines }: Pick<Order, 'lines'>, quantities: LineQuantities): OrderLine[] {
+  return lines.map(line => ({ ...line, qty: unitsOf(quantities, line.id) })).filter(line => line.qty > 0);
+}
+
 /** "3 × Spring poster, 50 × Flyer". */
-export function describeContents(
-  { lines }: Pick<Order, 'lines'>,
-  quantities: LineQuantities,
-): string {
-  return lines
-    .filter(line => unitsOf(quantities, line.id) > 0)
-    .map(line => `${formatCount(unitsOf(quantities, line.id))} × ${line.itemName}`)
-    .join(', ');
+export function describeContents(order: Pick<Order, 'lines'>, quantities: LineQuantities): string {
+  return linesWith(order, quantities).map(line => `${formatCount(line.qty)} × ${line.itemName}`).join(', ');
+}
+
+export function trackingLabel({ carrier, trackingNumber }: Tracking): string {
+  return dotted(carrier, trackingNumber);
+}
+
+/** An order is delivered once nothing is left to ship and every shipment has arrived. */
+export function deliveredIfComplete(order: Order): Order {
+  const complete = order.status === 'shipped' && order.openDestinations === 0 && order.shipmentsInTransit === 0;
+  return complete ? { ...order, status: 'delivered' } : order;
 }

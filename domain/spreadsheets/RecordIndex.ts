@@ -2,7 +2,7 @@ import { fold } from '../records';
 import type { CellType } from './cellTypes';
 import { unreadable } from './numbers';
 
-const withoutZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
+export const withoutZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
 
 /** Finds records by what people call them in a spreadsheet. */
 export class RecordIndex<T extends { id: string }> {

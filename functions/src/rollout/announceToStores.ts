@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import type { Activity } from '../../../domain/activity/activity';
+import type { Shipment } from '../../../domain/shipments/shipment';
 import { readAll, rowsOf, unlessDoneBefore } from '../common/documents';
 import type { JobKind } from '../common/feature';
 import { transact, type OrgContext } from '../common/work';
@@ -40,30 +41,20 @@ export async function followCampaign(context: OrgContext, activity: Activity): P
   await unlessDoneBefore(transact(context, null, work => startJob(work, sharesJob, job)));
 }
 
-/** Each shipment of a dispatch is announced to the staff of its own store. */
-export async function emailStores(
-  context: OrgContext,
-  { refId, subject }: Activity,
-): Promise<void> {
-  const { org } = context;
-  const shipments = rowsOf(await org.shipments.where('dispatchId', '==', refId).get());
+/** Each shipment is announced to the staff of its own store. */
+export async function emailStaff(context: OrgContext, shipments: Shipment[], activity: Activity): Promise<void> {
   for (const some of chunk(shipments, STORES_PER_QUERY)) {
-    const staff = rowsOf(
-      await org.users
-        .where(
-          'locationId',
-          'in',
-          some.map(shipment => shipment.locationId),
-        )
-        .get(),
-    );
+    const stores = some.map(shipment => shipment.locationId);
+    const staff = rowsOf(await context.org.users.where('locationId', 'in', stores).get());
     for (const { id, locationId } of some) {
+      const email = { refId: id, about: activity.subject.name, occasion: `${activity.id}-${id}` };
       const readers = staff.filter(user => user.locationId === locationId);
-      await emailOnce(
-        context,
-        { type: 'shipped', refId: id, about: subject.name, occasion: id },
-        readers,
-      );
+      await emailOnce(context, { ...email, type: 'shipped' }, readers);
     }
   }
+}
+
+export async function emailStores(context: OrgContext, activity: Activity): Promise<void> {
+  const dispatched = context.org.shipments.where('dispatchId', '==', activity.refId);
+  await emailStaff(context, rowsOf(await dispatched.get()), activity);
 }

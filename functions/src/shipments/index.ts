@@ -1,12 +1,18 @@
 import {
   addShipmentCall,
+  closeRestCall,
+  correctTrackingCall,
+  markAllDeliveredCall,
   markDeliveredCall,
   startProductionCall,
 } from '../../../domain/shipments/contracts';
 import { serve, type Feature } from '../common/feature';
 import { emailOrdererOn } from '../orders/orderEmails';
 import { addShipment } from './addShipment';
-import { markDelivered } from './markDelivered';
+import { announceCorrection } from './announceCorrection';
+import { closeRest, closingSweep } from './closeRest';
+import { correctTracking } from './correctTracking';
+import { arrivalSweep, markAllDelivered, markDelivered } from './markDelivered';
 import { shippedEmail } from './shippedEmail';
 import { startProduction } from './startProduction';
 
@@ -15,7 +21,11 @@ export const shipments: Feature = {
     serve(startProductionCall, startProduction),
     serve(addShipmentCall, addShipment),
     serve(markDeliveredCall, markDelivered),
+ serve(markAllDeliveredCall, markAllDelivered),
+ serve(correctTrackingCall, correctTracking),
+ serve(closeRestCall, closeRest),
   ],
-  reactions: [emailOrdererOn('order.shipped', 'shipped')],
+  reactions: [emailOrdererOn('order.shipped', 'shipped'), announceCorrection],
+ jobs: [closingSweep.job, arrivalSweep.job],
   emails: { shipped: shippedEmail },
 };

@@ -7,10 +7,12 @@ import { requireMove } from '../../../domain/orders/status';
 import {
   addQuantities,
   leftToShip,
+  linesWith,
+  trackingLabel,
   unitsOf,
   type Shipment,
 } from '../../../domain/shipments/shipment';
-import { countOf, dotted, formatCount } from '../../../domain/words';
+import { countOf, formatCount } from '../../../domain/words';
 import type { Work } from '../common/work';
 import { recordOnOrder, writeOrder } from '../orders/orderStore';
 import { changeStockOfLines, type Items } from '../stock/orderStock';
@@ -25,7 +27,7 @@ export interface Parcel extends Tracking {
   quantities: LineQuantities | null;
 }
 
-export function quantitiesToShip(
+function quantitiesToShip(
   destination: Destination,
   asked: LineQuantities | null,
 ): LineQuantities {
@@ -58,6 +60,7 @@ export function createShipment(
     departmentName: order.departmentName,
     locationId: destination.id,
     locationName: locationLabel(destination.address),
+    corrected: false,
     shippedAt: work.now,
     deliveredAt: null,
   };
@@ -76,7 +79,7 @@ export function sendParcels(
   before: Order,
   parcels: Parcel[],
   items: Items,
-): { order: Order; shipments: Shipment[] } {
+): { order: Order; shipments: Shipment[]; items: Items } {
   requireMove(before, 'ship');
   const dispatchId = work.org.shipments.doc().id;
   let completed = 0;
@@ -93,21 +96,20 @@ export function sendParcels(
     });
   });
   const last = shipments.at(-1);
-  if (!last) return { order: before, shipments };
+  if (!last) return { order: before, shipments, items };
 
   if (before.campaign) {
     const title = `Shipped to ${countOf(shipments.length, 'store')}`;
     recordOnOrder(work, before, { type: STORES_SHIPPED, title, refId: dispatchId });
   } else {
     const title = completed > 0 ? 'Shipped' : 'Partly shipped';
-    const detail = dotted(last.carrier, last.trackingNumber);
+    const detail = trackingLabel(last);
     recordOnOrder(work, before, { type: 'order.shipped', title, detail, refId: last.id });
   }
   const units = shipments.map(shipment => shipment.quantities).reduce(addQuantities);
-  const fromStock = before.lines
-    .map(line => ({ ...line, qty: unitsOf(units, line.id) }))
-    .filter(line => line.reserved && line.qty > 0);
-  changeStockOfLines(work, items, fromStock, { kind: 'ship', reason: 'Shipped', order: before });
+  const fromStock = linesWith(before, units).filter(line => line.reserved);
+  const change = { kind: 'ship', reason: 'Shipped', order: before } as const;
+  const itemsAfter = changeStockOfLines(work, items, fromStock, change);
 
   const order: Order = {
     ...before,
@@ -117,5 +119,5 @@ export function sendParcels(
     latestTracking: { carrier: last.carrier, trackingNumber: last.trackingNumber },
   };
   writeOrder(work, before, order);
-  return { order, shipments };
+  return { order, shipments, items: itemsAfter };
 }

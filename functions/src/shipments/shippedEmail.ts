@@ -1,4 +1,5 @@
-import { unitsOf } from '../../../domain/shipments/shipment';
+import { trackingPageOf } from '../../../domain/shipments/carriers';
+import { linesWith } from '../../../domain/shipments/shipment';
 import { formatCount } from '../../../domain/words';
 import { found } from '../common/documents';
 import type { EmailWriter } from '../common/feature';
@@ -7,12 +8,10 @@ import { getOrder, orderLink } from '../orders/orderEmails';
 export const shippedEmail: EmailWriter = async (context, { refId }) => {
   const shipment = found(await context.org.shipments.doc(refId).get(), 'shipment');
   const order = await getOrder(context, shipment.orderId);
-  const contents = order.lines.flatMap((line): [string, string][] => {
-    const qty = unitsOf(shipment.quantities, line.id);
-    return qty > 0 ? [[line.itemName, formatCount(qty)]] : [];
-  });
+  const contents = linesWith(order, shipment.quantities).map((line): [string, string] => [line.itemName, formatCount(line.qty)]);
+  const news = shipment.corrected ? 'has shipped: corrected tracking' : 'has shipped';
   return {
-    subject: `${order.campaign?.name ?? `Order ${order.number}`} has shipped`,
+    subject: `${order.campaign?.name ?? `Order ${order.number}`} ${news}`,
     paragraphs: [
       `A ${shipment.replacement ? 'replacement' : 'shipment'} is on its way to ${shipment.locationName}.`,
     ],
@@ -23,6 +22,7 @@ export const shippedEmail: EmailWriter = async (context, { refId }) => {
       ],
       contents,
     ],
+    outsideLink: trackingPageOf(shipment) ?? undefined,
     // A store's staff cannot read a campaign's order. Their share of it is on Home.
     link: order.campaign ? { label: 'See what is coming', path: '' } : orderLink(order),
   };

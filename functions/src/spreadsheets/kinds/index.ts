@@ -1,4 +1,5 @@
 import { Refusal } from '../../../../domain/calls/refusal';
+import { trackingKind } from '../../fulfilment/tracking/trackingKind';
 import type { ImportKind } from '../importing/importKind';
 import { departmentsKind } from './departments';
 import { itemsKind } from './items';
@@ -6,7 +7,7 @@ import { locationsKind } from './locations';
 import { usersKind } from './users';
 
 /** In the order that a new company imports them. */
-export const IMPORT_KINDS: ImportKind[] = [departmentsKind, locationsKind, usersKind, itemsKind];
+export const IMPORT_KINDS: ImportKind[] = [departmentsKind, locationsKind, usersKind, itemsKind, trackingKind];
 
 export function kindNamed(name: string): ImportKind {
   const kind = IMPORT_KINDS.find(each => each.name === name);
