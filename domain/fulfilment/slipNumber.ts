@@ -7,13 +7,16 @@ export interface SlipNumber {
 }
 
 /** "1042", or for a campaign's store "1042-S17". Without the S, spreadsheets would see a date. */
-export function slipNumberOf({ number, campaign }: Pick<Order, 'number' | 'campaign'>, index: number): string {
+export function slipNumberOf(
+  { number, campaign }: Pick<Order, 'number' | 'campaign'>,
+  index: number,
+): string {
   return campaign ? `${number}-S${index + 1}` : number;
 }
 
 /** Reads what is scanned, typed or found in a carrier's reference field. */
 export function readSlipNumber(text: string): SlipNumber | null {
-  const written = /^(?:order\s*)?#?\s*(\d{1,15})(?:\W?s(\d{1,6}))?$/i;
+  const written = /^(?:order\s*)?#?\s*(\d{1,9})(?:\W?s(\d{1,6}))?$/i;
   const [, orderNumber, position] = written.exec(text.normalize('NFKC').trim()) ?? [];
   return orderNumber ? { orderNumber, position: position ? Number(position) : null } : null;
 }

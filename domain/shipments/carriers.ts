@@ -18,7 +18,11 @@ const CARRIERS: Carrier[] = [
     page: 'https://www.ups.com/track?tracknum=',
     ownNumbers: /^1Z[A-Z\d]{16}$/,
   },
-  { name: 'FedEx', written: /^(fed ?ex|federal express)\b/, page: 'https://www.fedex.com/fedextrack/?trknbr=' },
+  {
+    name: 'FedEx',
+    written: /^(fed ?ex|federal express)\b/,
+    page: 'https://www.fedex.com/fedextrack/?trknbr=',
+  },
   {
     name: 'USPS',
     written: /^(usps|(us|united states) postal)\b/,
@@ -70,5 +74,6 @@ export function trackingPageOf(tracking: Tracking): { label: string; url: string
 /** A carrier's own spreadsheet seldom names it, but a service or a number's shape may. */
 export function inferCarrier(trackingNumber: string, service: string): string | undefined {
   const number = plainTrackingNumber(trackingNumber);
-  return (carrierCalled(service) ?? CARRIERS.find(({ ownNumbers }) => ownNumbers?.test(number)))?.name;
+  return (carrierCalled(service) ?? CARRIERS.find(({ ownNumbers }) => ownNumbers?.test(number)))
+    ?.name;
 }

@@ -45,13 +45,22 @@ export function addQuantities(a: LineQuantities, b: LineQuantities): LineQuantit
 }
 
 /** The lines that have units among these, each with that quantity. */
-export function linesWith({ lines }: Pick<Order, 'lines'>, quantities: LineQuantities): OrderLine[] {
-  return lines.map(line => ({ ...line, qty: unitsOf(quantities, line.id) })).filter(line => line.qty > 0);
+export function linesWith(
+  { lines }: Pick<Order, 'lines'>,
+  quantities: LineQuantities,
+): OrderLine[] {
+  return lines
+    .map(line => ({ ...line, qty: unitsOf(quantities, line.id) }))
+    .filter(line => line.qty > 0);
 }
 
 /** "3 × Spring poster, 50 × Flyer". */
+export function describeLines(lines: OrderLine[]): string {
+  return lines.map(line => `${formatCount(line.qty)} × ${line.itemName}`).join(', ');
+}
+
 export function describeContents(order: Pick<Order, 'lines'>, quantities: LineQuantities): string {
-  return linesWith(order, quantities).map(line => `${formatCount(line.qty)} × ${line.itemName}`).join(', ');
+  return describeLines(linesWith(order, quantities));
 }
 
 export function trackingLabel({ carrier, trackingNumber }: Tracking): string {
@@ -60,6 +69,7 @@ export function trackingLabel({ carrier, trackingNumber }: Tracking): string {
 
 /** An order is delivered once nothing is left to ship and every shipment has arrived. */
 export function deliveredIfComplete(order: Order): Order {
-  const complete = order.status === 'shipped' && order.openDestinations === 0 && order.shipmentsInTransit === 0;
+  const complete =
+    order.status === 'shipped' && order.openDestinations === 0 && order.shipmentsInTransit === 0;
   return complete ? { ...order, status: 'delivered' } : order;
 }

@@ -12,11 +12,22 @@ import { readOpenSlips, requireOpenOrders } from './openWork';
 export const addressList: Handler<typeof addressListCall> = async (call, { orderIds, format }) => {
   const orders = await requireOpenOrders(call, orderIds);
   if (sumBy(orders, order => order.locationIds.length) > LIMITS.importRows) {
-    throw new Refusal('overLimit', `A list holds at most ${formatCount(LIMITS.importRows)} addresses`);
+    throw new Refusal(
+      'overLimit',
+      `A list holds at most ${formatCount(LIMITS.importRows)} addresses`,
+    );
   }
   const slips = await readOpenSlips(call, orders);
   const lines = range(max(slips.map(slip => slip.destination.address.addressLines.length)) ?? 0);
-  const headings = ['Slip number', 'Store code', 'Name', 'Attention', ...lines.map(at => `Address ${at + 1}`), 'Carrier', 'Tracking number'];
+  const headings = [
+    'Slip number',
+    'Store code',
+    'Name',
+    'Attention',
+    ...lines.map(at => `Address ${at + 1}`),
+    'Carrier',
+    'Tracking number',
+  ];
   const rows = slips.map(({ number, order, destination: { address } }) => [
     number,
     address.storeCode,

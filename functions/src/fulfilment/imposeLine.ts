@@ -7,10 +7,16 @@ import { getOrder } from '../orders/orderEmails';
 import { personalisedLineOf } from '../personalisation/frozenArtwork';
 import { startPrintJob } from '../personalisation/printJob';
 
-export const imposeLine: Handler<typeof imposeLineCall> = async (call, { orderId, lineId, sheet }) => {
+export const imposeLine: Handler<typeof imposeLineCall> = async (
+  call,
+  { orderId, lineId, sheet },
+) => {
   const { order, line } = personalisedLineOf(await getOrder(call, orderId), lineId);
   if (!SPENDING_STATUSES.includes(order.status)) {
-    throw new Refusal('wrongState', `Order ${order.number} is not approved, so it has no print files`);
+    throw new Refusal(
+      'wrongState',
+      `Order ${order.number} is not approved, so it has no print files`,
+    );
   }
   if (piecesPerSheet(line.artwork.piece, sheet) === 0) {
     throw invalidField('sheet', `${line.itemName} is too large for ${sheet}`);

@@ -1,4 +1,9 @@
-import { addressListCall, imposeLineCall, oneSlipCall, startPaperworkCall } from '../../../domain/fulfilment/contracts';
+import {
+  addressListCall,
+  imposeLineCall,
+  oneSlipCall,
+  startPaperworkCall,
+} from '../../../domain/fulfilment/contracts';
 import { onDemand, serve, type Feature } from '../common/feature';
 import { addressList } from './addressList';
 import { imposeLine } from './imposeLine';
@@ -7,7 +12,10 @@ import { paperworkJob, startPaperwork } from './paperworkJob';
 export const fulfilment: Feature = {
   useCases: [
     serve(startPaperworkCall, startPaperwork),
-    serve(oneSlipCall, onDemand(async () => (await import('./oneSlip')).oneSlip)),
+    serve(
+      oneSlipCall,
+      onDemand(async () => (await import('./oneSlip')).oneSlip),
+    ),
     serve(addressListCall, addressList),
     serve(imposeLineCall, imposeLine),
   ],

@@ -10,12 +10,20 @@ import { nothingToShip, readOpenSlips } from './openWork';
 import { packingSlip } from './papers/packingSlip';
 import { storePapers } from './papers/storePapers';
 
-async function slipOfShipment({ org }: Call, order: Order, index: number, shipmentId: string): Promise<BusinessDocument> {
+async function slipOfShipment(
+  { org }: Call,
+  order: Order,
+  index: number,
+  shipmentId: string,
+): Promise<BusinessDocument> {
   const shipment = found(await org.shipments.doc(shipmentId).get(), 'shipment');
   if (shipment.orderId !== order.id || shipment.locationId !== order.locationIds[index]) {
     throw new Refusal('notFound', `Order ${order.number} has no such shipment`);
   }
-  const destination = found(await org.destinationsOf(order.id).doc(shipment.locationId).get(), 'destination');
+  const destination = found(
+    await org.destinationsOf(order.id).doc(shipment.locationId).get(),
+    'destination',
+  );
   return packingSlip({ number: slipNumberOf(order, index), order, destination }, shipment);
 }
 
@@ -25,9 +33,14 @@ async function slipOfRest(call: Call, order: Order, index: number): Promise<Busi
   return packingSlip(slip);
 }
 
-export const oneSlip: Handler<typeof oneSlipCall> = async (call, { orderId, locationId, shipmentId }) => {
+export const oneSlip: Handler<typeof oneSlipCall> = async (
+  call,
+  { orderId, locationId, shipmentId },
+) => {
   const order = await getOrder(call, orderId);
   const index = order.locationIds.indexOf(locationId);
-  const slip = await (shipmentId ? slipOfShipment(call, order, index, shipmentId) : slipOfRest(call, order, index));
+  const slip = await (shipmentId
+    ? slipOfShipment(call, order, index, shipmentId)
+    : slipOfRest(call, order, index));
   return storePapers(call, `Packing slip ${slip.reference}`, [slip]);
 };

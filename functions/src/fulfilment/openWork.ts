@@ -16,7 +16,10 @@ export interface Slip {
 }
 
 export function readOrders({ db, org }: OrgContext, orderIds: string[]): Promise<Order[]> {
-  return readAll(db, uniq(orderIds).map(id => org.orders.doc(id)));
+  return readAll(
+    db,
+    uniq(orderIds).map(id => org.orders.doc(id)),
+  );
 }
 
 export function nothingToShip(): Refusal {
@@ -48,7 +51,9 @@ export async function readOpenSlips(
     .flatMap(order => order.locationIds.map((id, index) => ({ order, id, index })))
     .slice(start, end);
   const refs = wanted.map(({ order, id }) => org.destinationsOf(order.id).doc(id));
-  const destinations = new Map((await readAll(db, refs)).map(each => [`${each.orderId}/${each.id}`, each]));
+  const destinations = new Map(
+    (await readAll(db, refs)).map(each => [`${each.orderId}/${each.id}`, each]),
+  );
   return wanted.flatMap(({ order, id, index }) => {
     const destination = destinations.get(`${order.id}/${id}`);
     if (!destination || !hasMoreToShip(order) || isEmpty(leftToShip(destination))) return [];

@@ -1,5 +1,9 @@
 import sumBy from 'lodash/sumBy';
-import { PAPER_NAMES, type Paperwork, type startPaperworkCall } from '../../../domain/fulfilment/contracts';
+import {
+  PAPER_NAMES,
+  type Paperwork,
+  type startPaperworkCall,
+} from '../../../domain/fulfilment/contracts';
 import { countOf } from '../../../domain/words';
 import { onDemand, type Handler, type JobKind } from '../common/feature';
 import { startJob } from '../jobs/queue';
@@ -11,9 +15,13 @@ export const paperworkJob: JobKind<Paperwork> = {
   step: onDemand(async () => (await import('./printNextFile')).printNextFile),
 };
 
-export const startPaperwork: Handler<typeof startPaperworkCall> = async (call, { paper, orderIds }) => {
+export const startPaperwork: Handler<typeof startPaperworkCall> = async (
+  call,
+  { paper, orderIds },
+) => {
   const orders = await requireOpenOrders(call, orderIds);
-  const subject = orders.length === 1 ? `order ${orders[0]?.number}` : countOf(orders.length, 'order');
+  const subject =
+    orders.length === 1 ? `order ${orders[0]?.number}` : countOf(orders.length, 'order');
   return call.commit(work => {
     const { id } = work.org.jobs.doc();
     startJob<Paperwork>(work, paperworkJob, {

@@ -12,9 +12,16 @@ import { pickList } from './papers/pickList';
 import { storePapers } from './papers/storePapers';
 
 /** `start` and `end` count destinations for packing slips, and orders otherwise. */
-type Compose = (context: OrgContext, orderIds: string[], start: number, end: number) => Promise<BusinessDocument[]>;
+type Compose = (
+  context: OrgContext,
+  orderIds: string[],
+  start: number,
+  end: number,
+) => Promise<BusinessDocument[]>;
 
-function fromOpenOrders(compose: (context: OrgContext, orders: Order[]) => Promise<BusinessDocument[]>): Compose {
+function fromOpenOrders(
+  compose: (context: OrgContext, orders: Order[]) => Promise<BusinessDocument[]>,
+): Compose {
   return async (context, orderIds, start, end) => {
     const orders = (await readOrders(context, orderIds.slice(start, end))).filter(hasMoreToShip);
     return orders.length > 0 ? compose(context, orders) : [];

@@ -42,7 +42,11 @@ export async function followCampaign(context: OrgContext, activity: Activity): P
 }
 
 /** Each shipment is announced to the staff of its own store. */
-export async function emailStaff(context: OrgContext, shipments: Shipment[], activity: Activity): Promise<void> {
+export async function emailStaff(
+  context: OrgContext,
+  shipments: Shipment[],
+  activity: Activity,
+): Promise<void> {
   for (const some of chunk(shipments, STORES_PER_QUERY)) {
     const stores = some.map(shipment => shipment.locationId);
     const staff = rowsOf(await context.org.users.where('locationId', 'in', stores).get());

@@ -6,7 +6,14 @@ import { locationLabel } from '../../../domain/locations/location';
 import type { Destination, LineQuantities, Order } from '../../../domain/orders/order';
 import { requireMove } from '../../../domain/orders/status';
 import type { closeRestCall } from '../../../domain/shipments/contracts';
-import { addQuantities, deliveredIfComplete, describeContents, leftToShip, linesWith, unitsOf } from '../../../domain/shipments/shipment';
+import {
+  addQuantities,
+  deliveredIfComplete,
+  describeContents,
+  leftToShip,
+  linesWith,
+  unitsOf,
+} from '../../../domain/shipments/shipment';
 import { countOf, dotted } from '../../../domain/words';
 import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
@@ -22,11 +29,18 @@ const isOpen = (destination: Destination): boolean => !isEmpty(leftToShip(destin
 /** Credits for problems may have used up some of what can be given back. */
 function creditable(destination: Destination): LineQuantities {
   const { quantities, creditedUnits } = destination;
-  const units = mapValues(leftToShip(destination), (left, id) => Math.min(left, unitsOf(quantities, id) - unitsOf(creditedUnits, id)));
+  const units = mapValues(leftToShip(destination), (left, id) =>
+    Math.min(left, unitsOf(quantities, id) - unitsOf(creditedUnits, id)),
+  );
   return pickBy(units, qty => qty > 0);
 }
 
-async function closeDestinations(work: Work, before: Order, destinations: Destination[], reason: string): Promise<Order> {
+async function closeDestinations(
+  work: Work,
+  before: Order,
+  destinations: Destination[],
+  reason: string,
+): Promise<Order> {
   const open = destinations.filter(isOpen);
   const [first] = open;
   if (!first) return before;
@@ -37,7 +51,11 @@ async function closeDestinations(work: Work, before: Order, destinations: Destin
   const stores = open.length === 1 ? locationLabel(first.address) : countOf(open.length, 'store');
   const detail = dotted(before.campaign && stores, describeContents(before, units), reason);
   recordOnOrder(work, before, { type: 'order.restClosed', title: 'Rest closed', detail });
-  changeStockOfLines(work, items, reserved, { kind: 'release', reason: 'Rest closed', order: before });
+  changeStockOfLines(work, items, reserved, {
+    kind: 'release',
+    reason: 'Rest closed',
+    order: before,
+  });
 
   const shares = open
     .map(destination => ({ destination, quantities: creditable(destination) }))
@@ -49,21 +67,35 @@ async function closeDestinations(work: Work, before: Order, destinations: Destin
     writeDestination(work, before, { ...(credited.get(was.id) ?? was), closed });
   }
 
-  const order = deliveredIfComplete({ ...credit.order, openDestinations: before.openDestinations - open.length });
-  if (order.status === 'delivered') recordOnOrder(work, order, { type: 'order.shipmentArrived', title: 'Delivered' });
+  const order = deliveredIfComplete({
+    ...credit.order,
+    openDestinations: before.openDestinations - open.length,
+  });
+  if (order.status === 'delivered')
+    recordOnOrder(work, order, { type: 'order.shipmentArrived', title: 'Delivered' });
   writeOrder(work, credit.order, order);
   return order;
 }
 
-export const closingSweep = defineSweep({ name: 'closeRest', title: 'Closing the rest of' }, closeDestinations);
+export const closingSweep = defineSweep(
+  { name: 'closeRest', title: 'Closing the rest of' },
+  closeDestinations,
+);
 
 export const closeRest: Handler<typeof closeRestCall> = (call, { orderId, locationId, reason }) =>
   call.commit(async work => {
     const order = await readOrder(work, orderId);
     requireMove(order, 'closeRest');
-    const only = locationId === null ? null : found(await work.tx.get(work.org.destinationsOf(orderId).doc(locationId)), 'destination');
+    const only =
+      locationId === null
+        ? null
+        : found(await work.tx.get(work.org.destinationsOf(orderId).doc(locationId)), 'destination');
     if (only ? !isOpen(only) : order.openDestinations === 0) {
       throw new Refusal('wrongState', 'Nothing is left to close');
     }
-    return outcomeOf(await (only ? closeDestinations(work, order, [only], reason) : closingSweep.start(work, order, call.user, reason)));
+    return outcomeOf(
+      await (only
+        ? closeDestinations(work, order, [only], reason)
+        : closingSweep.start(work, order, call.user, reason)),
+    );
   });

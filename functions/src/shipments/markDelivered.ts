@@ -3,7 +3,11 @@ import { Refusal } from '../../../domain/calls/refusal';
 import type { OrderOutcome } from '../../../domain/orders/contracts';
 import type { Destination, Order } from '../../../domain/orders/order';
 import type { markAllDeliveredCall, markDeliveredCall } from '../../../domain/shipments/contracts';
-import { deliveredIfComplete, trackingLabel, type Shipment } from '../../../domain/shipments/shipment';
+import {
+  deliveredIfComplete,
+  trackingLabel,
+  type Shipment,
+} from '../../../domain/shipments/shipment';
 import { countOf } from '../../../domain/words';
 import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
@@ -30,17 +34,29 @@ export async function readDelivery(work: Work, shipmentId: string): Promise<Deli
 }
 
 /** Without a `shipmentId`, everything on its way to the destinations arrives. */
-function arrive(work: Work, before: Order, destinations: Destination[], shipmentId: string | null): Order {
+function arrive(
+  work: Work,
+  before: Order,
+  destinations: Destination[],
+  shipmentId: string | null,
+): Order {
   const arrivals = destinations.flatMap(destination => {
-    const [arrived, inTransit] = partition(destination.inTransit, ({ id }) => shipmentId === null || id === shipmentId);
+    const [arrived, inTransit] = partition(
+      destination.inTransit,
+      ({ id }) => shipmentId === null || id === shipmentId,
+    );
     if (arrived.length > 0) writeDestination(work, before, { ...destination, inTransit });
     return arrived.map(parcel => ({ ...parcel, destination }));
   });
   const [first] = arrivals;
   if (!first) return before;
-  for (const { id } of arrivals) work.tx.update(work.org.shipments.doc(id), { deliveredAt: work.now });
+  for (const { id } of arrivals)
+    work.tx.update(work.org.shipments.doc(id), { deliveredAt: work.now });
 
-  const order = deliveredIfComplete({ ...before, shipmentsInTransit: before.shipmentsInTransit - arrivals.length });
+  const order = deliveredIfComplete({
+    ...before,
+    shipmentsInTransit: before.shipmentsInTransit - arrivals.length,
+  });
   const completes = order.status !== before.status;
   const alone = arrivals.length === 1;
   const arrival = {
@@ -55,7 +71,10 @@ function arrive(work: Work, before: Order, destinations: Destination[], shipment
   return order;
 }
 
-export function recordArrival(work: Work, { shipment, order, destination }: Delivery): OrderOutcome {
+export function recordArrival(
+  work: Work,
+  { shipment, order, destination }: Delivery,
+): OrderOutcome {
   if (shipment.deliveredAt !== null) {
     throw new Refusal('wrongState', 'This shipment is already marked delivered');
   }
@@ -65,7 +84,10 @@ export function recordArrival(work: Work, { shipment, order, destination }: Deli
 export const markDelivered: Handler<typeof markDeliveredCall> = (call, { shipmentId }) =>
   call.commit(async work => recordArrival(work, await readDelivery(work, shipmentId)));
 
-export const arrivalSweep = defineSweep({ name: 'markAllDelivered', title: 'Recording the delivery of' }, arrive);
+export const arrivalSweep = defineSweep(
+  { name: 'markAllDelivered', title: 'Recording the delivery of' },
+  arrive,
+);
 
 export const markAllDelivered: Handler<typeof markAllDeliveredCall> = (call, { orderId }) =>
   call.commit(async work => {

@@ -27,10 +27,7 @@ export interface Parcel extends Tracking {
   quantities: LineQuantities | null;
 }
 
-function quantitiesToShip(
-  destination: Destination,
-  asked: LineQuantities | null,
-): LineQuantities {
+function quantitiesToShip(destination: Destination, asked: LineQuantities | null): LineQuantities {
   const left = leftToShip(destination);
   if (isEmpty(left)) throw new Refusal('wrongState', 'Everything has been shipped already');
   const quantities = pickBy(asked ?? left, qty => qty > 0);

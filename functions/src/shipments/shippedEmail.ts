@@ -8,7 +8,10 @@ import { getOrder, orderLink } from '../orders/orderEmails';
 export const shippedEmail: EmailWriter = async (context, { refId }) => {
   const shipment = found(await context.org.shipments.doc(refId).get(), 'shipment');
   const order = await getOrder(context, shipment.orderId);
-  const contents = linesWith(order, shipment.quantities).map((line): [string, string] => [line.itemName, formatCount(line.qty)]);
+  const contents = linesWith(order, shipment.quantities).map((line): [string, string] => [
+    line.itemName,
+    formatCount(line.qty),
+  ]);
   const news = shipment.corrected ? 'has shipped: corrected tracking' : 'has shipped';
   return {
     subject: `${order.campaign?.name ?? `Order ${order.number}`} ${news}`,

@@ -22,7 +22,12 @@ interface Sweep<Input> {
 /** One action on all of an order's destinations. `act` must pass over those that it has done. */
 export function defineSweep<Input>(
   { name, title }: { name: string; title: string },
-  act: (work: Work, order: Order, destinations: Destination[], input: Input) => Promise<Order> | Order,
+  act: (
+    work: Work,
+    order: Order,
+    destinations: Destination[],
+    input: Input,
+  ) => Promise<Order> | Order,
 ): Sweep<Input> {
   async function actFrom(start: number, work: Work, order: Order, input: Input): Promise<Order> {
     const ids = order.locationIds.slice(start, start + DESTINATIONS_PER_STEP);
@@ -35,7 +40,9 @@ export function defineSweep<Input>(
     lane: 'light',
     async step(context, { state, progress }) {
       const start = DESTINATIONS_PER_STEP + progress.done;
-      await transact(context, state.actor, async work => actFrom(start, work, await readOrder(work, state.orderId), state.input));
+      await transact(context, state.actor, async work =>
+        actFrom(start, work, await readOrder(work, state.orderId), state.input),
+      );
       const done = Math.min(progress.done + DESTINATIONS_PER_STEP, progress.total);
       return { state, progress: { ...progress, done }, finished: done === progress.total };
     },
@@ -48,7 +55,12 @@ export function defineSweep<Input>(
       const total = order.locationIds.length - DESTINATIONS_PER_STEP;
       if (total > 0) {
         const state = { orderId: order.id, actor: { id, displayName }, input };
-        startJob(work, job, { id: work.org.jobs.doc().id, title: `${title} order ${order.number}`, state, total });
+        startJob(work, job, {
+          id: work.org.jobs.doc().id,
+          title: `${title} order ${order.number}`,
+          state,
+          total,
+        });
       }
       return order;
     },

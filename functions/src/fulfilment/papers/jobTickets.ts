@@ -36,19 +36,36 @@ async function proofBlocks(context: OrgContext, { order, line }: OrderedLine): P
 async function jobTicket(context: OrgContext, order: Order): Promise<BusinessDocument> {
   const lines = await linesLeft(context, order);
   const blocks: Block[] = [
-    { kind: 'panels', panels: [orderPanel(order), { label: 'Ship to', lines: [order.locationName] }] },
+    {
+      kind: 'panels',
+      panels: [orderPanel(order), { label: 'Ship to', lines: [order.locationName] }],
+    },
     ...noteBlocks(order),
     {
       kind: 'table',
-      columns: [TICK_COLUMN, { heading: 'Item', share: 7 }, { heading: 'Work', share: 2.5 }, figureColumn('Quantity')],
-      rows: lines.map(line => [TICK, { text: line.itemName, detail: line.sku }, workFor(line), formatCount(line.qty)]),
+      columns: [
+        TICK_COLUMN,
+        { heading: 'Item', share: 7 },
+        { heading: 'Work', share: 2.5 },
+        figureColumn('Quantity'),
+      ],
+      rows: lines.map(line => [
+        TICK,
+        { text: line.itemName, detail: line.sku },
+        workFor(line),
+        formatCount(line.qty),
+      ]),
     },
   ];
-  for (const line of lines.filter(isPersonalised)) blocks.push(...(await proofBlocks(context, { order, line })));
+  for (const line of lines.filter(isPersonalised))
+    blocks.push(...(await proofBlocks(context, { order, line })));
   return { title: 'Job ticket', reference: order.number, barcode: order.number, blocks };
 }
 
-export async function jobTickets(context: OrgContext, orders: Order[]): Promise<BusinessDocument[]> {
+export async function jobTickets(
+  context: OrgContext,
+  orders: Order[],
+): Promise<BusinessDocument[]> {
   const tickets: BusinessDocument[] = [];
   // In turn, so that only one line's rows are in memory.
   for (const order of orders) tickets.push(await jobTicket(context, order));

@@ -1,7 +1,12 @@
 import isEmpty from 'lodash/isEmpty';
 import { locationLabel } from '../../../../domain/locations/location';
 import type { Destination, LineQuantities } from '../../../../domain/orders/order';
-import { leftToShip, linesWith, unitsOf, type Shipment } from '../../../../domain/shipments/shipment';
+import {
+  leftToShip,
+  linesWith,
+  unitsOf,
+  type Shipment,
+} from '../../../../domain/shipments/shipment';
 import { dotted, formatCount } from '../../../../domain/words';
 import type { BusinessDocument } from '../../pdf/documents/types';
 import type { Slip } from '../openWork';
@@ -20,13 +25,23 @@ function figuresOf(destination: Destination, shipment?: Shipment): [string, Line
 }
 
 /** Without a shipment, it lists all that the destination is still owed. It shows no prices. */
-export function packingSlip({ number, order, destination }: Slip, shipment?: Shipment): BusinessDocument {
+export function packingSlip(
+  { number, order, destination }: Slip,
+  shipment?: Shipment,
+): BusinessDocument {
   const { address } = destination;
   const figures = figuresOf(destination, shipment);
   const listed = shipment?.replacement ? shipment.quantities : destination.quantities;
-  const shipTo = [order.campaign ? '' : order.userName, locationLabel(address), ...address.addressLines];
+  const shipTo = [
+    order.campaign ? '' : order.userName,
+    locationLabel(address),
+    ...address.addressLines,
+  ];
   const facts = orderPanel(order);
-  if (shipment) facts.lines.push(dotted(shipment.replacement && 'Replacement', shipment.carrier, shipment.trackingNumber));
+  if (shipment)
+    facts.lines.push(
+      dotted(shipment.replacement && 'Replacement', shipment.carrier, shipment.trackingNumber),
+    );
 
   return {
     title: 'Packing slip',
@@ -36,7 +51,11 @@ export function packingSlip({ number, order, destination }: Slip, shipment?: Shi
       { kind: 'panels', panels: [{ label: 'Ship to', lines: shipTo }, facts] },
       {
         kind: 'table',
-        columns: [TICK_COLUMN, { heading: 'Item', share: 7 }, ...figures.map(([heading]) => figureColumn(heading))],
+        columns: [
+          TICK_COLUMN,
+          { heading: 'Item', share: 7 },
+          ...figures.map(([heading]) => figureColumn(heading)),
+        ],
         rows: linesWith(order, listed).map(({ id, itemName, sku }) => [
           TICK,
           { text: itemName, detail: sku },

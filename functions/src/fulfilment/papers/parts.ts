@@ -17,11 +17,15 @@ export function orderPanel(order: Order): { label: string; lines: string[] } {
       order.campaign?.name ?? '',
       dotted(order.userName, order.departmentName),
       `Ordered ${formatDay(order.day)}`,
-      order.neededBy ? `${order.campaign ? 'In store' : 'Needed by'} ${formatDay(order.neededBy)}` : '',
+      order.neededBy
+        ? `${order.campaign ? 'In store' : 'Needed by'} ${formatDay(order.neededBy)}`
+        : '',
     ],
   };
 }
 
 export function noteBlocks({ note, userName }: Order): Block[] {
-  return note ? [{ kind: 'panels', panels: [{ label: `Note from ${userName}`, lines: [note] }] }] : [];
+  return note
+    ? [{ kind: 'panels', panels: [{ label: `Note from ${userName}`, lines: [note] }] }]
+    : [];
 }

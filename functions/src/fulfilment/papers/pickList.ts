@@ -30,14 +30,22 @@ function byBin(one: Item, other: Item): number {
 function shareOut(lines: Wanted[]): string {
   const orders = Object.entries(groupBy(lines, line => line.orderNumber));
   if (orders.length > MOST_ORDERS_NAMED) return `For ${countOf(orders.length, 'order')}`;
-  return orders.map(([number, own]) => `${formatCount(sumBy(own, 'qty'))} for ${number}`).join(', ');
+  return orders
+    .map(([number, own]) => `${formatCount(sumBy(own, 'qty'))} for ${number}`)
+    .join(', ');
 }
 
 function itemRow(item: Item, lines: Wanted[]): DocumentCell[] {
   const qty = sumBy(lines, 'qty');
   const isShort = lines.some(line => line.reserved) && shelfCount(item) < qty;
   const warning = isShort && `Only ${formatCount(shelfCount(item))} on the shelf`;
-  return [TICK, item.binLocation, item.sku, { text: item.name, detail: dotted(warning, shareOut(lines)) }, formatCount(qty)];
+  return [
+    TICK,
+    item.binLocation,
+    item.sku,
+    { text: item.name, detail: dotted(warning, shareOut(lines)) },
+    formatCount(qty),
+  ];
 }
 
 function section(title: string, items: Item[], lines: Wanted[]): Block[] {
@@ -47,24 +55,46 @@ function section(title: string, items: Item[], lines: Wanted[]): Block[] {
     const own = linesOf.get(item.id);
     return own ? [itemRow(item, own)] : [];
   });
-  const columns = [TICK_COLUMN, { heading: 'Bin', share: 1.6 }, { heading: 'SKU', share: 2.2 }, { heading: 'Item', share: 6 }, figureColumn('Quantity')];
-  return [{ kind: 'heading', text: title }, { kind: 'table', columns, rows }];
+  const columns = [
+    TICK_COLUMN,
+    { heading: 'Bin', share: 1.6 },
+    { heading: 'SKU', share: 2.2 },
+    { heading: 'Item', share: 6 },
+    figureColumn('Quantity'),
+  ];
+  return [
+    { kind: 'heading', text: title },
+    { kind: 'table', columns, rows },
+  ];
 }
 
 /** One list of all that the orders have yet to ship, summed by SKU. */
 export async function pickList(context: OrgContext, orders: Order[]): Promise<BusinessDocument[]> {
   const lines: Wanted[] = [];
   for (const order of orders) {
-    for (const line of await linesLeft(context, order)) lines.push({ ...line, orderNumber: order.number });
+    for (const line of await linesLeft(context, order))
+      lines.push({ ...line, orderNumber: order.number });
   }
   const refs = uniq(lines.map(line => line.itemId)).map(id => context.org.items.doc(id));
   const items = (await readAll(context.db, refs)).sort(byBin);
-  const numbers = orders.map(order => order.number).sort(naturally.compare).join(', ');
+  const numbers = orders
+    .map(order => order.number)
+    .sort(naturally.compare)
+    .join(', ');
   const reference = orders.length === 1 ? `Order ${numbers}` : countOf(orders.length, 'order');
   const blocks = [
-    ...section('From stock', items, lines.filter(line => line.reserved)),
-    ...section('Made to order', items, lines.filter(line => !line.reserved)),
+    ...section(
+      'From stock',
+      items,
+      lines.filter(line => line.reserved),
+    ),
+    ...section(
+      'Made to order',
+      items,
+      lines.filter(line => !line.reserved),
+    ),
   ];
-  if (orders.length > 1) blocks.push({ kind: 'panels', panels: [{ label: 'Orders', lines: [numbers] }] });
+  if (orders.length > 1)
+    blocks.push({ kind: 'panels', panels: [{ label: 'Orders', lines: [numbers] }] });
   return [{ title: 'Pick list', reference, blocks }];
 }

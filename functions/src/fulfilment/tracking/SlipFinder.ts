@@ -32,15 +32,24 @@ async function readOrderFile(org: OrgStore, order: Order): Promise<OrderFile> {
   return {
     order,
     byId: new Map(destinations.map(each => [each.id, each])),
-    byCode: new Map(Object.entries(groupBy(destinations, each => bareCode(each.address.storeCode)))),
+    byCode: new Map(
+      Object.entries(groupBy(destinations, each => bareCode(each.address.storeCode))),
+    ),
     shipmentsTo: new Map(Object.entries(groupBy(shipments, each => each.locationId))),
   };
 }
 
 function storeWithCode({ order, byCode }: OrderFile, storeCode: string): Destination {
   const alike = byCode.get(bareCode(storeCode)) ?? [];
-  const store = alike.length === 1 ? alike[0] : alike.find(each => fold(each.address.storeCode) === fold(storeCode));
-  if (!store) throw new Refusal('notFound', `Order ${order.number} has no store with the code “${storeCode}”`);
+  const store =
+    alike.length === 1
+      ? alike[0]
+      : alike.find(each => fold(each.address.storeCode) === fold(storeCode));
+  if (!store)
+    throw new Refusal(
+      'notFound',
+      `Order ${order.number} has no store with the code “${storeCode}”`,
+    );
   return store;
 }
 
@@ -58,22 +67,35 @@ export class SlipFinder {
     return new SlipFinder(new Map(files.map(file => [file.order.number, file])));
   }
 
-  find(text: string, storeCode: string): { order: Order; destination: Destination; shipments: Shipment[] } {
+  find(
+    text: string,
+    storeCode: string,
+  ): { order: Order; destination: Destination; shipments: Shipment[] } {
     const slip = readSlipNumber(text);
     const file = slip && this.files.get(slip.orderNumber);
     if (!slip || !file) {
-      throw new Refusal('notFound', text ? `No order has the number “${text}”` : 'The slip number is missing');
+      throw new Refusal(
+        'notFound',
+        text ? `No order has the number “${text}”` : 'The slip number is missing',
+      );
     }
     const { order } = file;
     const numbered = file.byId.get(locationOfSlip(order, slip) ?? '');
-    if (!numbered && slip.position !== null) throw new Refusal('notFound', `Order ${order.number} has no slip “${text}”`);
+    if (!numbered && slip.position !== null)
+      throw new Refusal('notFound', `Order ${order.number} has no slip “${text}”`);
 
     const destination = storeCode ? storeWithCode(file, storeCode) : numbered;
     if (!destination) {
-      throw new Refusal('invalid', `Order ${order.number} goes to ${order.locationName}. Give the slip’s whole number, such as ${order.number}-S1, or a store code`);
+      throw new Refusal(
+        'invalid',
+        `Order ${order.number} goes to ${order.locationName}. Give the slip’s whole number, such as ${order.number}-S1, or a store code`,
+      );
     }
     if (numbered && numbered !== destination) {
-      throw new Refusal('invalid', `Slip ${text} is for ${locationLabel(numbered.address)}, not for store ${storeCode}`);
+      throw new Refusal(
+        'invalid',
+        `Slip ${text} is for ${locationLabel(numbered.address)}, not for store ${storeCode}`,
+      );
     }
     return { order, destination, shipments: file.shipmentsTo.get(destination.id) ?? [] };
   }

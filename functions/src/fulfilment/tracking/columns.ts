@@ -11,7 +11,24 @@ export const TRACKING_COLUMNS: (ImportColumn & { key: Key })[] = [
   {
     key: 'slip',
     label: 'Slip number',
-    aliases: ['Packing slip', 'Order number', 'Order no', 'Order', 'Reference', 'Reference number', 'Reference 1', 'Reference number 1', 'Package reference 1', 'Package reference no 1', 'Customer reference', 'Customer ref', 'Shipper reference', 'Shipment reference', 'Your reference', 'Ref'],
+    aliases: [
+      'Packing slip',
+      'Order number',
+      'Order no',
+      'Order',
+      'Reference',
+      'Reference number',
+      'Reference 1',
+      'Reference number 1',
+      'Package reference 1',
+      'Package reference no 1',
+      'Customer reference',
+      'Customer ref',
+      'Shipper reference',
+      'Shipment reference',
+      'Your reference',
+      'Ref',
+    ],
     required: true,
     hint: 'The number above the slip’s barcode: 1042, or 1042-S17 for a store in a campaign',
     example: '1042',
@@ -19,7 +36,18 @@ export const TRACKING_COLUMNS: (ImportColumn & { key: Key })[] = [
   {
     key: 'trackingNumber',
     label: 'Tracking number',
-    aliases: ['Tracking', 'Tracking no', 'Tracking ID', 'Package tracking number', 'Master tracking number', 'Waybill', 'Waybill number', 'AWB', 'Consignment number', 'Parcel number'],
+    aliases: [
+      'Tracking',
+      'Tracking no',
+      'Tracking ID',
+      'Package tracking number',
+      'Master tracking number',
+      'Waybill',
+      'Waybill number',
+      'AWB',
+      'Consignment number',
+      'Parcel number',
+    ],
     required: true,
     hint: 'Keep this column as text, since spreadsheets round long numbers',
     example: '1Z999AA10123456784',
@@ -63,12 +91,22 @@ function wasRounded({ cells }: MatchedRow): boolean {
 export function trackingIn(row: MatchedRow): Tracking {
   const trackingNumber = textIn(row, 'trackingNumber');
   if (wasRounded(row)) {
-    throw new Refusal('invalid', `A spreadsheet has rounded this tracking number to ${trackingNumber}. Use the carrier’s file as it came, or keep the column as text`);
+    throw new Refusal(
+      'invalid',
+      `A spreadsheet has rounded this tracking number to ${trackingNumber}. Use the carrier’s file as it came, or keep the column as text`,
+    );
   }
   const carrier = textIn(row, 'carrier') || inferCarrier(trackingNumber, textIn(row, 'service'));
-  if (!carrier) throw new Refusal('invalid', 'This number does not show its carrier. Name it in a Carrier column');
+  if (!carrier)
+    throw new Refusal(
+      'invalid',
+      'This number does not show its carrier. Name it in a Carrier column',
+    );
   if (Math.max(carrier.length, trackingNumber.length) > LIMITS.nameLength) {
-    throw new Refusal('overLimit', `A carrier or tracking number has at most ${LIMITS.nameLength} characters`);
+    throw new Refusal(
+      'overLimit',
+      `A carrier or tracking number has at most ${LIMITS.nameLength} characters`,
+    );
   }
   return { carrier, trackingNumber };
 }

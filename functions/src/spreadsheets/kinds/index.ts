@@ -7,7 +7,13 @@ import { locationsKind } from './locations';
 import { usersKind } from './users';
 
 /** In the order that a new company imports them. */
-export const IMPORT_KINDS: ImportKind[] = [departmentsKind, locationsKind, usersKind, itemsKind, trackingKind];
+export const IMPORT_KINDS: ImportKind[] = [
+  departmentsKind,
+  locationsKind,
+  usersKind,
+  itemsKind,
+  trackingKind,
+];
 
 export function kindNamed(name: string): ImportKind {
   const kind = IMPORT_KINDS.find(each => each.name === name);

@@ -4,6 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { countOf, countUpTo, formatCount } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
@@ -18,6 +19,19 @@ import { HomeTile } from './HomeTile';
 
 /** Counting stops here, so that Home's reads do not grow with the business. */
 const MOST_COUNTED = 10;
+
+function ShipmentsTile(): ReactElement {
+  const { open } = useScreens();
+  const approved = useLatestOrders(MOST_COUNTED, { status: 'approved' }).data;
+  return (
+    <HomeTile
+      icon={Truck}
+      title="Shipments"
+      caption={approved && `${countUpTo(approved.length, MOST_COUNTED)} to produce`}
+      onPress={() => open('Shipments')}
+    />
+  );
+}
 
 export function HomeTiles(): ReactElement {
   const { open } = useScreens();
@@ -55,6 +69,7 @@ export function HomeTiles(): ReactElement {
         caption={shipped && `${countUpTo(shipped.length, MOST_COUNTED)} on the way`}
         onPress={() => open('Orders')}
       />
+      {isAdmin && <ShipmentsTile />}
       <InvoicesTile />
       {isAdmin && (
         <HomeTile
@@ -68,7 +83,7 @@ export function HomeTiles(): ReactElement {
         <HomeTile
           icon={Settings}
           title="Admin"
-          caption="Set up and ship"
+          caption="People, items and settings"
           onPress={() => open('Admin')}
         />
       )}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { markInstalledCall, type StoreShare } from '../../../../domain/rollout/storeShare';
 import { formatShortDay } from '../../../../domain/time/format';
-import { dotted, formatCount } from '../../../../domain/words';
+import { formatCount } from '../../../../domain/words';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import {
   announce,
@@ -18,6 +18,7 @@ import {
 import { useToday } from '../../../stores/membership';
 import { ConfirmReceipt } from '../../deliveries/components/ConfirmReceipt';
 import { EvidenceField } from '../../deliveries/components/EvidenceField';
+import { TrackingLink } from '../../shipments/components/TrackingLink';
 import { useSharesComing } from '../hooks/useShares';
 import { StagePill } from './StagePill';
 
@@ -68,11 +69,11 @@ function ComingShare({ share }: { share: StoreShare }): ReactElement {
           </Row>
         ))}
       </Row>
-      {share.inTransit.map(({ id, carrier, trackingNumber }) => (
+      {share.inTransit.map(({ id, ...tracking }) => (
         <Row key={id} wrap>
-          <Txt selectable grow>
-            {dotted(carrier, trackingNumber)}
-          </Txt>
+          <Column gap="none" style={styles.tracking}>
+            <TrackingLink tracking={tracking} />
+          </Column>
           <ConfirmReceipt shipmentId={id} />
         </Row>
       ))}
@@ -99,4 +100,7 @@ export function ComingToStore(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ piece: { width: 270, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  piece: { width: 270, maxWidth: '100%' },
+  tracking: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+});

@@ -29,6 +29,7 @@ import {
 } from '../../../common/ui';
 import { PrivatePhoto } from '../../deliveries/components/PrivatePhoto';
 import { useInstantWords } from '../../organisation/hooks/useInstantWords';
+import { TrackingLink } from '../../shipments/components/TrackingLink';
 import { useSharesOf, useStageCounts } from '../hooks/useShares';
 import { StagePill } from './StagePill';
 
@@ -66,10 +67,8 @@ export function RolloutProgress({ order }: { order: Order }): ReactElement {
   const [typed, setTyped] = useState('');
   const [viewed, setViewed] = useState<StoreShare | null>(null);
   const list = useSharesOf(order, stage, useSettled(typed));
-  const newsOf = ({ installation, inTransit: [parcel] }: StoreShare): string =>
-    installation
-      ? dotted(installation.byName, when(installation.at))
-      : dotted(parcel?.carrier, parcel?.trackingNumber);
+  const newsOf = ({ installation }: StoreShare): string =>
+    installation ? dotted(installation.byName, when(installation.at)) : '';
 
   return (
     <Panel grow>
@@ -102,7 +101,11 @@ export function RolloutProgress({ order }: { order: Order }): ReactElement {
                 <StagePill stage={share.stage} />
               </>
             }
-          />
+          >
+            {share.inTransit[0] && (
+              <TrackingLink key={share.id} tracking={share.inTransit[0]} kind="small" />
+            )}
+          </ListRow>
         )}
       </PagedList>
       {viewed?.installation && (

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import isEmpty from 'lodash/isEmpty';
+import { useState, type ReactElement } from 'react';
 import { locationLabel } from '../../../../domain/locations/location';
 import type { Destination } from '../../../../domain/orders/order';
 import { addShipmentCall } from '../../../../domain/shipments/contracts';
-import { leftToShip, unitsOf } from '../../../../domain/shipments/shipment';
+import { leftToShip, linesWith } from '../../../../domain/shipments/shipment';
 import { formatCount } from '../../../../domain/words';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import {
@@ -10,22 +11,29 @@ import {
   Dialog,
   FormDialog,
   Loaded,
+  Notice,
   NumberField,
   Panel,
-  Row,
-  TextField,
   Txt,
 } from '../../../common/ui';
 import type { OrderDialogProps } from '../../orders/components/CancelOrderDialog';
 import { useDestination } from '../hooks/useShipments';
+import { useSlipStore } from '../hooks/useSlipStore';
+import { StoreChooser } from './StoreChooser';
+import { TrackingFields } from './TrackingFields';
 
 const TITLE = 'Add shipment';
+
+interface Props extends OrderDialogProps {
+  onShipped: () => void;
+}
 
 function ShipmentForm({
   order,
   destination,
+  onShipped,
   onClose,
-}: OrderDialogProps & { destination: Destination }): ReactElement {
+}: Props & { destination: Destination }): ReactElement {
   const left = leftToShip(destination);
   const form = useCallForm(
     addShipmentCall,
@@ -38,7 +46,7 @@ function ShipmentForm({
     },
     () => {
       announce(`Shipment added to order ${order.number}`);
-      onClose();
+      onShipped();
     },
   );
   return (
@@ -49,41 +57,50 @@ function ShipmentForm({
           {destination.address.addressLines.join('\n')}
         </Txt>
       </Panel>
-      <Row wrap align="flex-start">
-        <TextField label="Carrier" grow {...form.bind('carrier')} />
-        <TextField
-          label="Tracking number"
-          grow
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.bind('trackingNumber')}
-        />
-      </Row>
+      <TrackingFields carrier={form.bind('carrier')} trackingNumber={form.bind('trackingNumber')} />
       <Txt kind="heading">In this shipment</Txt>
-      {order.lines
-        .filter(line => unitsOf(left, line.id) > 0)
-        .map(line => (
-          <NumberField
-            key={line.id}
-            label={line.itemName}
-            aside={`${formatCount(unitsOf(left, line.id))} left to ship`}
-            {...form.bind(`quantities.${line.id}`)}
-          />
-        ))}
+      {isEmpty(left) && <Notice mood="info" message="Nothing is left to ship here." />}
+      {linesWith(order, left).map(line => (
+        <NumberField
+          key={line.id}
+          label={line.itemName}
+          aside={`${formatCount(line.qty)} left to ship`}
+          {...form.bind(`quantities.${line.id}`)}
+        />
+      ))}
     </FormDialog>
   );
 }
 
-export function AddShipmentDialog({ order, onClose }: OrderDialogProps): ReactElement {
-  const destination = useDestination(order, order.locationId);
-  if (destination.data) {
-    return <ShipmentForm order={order} destination={destination.data} onClose={onClose} />;
-  }
+function ShipTo({ locationId, ...props }: Props & { locationId: string }): ReactElement {
+  const destination = useDestination(props.order, locationId);
+  if (destination.data) return <ShipmentForm {...props} destination={destination.data} />;
   return (
-    <Dialog title={TITLE} onClose={onClose}>
+    <Dialog title={TITLE} onClose={props.onClose}>
       <Loaded from={destination} skeleton={{ rows: 4, height: 72 }}>
         {() => null}
       </Loaded>
+    </Dialog>
+  );
+}
+
+/** For a campaign it first asks which store, unless a slip has said. */
+export function AddShipmentDialog({ order, onClose }: OrderDialogProps): ReactElement {
+  const known = useSlipStore() ?? order.locationId;
+  const [chosen, setChosen] = useState<string | null>(null);
+  if (known)
+    return <ShipTo order={order} locationId={known} onShipped={onClose} onClose={onClose} />;
+  return (
+    <Dialog title="Ship to which store?" holdsList onClose={onClose}>
+      <StoreChooser order={order} onChoose={setChosen} />
+      {chosen !== null && (
+        <ShipTo
+          order={order}
+          locationId={chosen}
+          onShipped={onClose}
+          onClose={() => setChosen(null)}
+        />
+      )}
     </Dialog>
   );
 }

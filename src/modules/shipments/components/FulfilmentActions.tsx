@@ -1,10 +1,12 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
+import { hasMoreToShip } from '../../../../domain/fulfilment/queues';
 import type { Order } from '../../../../domain/orders/order';
 import { canMove } from '../../../../domain/orders/status';
 import { awaitsPayment } from '../../../../domain/payments/cardState';
 import { Button } from '../../../common/ui';
+import { OrderPapers } from '../../fulfilment/components/OrderPapers';
 import { AddShipmentDialog } from './AddShipmentDialog';
 import { StartProductionDialog } from './StartProductionDialog';
 
@@ -14,6 +16,7 @@ export function FulfilmentActions({ order }: { order: Order }): ReactElement {
   const close = (): void => setOpen(null);
   return (
     <>
+      {hasMoreToShip(order) && <OrderPapers order={order} />}
       {canMove(order, 'produce') && (
         <Button
           label="Start production"

@@ -1,17 +1,53 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Truck from 'lucide-react-native/icons/truck';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Order } from '../../../../domain/orders/order';
+import { useState, type ReactElement } from 'react';
+import { canManageOrder, type Order } from '../../../../domain/orders/order';
 import { markDeliveredCall } from '../../../../domain/shipments/contracts';
 import { describeContents, type Shipment } from '../../../../domain/shipments/shipment';
 import { dayOf } from '../../../../domain/time/calendar';
 import { formatShortDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import { useCall } from '../../../common/hooks/useCall';
-import { announce, Button, Column, IconTile, Notice, Panel, Row, Txt } from '../../../common/ui';
+import { announce, Button, FieldError, Txt } from '../../../common/ui';
 import { useMembership, useToday } from '../../../stores/membership';
 import { ReceiptActions } from '../../deliveries/components/ReceiptActions';
+import { CorrectTrackingDialog } from './CorrectTrackingDialog';
+import { ParcelPanel } from './ParcelPanel';
+import { SlipButton } from './SlipButton';
+import { TrackingLink } from './TrackingLink';
+
+function AdminActions({ shipment }: { shipment: Shipment }): ReactElement {
+  const deliver = useCall(markDeliveredCall, { onDone: () => announce('Marked as delivered') });
+  const [correcting, setCorrecting] = useState(false);
+  const { id: shipmentId, orderId, locationId, deliveredAt } = shipment;
+  return (
+    <>
+      {deliveredAt === null && (
+        <>
+          <Button
+            label="Mark delivered"
+            small
+            online
+            pending={deliver.pending}
+            onPress={() => deliver.send({ shipmentId })}
+          />
+          <SlipButton orderId={orderId} locationId={locationId} shipmentId={shipmentId} />
+        </>
+      )}
+      <Button
+        label="Correct tracking"
+        look="outline"
+        small
+        online
+        onPress={() => setCorrecting(true)}
+      />
+      <FieldError message={deliver.refusal?.message} />
+      {correcting && (
+        <CorrectTrackingDialog shipment={shipment} onClose={() => setCorrecting(false)} />
+      )}
+    </>
+  );
+}
 
 export function ShipmentPanel({
   order,
@@ -22,42 +58,34 @@ export function ShipmentPanel({
 }): ReactElement {
   const { user, organisation } = useMembership();
   const today = useToday();
-  const deliver = useCall(markDeliveredCall, { onDone: () => announce('Marked as delivered') });
-  const { id, carrier, trackingNumber, quantities, shippedAt, deliveredAt } = shipment;
+  const { quantities, shippedAt, deliveredAt } = shipment;
   const day = (at: number): string => formatShortDay(dayOf(at, organisation.timeZone), today);
 
   return (
-    <Panel inset role="group" aria-label="Shipment">
-      <Row wrap>
-        <IconTile icon={deliveredAt ? PackageCheck : Truck} mood={deliveredAt ? 'good' : 'info'} />
-        <Column gap="none" style={styles.words}>
-          <Txt kind="strong" selectable>
-            {dotted(carrier, trackingNumber)}
-          </Txt>
-          <Txt kind="small">
-            {dotted(
-              `Sent ${day(shippedAt)}`,
-              deliveredAt ? `Arrived ${day(deliveredAt)}` : 'On its way',
-            )}
-          </Txt>
-          <Txt kind="small">
-            {dotted(shipment.replacement && 'Replacement', describeContents(order, quantities))}
-          </Txt>
-        </Column>
-        {user.role === 'admin' && deliveredAt === null && (
-          <Button
-            label="Mark delivered"
-            small
-            online
-            pending={deliver.pending}
-            onPress={() => deliver.send({ shipmentId: id })}
-          />
+    <ParcelPanel
+      label="Shipment"
+      icon={deliveredAt ? PackageCheck : Truck}
+      mood={deliveredAt ? 'good' : 'info'}
+      actions={
+        canManageOrder(user, order) && (
+          <>
+            {user.role === 'admin' && <AdminActions shipment={shipment} />}
+            <ReceiptActions order={order} shipment={shipment} />
+          </>
+        )
+      }
+    >
+      <TrackingLink tracking={shipment} />
+      <Txt kind="small">
+        {dotted(
+          order.campaign && shipment.locationName,
+          `Sent ${day(shippedAt)}`,
+          deliveredAt ? `Arrived ${day(deliveredAt)}` : 'On its way',
         )}
-      </Row>
-      <ReceiptActions order={order} shipment={shipment} />
-      <Notice mood="danger" message={deliver.refusal?.message} />
-    </Panel>
+      </Txt>
+      <Txt kind="small">
+        {dotted(shipment.replacement && 'Replacement', describeContents(order, quantities))}
+      </Txt>
+    </ParcelPanel>
   );
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });
