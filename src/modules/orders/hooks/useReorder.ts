@@ -2,6 +2,7 @@ import type { Item } from '../../../../domain/catalog/item';
 import type { Order } from '../../../../domain/orders/order';
 import type { OrderLine } from '../../../../domain/orders/orderLine';
 import { planReorder } from '../../../../domain/orders/reorder';
+import type { OrderableTemplate } from '../../../../domain/personalisation/lineArtwork';
 import { queryCache } from '../../../common/api/queryCache';
 import { addToCart, entriesOf, useCart } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
@@ -15,7 +16,7 @@ async function noteNewDesign({ artwork }: OrderLine, item: Item | undefined): Pr
   if (!artwork || !item?.templateId) return;
   const query = templateQuery(item);
   await queryCache.prefetchQuery(query);
-  const today = queryCache.getQueryData(query.queryKey);
+  const today = queryCache.getQueryData<OrderableTemplate>(query.queryKey);
   if (!today || today.sourceId === artwork.sourceId) return;
   const notice = `${item.name}: the design has changed, so check its proof.`;
   useCart.setState(({ notices }) => ({ notices: [...new Set([...notices, notice])] }));
