@@ -73,7 +73,7 @@ export function sunrise(id: string, [x, y, width, height]: Frame): Part[] {
   const peak = (name: string, left: number, top: number, share: number): Part =>
     panel(`${id}-${name}`, part(left, top, share * width, (1 - top) * height), 'tint', 'triangle');
   return [
-    panel(`${id}-sun`, part(0.34, 0, 0.3 * width, 0.3 * width), 'accent', 'ellipse'),
+    panel(`${id}-sun`, part(0.39, 0, 0.23 * width, 0.23 * width), 'accent', 'ellipse'),
     peak('far', 0.26, 0.37, 0.74),
     peak('near', 0, 0.26, 0.62),
   ];
