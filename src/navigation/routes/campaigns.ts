@@ -25,6 +25,7 @@ export const CAMPAIGN_ROUTES: Route[] = [
     title: 'Campaign',
     path: 'admin/campaigns/:campaignId',
     place: 'overTabs',
+    opaque: true,
     roles: ADMINS,
     load: async () =>
       (await import('../../modules/campaigns/screens/CampaignDraftScreen')).CampaignDraftScreen,

@@ -25,9 +25,9 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
 function BudgetAfter({ budget, total }: { budget: DepartmentBudget; total: Amount }): ReactElement {
   const { currency } = useMembership().organisation;
   const { remaining, department } = budget;
+  if (remaining === null) return <Figure label="Budget" value="No limit" />;
   const over = budgetRefusal(budget, { total, currency, paymentMethod: 'budget' });
-  const left =
-    remaining === null ? 'No limit' : `Leaves ${formatAmount(remaining - total, currency)}`;
+  const left = `Leaves ${formatAmount(remaining - total, currency)}`;
   return (
     <Column role="group" aria-label="Budget effect" gap="xs" grow>
       <Row wrap gap="none" style={styles.apart}>
