@@ -206,6 +206,37 @@ test.describe('with no signal', { tag: '@offline' }, () => {
     await expect(screen(page).getByRole('button', { name: /in stock/ })).toHaveCount(4);
   });
 
+  test('two tabs that edit the cart each keep their edits', async ({ page, company, signal }) => {
+    await Promise.all(
+      ['Club flyer', 'Door sign'].map(name => company.addItem({ name, sku: name })),
+    );
+    await signIn(page, company.rep);
+    await addToCart(page, 'Spring poster', 5);
+    await expect.poll(() => serverCart(company)).toEqual(['Spring poster × 5']);
+    await readyForOffline(page);
+    await signal.lose();
+    const other = await page.context().newPage();
+    await other.goto('/');
+    await expect(tab(other, 'Cart')).toHaveAccessibleName('Cart, 1');
+
+    await addToCart(other, 'Club flyer', 3);
+    await tab(other, 'Cart').click();
+    await button(other, 'Remove Spring poster').click();
+    await expect.poll(() => storedText(other)).toContain('"removed":true');
+    await other.close();
+    await addToCart(page, 'Door sign', 4);
+    await tab(page, 'Cart').click();
+    await field(page, 'Quantity of Spring poster').fill('9');
+    await expect.poll(() => storedText(page)).toContain('"qty":9');
+
+    await page.reload();
+    await expect(field(page, 'Quantity of Club flyer')).toHaveValue('3');
+    await expect(button(dialog(page), 'Remove')).toHaveCount(2);
+    await signal.regain();
+    await expect.poll(() => serverCart(company)).toEqual(['Club flyer × 3', 'Door sign × 4']);
+    await expect.poll(() => storedText(page)).not.toContain('cart/edits/');
+  });
+
   test('a submit whose reply is lost shows its one order after a restart', async ({
     page,
     company,

@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
+import { onReconnect } from '../../../common/api/connection';
 import { finishCheckout, useCart } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { useOrderOfRequest } from '../../orders/hooks/useOrders';
-import { keepCartCopy, readCartCopy } from '../services/cartCopy';
+import { adoptSavedEdits, keepCartCopy, readCartCopy } from '../services/cartCopy';
 import { syncCart } from '../services/cartSync';
 
 /**
@@ -19,12 +20,13 @@ export function useCartSync(showOrder: (orderId: string) => void): void {
     void readCartCopy().then(saved => {
       if (!stops) return;
       unanswered.current = saved.submitRequestId;
-      stops.push(keepCartCopy());
+      stops.push(keepCartCopy(saved));
       useCart.setState(({ unsynced }) => ({
         ...saved,
         unsynced: { ...saved.unsynced, ...unsynced },
       }));
       stops.push(syncCart(orgId, id));
+      stops.push(onReconnect(() => void adoptSavedEdits()));
     });
     return () => {
       stops?.forEach(stop => stop());

@@ -9,15 +9,21 @@ import { stockWords } from './stockWords';
 interface Props {
   item: Item;
   currency: string;
+  nameLines: number;
   onOpen: (item: Item) => void;
 }
 
-export const ItemCard = memo(function ItemCard({ item, currency, onOpen }: Props): ReactElement {
+export const ItemCard = memo(function ItemCard({
+  item,
+  currency,
+  nameLines,
+  onOpen,
+}: Props): ReactElement {
   return (
     <TapCard onPress={() => onOpen(item)} style={styles.card}>
       <Picture url={item.imageUrls[0]} style={styles.picture} />
       <Column gap="xs" style={styles.words}>
-        <Txt kind="strong" numberOfLines={1}>
+        <Txt kind="strong" numberOfLines={nameLines}>
           {item.name}
         </Txt>
         <Row wrap gap="none" style={styles.figures}>
@@ -38,7 +44,7 @@ export const ItemCard = memo(function ItemCard({ item, currency, onOpen }: Props
 const styles = StyleSheet.create({
   card: { flexGrow: 1, marginHorizontal: space.sm, marginBottom: space.md, padding: space.sm },
   picture: { aspectRatio: 1, padding: 20 },
-  words: { padding: space.sm, paddingTop: 10 },
+  words: { flexGrow: 1, justifyContent: 'space-between', padding: space.sm, paddingTop: 10 },
   figures: { justifyContent: 'space-between', columnGap: space.sm },
   badges: { position: 'absolute', top: 14, left: 14, right: 14 },
 });

@@ -92,7 +92,12 @@ export function CatalogScreen(): ReactElement {
                   drawDistance={DRAWN_AHEAD}
                   keyExtractor={item => item.id}
                   renderItem={({ item }) => (
-                    <ItemCard item={item} currency={currency} onOpen={open} />
+                    <ItemCard
+                      item={item}
+                      currency={currency}
+                      nameLines={narrow ? 2 : 1}
+                      onOpen={open}
+                    />
                   )}
                   ListEmptyComponent={<NoMatches onClear={showEverything} />}
                   contentContainerStyle={styles.clearOfCartBar}
