@@ -117,7 +117,10 @@ export class DeviceCopy {
     this.writing.add(name);
     while (this.unwritten.has(name) && !this.closed) {
       let parts = 0;
+      const { removals } = this;
       await this.inTurn(async () => {
+        // A removal has queued behind this turn, and would take a newer text with it.
+        if (removals !== this.removals) return;
         const text = this.unwritten.get(name);
         try {
           if (text) parts = await this.store(name, text());
