@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { submitOrderCall } from '../../../domain/orders/contracts';
 import { DAY } from '../../../domain/time/durations';
 import { placeCampaign } from '../../support/campaign';
+import { callOverHttp, idTokenOf } from '../../support/overHttp';
 import { pdfText } from '../../support/pdfReader';
+import { addCard } from '../../support/personalised';
 import { expect, test } from '../support/fixtures';
 import {
   button,
@@ -15,6 +18,7 @@ import {
   receivedMail,
   screen,
   signIn,
+  tab,
 } from '../support/steps';
 import {
   confirmImport,
@@ -23,9 +27,6 @@ import {
   slipSearch,
   startProduction,
 } from './steps';
-import { addCard } from '../../support/personalised';
-import { callOverHttp, idTokenOf } from '../../support/overHttp';
-import { submitOrderCall } from '../../../domain/orders/contracts';
 
 const tick = (page: Page, name: string) =>
   page.getByRole('checkbox', { name, exact: true }).click();
@@ -138,7 +139,7 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
     );
     const tickets = await printPaper(page, 'Job tickets');
     expect(tickets).toHaveLength(3);
-    expect(tickets[0]).toContain('1003-1 Business card 100 pieces');
+    expect(tickets[0]).toMatch(/1003-1 Business card.*Front.*Back.*100 pieces/);
 
     await button(page, 'Print files').click();
     const oneUp = await pdfFrom(button(dialog(page), 'Download'));
@@ -216,7 +217,6 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
     const slips = await pdfFrom(button(page, 'Packing slips'));
     expect(slips).toHaveLength(5);
     expect(slips[2]).toContain(`${number}-S3 Ship to 0102 · Store 102`);
-    await photograph(page, 'paperwork');
     await close(page);
     await close(page);
 
@@ -228,7 +228,8 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
     await button(dialog(page), 'Add shipment').click();
     await expect(orderDetail(page)).toContainText('4 of 5 stores left to ship');
 
-    await page.goto('/admin/shipments');
+    await button(page, 'Back').click();
+    await button(screen(page), 'Shipments').click();
     await scan(page, `${number}-S3`);
     await expect(group(page, 'Still to ship')).toContainText('0102 · Store 102');
     await photograph(page, 'store');
@@ -247,11 +248,10 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
     await scan(page, number);
     await expect(orderDetail(page)).toContainText('0 of 5 stores left to ship · 5 on the way');
     await expect(group(page, 'Shipment')).toHaveCount(3);
-    await photograph(page, 'campaign');
     await button(page, 'Find a store').click();
     await button(page, '0101').click();
     await expect(group(page, 'Shipment')).toContainText(['1Z999AA10000000101']);
-    await page.goto('/');
+    await tab(page, 'Home').click();
     await expect(group(page, 'Spring launch').getByRole('link')).toHaveText(
       'UPS · 1Z999AA10000000042',
     );

@@ -45,7 +45,7 @@ describe.concurrent('the desk’s papers', () => {
     const [tickets] = await print(company, 'jobTickets', orderIds);
     expect(tickets[0]).toContain('Flyer FL-1 Pick from stock 20');
     expect(tickets.slice(1).join()).toMatch(
-      /Leave at the back door.*1002-4 Business card 100 pieces · 3.5 × 2 in/,
+      /Leave at the back door.*1002-4 Business card.*100 pieces · 3.5 × 2 in/,
     );
 
     const [slips] = await print(company, 'packingSlips', orderIds);
@@ -53,6 +53,7 @@ describe.concurrent('the desk’s papers', () => {
     expect(slips[0]).toMatch(
       /Fernhill Stores Packing slip 1001.*18 Harbour Street.*Ordered Sent earlier Enclosed Flyer FL-1 30 10 20/,
     );
+    expect(slips[1]).toContain('Business card BC-100 · Artwork 1002-4');
     expect(slips.join()).not.toContain('$');
     const ofShipment = { orderId: first.id, locationId: 'harbour', shipmentId };
     const [slip] = await pagesOf(company, await company.call(admin, oneSlipCall, ofShipment));

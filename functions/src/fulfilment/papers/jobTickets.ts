@@ -8,7 +8,7 @@ import type { Block, BusinessDocument } from '../../pdf/documents/types';
 import type { OrderedLine } from '../../personalisation/frozenArtwork';
 import { openLine } from '../../personalisation/openLine';
 import { linesLeft } from '../openWork';
-import { figureColumn, noteBlocks, orderPanel, TICK, TICK_COLUMN } from './parts';
+import { figureColumn, lineCell, noteBlocks, orderPanel, TICK, TICK_COLUMN } from './parts';
 
 function workFor(line: OrderLine): string {
   if (line.artwork) return 'Print';
@@ -28,8 +28,8 @@ async function proofBlocks(context: OrgContext, { order, line }: OrderedLine): P
   );
   return [
     { kind: 'heading', text: name },
-    { kind: 'paragraph', text: specification },
     { kind: 'proof', layout: layOut(inputs, first?.values ?? line.personalisation) },
+    { kind: 'paragraph', text: specification },
   ];
 }
 
@@ -49,12 +49,7 @@ async function jobTicket(context: OrgContext, order: Order): Promise<BusinessDoc
         { heading: 'Work', share: 2.5 },
         figureColumn('Quantity'),
       ],
-      rows: lines.map(line => [
-        TICK,
-        { text: line.itemName, detail: line.sku },
-        workFor(line),
-        formatCount(line.qty),
-      ]),
+      rows: lines.map(line => [TICK, lineCell(order, line), workFor(line), formatCount(line.qty)]),
     },
   ];
   for (const line of lines.filter(isPersonalised))

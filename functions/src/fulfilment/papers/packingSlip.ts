@@ -10,7 +10,7 @@ import {
 import { dotted, formatCount } from '../../../../domain/words';
 import type { BusinessDocument } from '../../pdf/documents/types';
 import type { Slip } from '../openWork';
-import { figureColumn, noteBlocks, orderPanel, TICK, TICK_COLUMN } from './parts';
+import { figureColumn, lineCell, noteBlocks, orderPanel, TICK, TICK_COLUMN } from './parts';
 
 function figuresOf(destination: Destination, shipment?: Shipment): [string, LineQuantities][] {
   if (shipment?.replacement) return [['Enclosed', shipment.quantities]];
@@ -56,10 +56,10 @@ export function packingSlip(
           { heading: 'Item', share: 7 },
           ...figures.map(([heading]) => figureColumn(heading)),
         ],
-        rows: linesWith(order, listed).map(({ id, itemName, sku }) => [
+        rows: linesWith(order, listed).map(line => [
           TICK,
-          { text: itemName, detail: sku },
-          ...figures.map(([, units]) => formatCount(unitsOf(units, id))),
+          lineCell(order, line),
+          ...figures.map(([, units]) => formatCount(unitsOf(units, line.id))),
         ]),
       },
       ...(order.campaign ? [] : noteBlocks(order)),

@@ -6,7 +6,6 @@ import type { Queue } from '../../../../domain/fulfilment/queues';
 import type { Order } from '../../../../domain/orders/order';
 import { markAllDeliveredCall, startProductionCall } from '../../../../domain/shipments/contracts';
 import { countOf, dotted } from '../../../../domain/words';
-import { useLayout } from '../../../common/hooks/useLayout';
 import { BatchDialog, Button, Row, Txt } from '../../../common/ui';
 import { AddressesButton, PaperButtons } from './PaperButtons';
 
@@ -18,7 +17,6 @@ interface Props {
 }
 
 export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
-  const { narrow } = useLayout();
   const [asking, setAsking] = useState<'produce' | 'deliver' | null>(null);
   const counted = countOf(orders.length, 'order');
   const tasks = orders.map(({ id, number, locationName, userName }) => ({
@@ -29,7 +27,7 @@ export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
   }));
 
   const buttons = (
-    <Row role="toolbar" aria-label="Selected orders" gap="sm" wrap={!narrow}>
+    <Row role="toolbar" aria-label="Selected orders" gap="sm">
       {queue === 'toProduce' && (
         <Button
           label="Start production"
@@ -56,14 +54,16 @@ export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
 
   return (
     <>
-      {orders.length > 0 &&
-        (narrow ? (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
-            {buttons}
-          </ScrollView>
-        ) : (
-          buttons
-        ))}
+      {orders.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.line}
+        >
+          {buttons}
+        </ScrollView>
+      )}
       {asking === 'produce' && (
         <BatchDialog
           title="Start production"

@@ -77,7 +77,7 @@ export function QueueRow({ queue, order, ticked, onTick }: Props): ReactElement 
             {dotted(name, order.campaign?.name)}
           </Txt>
           <Txt kind="small" numberOfLines={1}>
-            {dotted(order.locationName, order.userName)}
+            {dotted(order.locationName, !narrow && order.userName)}
           </Txt>
           {narrow && work}
         </Column>

@@ -26,6 +26,7 @@ function AdminActions({ shipment }: { shipment: Shipment }): ReactElement {
         <>
           <Button
             label="Mark delivered"
+            look="soft"
             small
             online
             pending={deliver.pending}
