@@ -32,6 +32,8 @@ export const submitOrderCall = defineContract({
     note: textField,
     /** The total that the user saw. */
     expectedTotal: amountField,
+    /** The design that each line's proof was drawn from, by line id. */
+    proofsSeen: z.record(idField, idField).default({}),
   }),
   result: returns<OrderOutcome>(),
 });

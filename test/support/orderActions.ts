@@ -16,6 +16,8 @@ import { cancelOrderCall, retryDraftCall, submitOrderCall } from '../../domain/o
 import { payInvoiceCall } from '../../domain/payments/contracts';
 import {
   addShipmentCall,
+  closeRestCall,
+  correctTrackingCall,
   markDeliveredCall,
   startProductionCall,
 } from '../../domain/shipments/contracts';
@@ -158,6 +160,16 @@ export function possibleActions(company: Company, view: View, { pick, happens, b
     produce: on(ordersAt('approved'), ({ id }) => [admin, startProductionCall, { orderId: id }]),
     shipAll: ship(() => null),
     shipPart: ship(({ lines }) => ({ [pick<any>(lines).id]: 1 })),
+    closeRest: on(toShip, ({ id }) => [
+      admin,
+      closeRestCall,
+      { orderId: id, locationId: null, reason: 'Out of paper' },
+    ]),
+    correctTracking: on(shipments, ({ id }) => [
+      admin,
+      correctTrackingCall,
+      { shipmentId: id, ...tracking() },
+    ]),
     markDelivered: on(inTransit, ({ id }) => [admin, markDeliveredCall, { shipmentId: id }]),
     confirmReceipt: on(inTransit, shipment => [
       ordererOf(shipment),

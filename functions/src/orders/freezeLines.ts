@@ -44,3 +44,14 @@ export async function freezeLines({
   }
   return { lines, write };
 }
+
+/** A template can be published while a cart is open, and what is printed must be what was seen. */
+export function requireProofsSeen(lines: OrderLine[], proofsSeen: Record<string, string>): void {
+  const seen = new Map(Object.entries(proofsSeen));
+  const changed = lines.find(
+    ({ id, artwork }) => seen.has(id) && seen.get(id) !== artwork?.sourceId,
+  );
+  if (!changed) return;
+  const advice = 'Check its proof and submit again';
+  throw new Refusal('stale', `The design of ${changed.itemName} has changed. ${advice}`);
+}

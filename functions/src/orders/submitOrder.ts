@@ -4,7 +4,7 @@ import { draftOrder, wholeOrderTo } from '../../../domain/orders/draftOrder';
 import { derivedId, readAll } from '../common/documents';
 import type { Handler } from '../common/feature';
 import { checkOut } from './checkOut';
-import { freezeLines } from './freezeLines';
+import { freezeLines, requireProofsSeen } from './freezeLines';
 import { takeOrderNumber } from './orderNumber';
 import { priceCart } from './priceCart';
 
@@ -28,6 +28,7 @@ export const submitOrder: Handler<typeof submitOrderCall> = async (call, input) 
     }
     const { parts, quote, items, location } = await priceCart(call, work, input);
     const frozen = await freezeLines({ call, work, orderId: id, quoted: quote.lines });
+    requireProofsSeen(frozen.lines, input.proofsSeen);
     const draft = draftOrder({ ...parts, id, number, lines: frozen.lines, neededBy, note });
 
     const writeRest = (): void => {

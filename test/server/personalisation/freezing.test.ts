@@ -135,3 +135,16 @@ test.concurrent('a declined draft keeps its artwork when it is retried', async (
   await company.settle();
   expect((await company.printed(orderId))[0]).toMatch(/^Maya Okafor/m);
 });
+
+test.concurrent('a design published after the proof was seen is not ordered unseen', async () => {
+  const company = await companyWithCard();
+  const { rep, card } = company;
+  const lookAtProof = () => company.call(rep, itemTemplateCall, { itemId: card.id });
+  const submitAfter = ({ sourceId }) =>
+    company.submit(rep, [[card, 50, { ...maya, id: 'line' }]], { proofsSeen: { line: sourceId } });
+
+  const before = await lookAtProof();
+  await republishCard(company, reword);
+  expect((await refusalOf(submitAfter(before))).message).toMatch(/has changed. Check its proof/);
+  expect((await submitAfter(await lookAtProof())).status).toBe('approved');
+});

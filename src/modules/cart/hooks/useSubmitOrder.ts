@@ -9,6 +9,7 @@ import { useScreens } from '../../../common/hooks/useScreens';
 import { newId } from '../../../common/utils/newId';
 import { finishCheckout, useCart, type Checkout } from '../../../stores/cartStore';
 import { useCardEntry, type CardEntry } from '../../payments/hooks/useCardEntry';
+import { proofsShown, refreshProofs } from '../../personalisation/services/proofsShown';
 
 /** Kept with the cart, so that a retry after a restart is still the same request. */
 const submitIntent: Intent = {
@@ -37,6 +38,7 @@ export function useSubmitOrder(): Submission {
     onDone: ({ orderId, ...order }, { lines }) => finishCheckout({ ...order, id: orderId, lines }),
     onRefused(refused) {
       card.noteRefusal(refused);
+      if (refused.code === 'stale') refreshProofs();
       // A card that is turned down leaves the cart's lines in a draft.
       const { orderId: id, number } = refused.data;
       if (typeof id !== 'string') return setRefusal(refused);
@@ -65,7 +67,13 @@ export function useSubmitOrder(): Submission {
     if (problem) return;
 
     const lines = quote.lines.map(line => ({ ...selectionSchema.parse(line), id: line.id }));
-    const input = { ...checkout, locationId, lines, expectedTotal: quote.total };
+    const input = {
+      ...checkout,
+      locationId,
+      lines,
+      expectedTotal: quote.total,
+      proofsSeen: proofsShown(quote),
+    };
     setSentLines(lines);
     if (checkout.paymentMethod === 'card')
       card.withToken(cardToken => send({ ...input, cardToken }));
