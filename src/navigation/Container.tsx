@@ -5,7 +5,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { dotted } from '../../domain/words';
 import { useBrandingStore } from '../stores/brandingStore';
 import { useTheme } from '../theme';
@@ -23,14 +23,21 @@ interface Props {
   children: ReactNode;
 }
 
+/** A tablet reports its launch link for as long as the app runs, to whoever signs in next. */
+let launchLinkUsed = false;
+
 export function Container({ links, initialState, children }: Props): ReactElement {
+  const [launch] = useState(launchLinkUsed ? { getInitialURL: () => null } : {});
+  useEffect(() => {
+    launchLinkUsed = true;
+  }, []);
   const { page, card, text, border } = useTheme();
   const brandName = useBrandingStore(brand => brand.name);
   const colors = { ...DefaultTheme.colors, background: page, card, text, border };
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors }}
-      linking={{ prefixes: ['cropmark://'], ...links }}
+      linking={{ prefixes: ['cropmark://'], ...links, ...launch }}
       initialState={initialState}
       documentTitle={{ formatter: options => dotted(options?.title as string, brandName) }}
     >

@@ -30,6 +30,7 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
       {orders => (
         <FlashList
           data={orders}
+          keyboardShouldPersistTaps="handled"
           keyExtractor={order => order.id}
           renderItem={({ item: order }) => (
             <WaitingOrderCard

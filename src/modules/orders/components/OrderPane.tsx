@@ -23,7 +23,11 @@ export function OrderPane({ orderId, lead, actions }: Props): ReactElement {
       {order => (
         <Column key={order.id} role="region" aria-label="Order detail" grow>
           <OrderHeading order={order} />
-          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
             {lead(order)}
             <OrderContents order={order} />
             <OrderTimeline order={order} />

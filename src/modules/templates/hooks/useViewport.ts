@@ -1,11 +1,17 @@
 import clamp from 'lodash/clamp';
 import { useState } from 'react';
+import { Dimensions, Platform } from 'react-native';
 import type { Size } from '../../../../artwork/types';
 import type { TemplateDesign } from '../../../../domain/templates/template';
 import type { Point } from '../services/dragging';
 
-/** Android draws an SVG into one bitmap, and refuses a very large one. */
-export const MOST_ZOOM = 3;
+/** Android draws an SVG into one bitmap, and crashes on one of over 100 MB. */
+const MOST_PIXELS = Platform.OS === 'android' ? 25e6 : Infinity;
+const display = Dimensions.get('screen');
+export const MOST_ZOOM = Math.min(
+  3,
+  Math.sqrt(MOST_PIXELS / (display.width * display.height)) / display.scale,
+);
 /** Room for crop marks and handles. */
 const MARGIN = 26;
 
