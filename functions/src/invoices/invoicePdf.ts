@@ -1,19 +1,16 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy';
 import { noAccess } from '../../../domain/calls/refusal';
-import { fileIdOf } from '../../../domain/files/storedFile';
 import type { invoicePdfCall } from '../../../domain/invoices/contracts';
 import { canReadInvoice, type BillingDocument } from '../../../domain/invoices/invoice';
 import { found, rowsOf } from '../common/documents';
 import type { Call, Handler } from '../common/feature';
 import { readFile } from '../files/fileStore';
+import { stationeryOf } from '../pdf/documents/stationery';
 import type { BusinessDocument } from '../pdf/documents/types';
 import { writeDocuments } from '../pdf/documents/writeDocuments';
 import { creditNotesOf, invoicesOf } from './invoiceStore';
 import { printedCreditNote, printedInvoice } from './printedPages';
-
-/** The currencies of the countries whose offices print on Letter rather than A4. */
-const ON_LETTER = new Set(['USD', 'CAD', 'MXN', 'CLP', 'COP', 'PHP']);
 
 async function readOwn<T extends BillingDocument>(
   { user }: Call,
@@ -30,10 +27,8 @@ async function print(
   { branding, currency }: BillingDocument,
   document: BusinessDocument,
 ): Promise<{ name: string; base64: string }> {
-  const { name, primaryColor, logoUrl } = branding;
   const bytes = await writeDocuments({
-    letterhead: { name, primaryColor, logoFileId: logoUrl && fileIdOf(logoUrl) },
-    paper: ON_LETTER.has(currency) ? 'Letter' : 'A4',
+    ...stationeryOf(branding, currency),
     documents: [document],
     readFile: async fileId => (await readFile(call, fileId)).bytes,
   });
