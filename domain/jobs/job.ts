@@ -10,7 +10,7 @@ export interface Job<State = unknown> {
   kind: string;
   /** What admins see: "Email to Sam Reed". */
   title: string;
-  status: 'queued' | 'running' | 'done' | 'failed';
+  status: 'queued' | 'running' | 'done' | 'failed' | 'dismissed';
   /** Where the next step carries on from. Admins can read it. */
   state: State;
   progress: { done: number; total: number };
@@ -22,9 +22,30 @@ export interface Job<State = unknown> {
   createdAt: Instant;
 }
 
-export function needsRetry(job: Job, now: Instant): boolean {
-  return job.status === 'failed' || (job.status !== 'done' && job.leaseUntil < now);
+export function isUnderWay({ status }: Job): boolean {
+  return status === 'queued' || status === 'running';
 }
+
+export function needsRetry(job: Job, now: Instant): boolean {
+  return isUnderWay(job) ? job.leaseUntil < now : job.status !== 'done';
+}
+
+/** These can be started again from their own screens. The rest, such as a refund, must finish. */
+const DISMISSIBLE_KINDS = ['email', 'import', 'paperwork', 'printFile', 'stageCampaign'];
+
+export function canDismiss(job: Job, now: Instant): boolean {
+  // The email log offers Resend only once an email has failed.
+  if (job.kind === 'email' && isUnderWay(job)) return false;
+  return DISMISSIBLE_KINDS.includes(job.kind) && needsRetry(job, now);
+}
+
+export const dismissJobCall = defineContract({
+  name: 'dismissJob',
+  endpoint: 'actions',
+  roles: ADMINS,
+  input: z.object({ jobId: idField }),
+  result: returns<null>(),
+});
 
 export const retryJobCall = defineContract({
   name: 'retryJob',

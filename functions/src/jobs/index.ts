@@ -1,10 +1,25 @@
 import { Refusal } from '../../../domain/calls/refusal';
-import { needsRetry, retryJobCall } from '../../../domain/jobs/job';
+import { canDismiss, dismissJobCall, needsRetry, retryJobCall } from '../../../domain/jobs/job';
 import { found } from '../common/documents';
 import { serve, type Feature, type Handler } from '../common/feature';
 import { kindOf, queueTurn } from './queue';
 
-/** Lets admins retry the jobs of the given features. */
+const dismissJob: Handler<typeof dismissJobCall> = (call, { jobId }) =>
+  call.commit(async work => {
+    const ref = work.org.jobs.doc(jobId);
+    const job = found(await work.tx.get(ref), 'job');
+    if (job.status === 'dismissed') return null;
+    if (!canDismiss(job, work.now)) {
+      const reason = needsRetry(job, work.now) ? 'must finish. Retry it' : 'has not failed';
+      throw new Refusal('wrongState', `${job.title} ${reason}`);
+    }
+    work.tx.update(ref, { status: 'dismissed' });
+    const subject = { kind: 'job', id: job.id, name: job.title };
+    work.record({ type: 'job.dismissed', title: 'Dismissed', subject });
+    return null;
+  });
+
+/** Lets admins retry or dismiss the jobs of the given features. */
 export function jobsFor(features: Feature[]): Feature {
   const kinds = features.flatMap(feature => feature.jobs ?? []);
 
@@ -21,5 +36,5 @@ export function jobsFor(features: Feature[]): Feature {
       return null;
     });
 
-  return { useCases: [serve(retryJobCall, retryJob)] };
+  return { useCases: [serve(retryJobCall, retryJob), serve(dismissJobCall, dismissJob)] };
 }

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { Refusal } from '../../../domain/calls/refusal';
-import type { Job } from '../../../domain/jobs/job';
+import { isUnderWay, type Job } from '../../../domain/jobs/job';
 import type { JobKind } from '../common/feature';
 import { transact, type OrgContext, type Work } from '../common/work';
 import { kindOf, LEASE_MS, queueTurn, type Turn } from './queue';
@@ -8,7 +8,7 @@ import { kindOf, LEASE_MS, queueTurn, type Turn } from './queue';
 async function claim({ tx, org, now }: Work, turn: Turn): Promise<Job | null> {
   const ref = org.jobs.doc(turn.jobId);
   const job = (await tx.get(ref)).data();
-  if (job?.turn !== turn.turn || job.status === 'done' || job.status === 'failed') return null;
+  if (job?.turn !== turn.turn || !isUnderWay(job)) return null;
   if (job.status === 'running' && job.leaseUntil > now) {
     // Its holder may have died. Failing has the event sent again until the lease runs out.
     throw new Error(`Job ${job.id} is already running`);

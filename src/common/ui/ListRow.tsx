@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space } from '../../theme';
-import { Column } from './layout';
+import { useLayout } from '../hooks/useLayout';
+import { Column, Row } from './layout';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -10,6 +11,8 @@ interface Props {
   subtitle?: string;
   before?: ReactNode;
   after?: ReactNode;
+  /** Buttons at the end of the row, or on a phone under its words. */
+  actions?: ReactNode;
   /** More lines under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -21,10 +24,17 @@ export function ListRow({
   subtitle,
   before,
   after,
+  actions,
   children,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { narrow } = useLayout();
+  const buttons = Boolean(actions) && (
+    <Row gap="sm" wrap={narrow} style={narrow && styles.below}>
+      {actions}
+    </Row>
+  );
   const content = (
     <>
       {before}
@@ -38,8 +48,10 @@ export function ListRow({
           </Txt>
         ) : null}
         {children}
+        {narrow && buttons}
       </Column>
       {after}
+      {!narrow && buttons}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -51,6 +63,7 @@ export function ListRow({
 }
 
 const useStyles = makeStyles(theme => ({
+  below: { marginTop: space.sm },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -1,15 +1,16 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { needsRetry, retryJobCall, type Job } from '../../../../domain/jobs/job';
+import { canDismiss, needsRetry, retryJobCall, type Job } from '../../../../domain/jobs/job';
 import { dotted, formatCount } from '../../../../domain/words';
 import { useCall } from '../../../common/hooks/useCall';
 import { useNow } from '../../../common/hooks/useNow';
-import { announce, Button, FieldError, ListRow, Pill, Row, Txt } from '../../../common/ui';
+import { announce, Button, FieldError, ListRow, Pill, Txt } from '../../../common/ui';
 import { useInstantWords } from '../../organisation/hooks/useInstantWords';
 
-export function JobRow({ job }: { job: Job }): ReactElement {
+export function JobRow({ job, onDismiss }: { job: Job; onDismiss: () => void }): ReactElement {
   const when = useInstantWords();
-  const stuck = needsRetry(job, useNow());
+  const now = useNow();
+  const stuck = needsRetry(job, now);
   const retry = useCall(retryJobCall, { onDone: () => announce('Trying again') });
   const { done, total } = job.progress;
   return (
@@ -19,8 +20,11 @@ export function JobRow({ job }: { job: Job }): ReactElement {
         when(job.createdAt),
         total > 1 && `${formatCount(done)} of ${formatCount(total)} done`,
       )}
-      after={
-        <Row>
+      actions={
+        <>
+          {canDismiss(job, now) && (
+            <Button label="Dismiss" look="outline" small online onPress={onDismiss} />
+          )}
           {stuck ? (
             <Button
               label="Retry"
@@ -34,7 +38,7 @@ export function JobRow({ job }: { job: Job }): ReactElement {
           ) : (
             <Pill label="Under way" mood="info" />
           )}
-        </Row>
+        </>
       }
     >
       {stuck && (

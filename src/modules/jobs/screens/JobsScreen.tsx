@@ -1,10 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { Job } from '../../../../domain/jobs/job';
 import { Page, PagedList, Panel, StateMessage } from '../../../common/ui';
+import { DismissJobDialog } from '../components/DismissJobDialog';
 import { JobRow } from '../components/JobRow';
 import { useUnfinishedJobs } from '../hooks/useUnfinishedJobs';
 
 export function JobsScreen(): ReactElement {
+  const [dismissing, setDismissing] = useState<Job | null>(null);
   return (
     <Page back title="Background jobs" subtitle="A retried job carries on from where it stopped.">
       <Panel grow title="Unfinished">
@@ -20,9 +23,10 @@ export function JobsScreen(): ReactElement {
           }
         >
           {/* The key stops a recycled row from showing another job's retry. */}
-          {job => <JobRow key={job.id} job={job} />}
+          {job => <JobRow key={job.id} job={job} onDismiss={() => setDismissing(job)} />}
         </PagedList>
       </Panel>
+      {dismissing && <DismissJobDialog job={dismissing} onClose={() => setDismissing(null)} />}
     </Page>
   );
 }
