@@ -6,6 +6,7 @@ import { announce, Button, Column, Field, FormDialog, Row, TextField } from '../
 import { IMAGE_FORMATS_IN_WORDS } from '../../../../domain/files/images';
 import { useMembership } from '../../../stores/membership';
 import { AddImageButton } from '../../catalog/components/AddImageButton';
+import { LogoNeededNotice } from '../../templates/components/LogoNeededNotice';
 import { BrandColourField } from './BrandColourField';
 import { BrandPreview } from './BrandPreview';
 
@@ -90,6 +91,7 @@ export function BrandingDialog({ onClose }: { onClose: () => void }): ReactEleme
               )}
             </Row>
           </Field>
+          {logo.value === null && <LogoNeededNotice />}
           <Field label="Preview" hint="Text and tints adjust to stay readable.">
             <BrandPreview brand={preview} />
           </Field>
