@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Chips';
 export * from './Dialog';
 export * from './EditorPage';
+export * from './EvenGrid';
 export * from './fields/CheckField';
 export * from './fields/ChoiceField';
 export * from './fields/DayField';

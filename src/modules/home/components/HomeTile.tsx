@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { Column, IconTile, TapCard, Txt, type IconType } from '../../../common/ui';
+import { Column, EvenGrid, IconTile, TapCard, Txt, type IconType } from '../../../common/ui';
 import { space, type Mood } from '../../../theme';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 export function HomeTile({ icon, title, caption, mood, onPress }: Props): ReactElement {
   const { narrow } = useLayout();
   return (
-    <TapCard onPress={onPress} style={[styles.tile, narrow ? styles.stacked : styles.inLine]}>
+    <TapCard onPress={onPress} style={[styles.tile, !narrow && styles.inLine]}>
       <IconTile icon={icon} mood={mood} />
       <Column gap="none" grow={!narrow}>
         <Txt kind="heading">{title}</Txt>
@@ -26,8 +26,16 @@ export function HomeTile({ icon, title, caption, mood, onPress }: Props): ReactE
   );
 }
 
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  const { wide, narrow } = useLayout();
+  return (
+    <EvenGrid balanced columns={wide ? 4 : narrow ? 2 : 3}>
+      {children}
+    </EvenGrid>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: space.ms },
-  inLine: { flexBasis: 210, flexDirection: 'row', alignItems: 'center' },
-  stacked: { flexBasis: 140 },
+  inLine: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,0 +1,26 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type Space } from '../../theme';
+
+interface Props {
+  /** The most that fit in a row. */
+  columns: number;
+  /** Uses fewer columns where that fills the last row better: five are three and two. */
+  balanced?: boolean;
+  gap?: Space;
+  children: ReactNode;
+}
+
+/** Cards of one width, in as many rows as they need. */
+export function EvenGrid({ columns, balanced, gap = 'md', children }: Props): ReactElement {
+  const count = Children.toArray(children).length;
+  const across = balanced ? Math.ceil(count / Math.ceil(count / columns)) : columns;
+  const cell = { width: `${100 / across}%`, padding: space[gap] / 2 } as const;
+  return (
+    <View style={[styles.grid, { margin: -cell.padding }]}>
+      {Children.map(children, child => child && <View style={cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap' } });
