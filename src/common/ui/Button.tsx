@@ -1,5 +1,5 @@
 import { Button as ThemedButton } from '@gluestack-ui/themed';
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   CONTROL_HEIGHT,
@@ -38,11 +38,15 @@ interface Props {
   online?: boolean;
 }
 
+/** Where it is true, a button that has an icon shows nothing else. */
+export const IconsOnly = createContext(false);
+
 export function Button(props: Props): ReactElement {
   const { label, onPress, look = 'solid', icon: Icon, small, grow, pending, disabled } = props;
   const theme = useTheme();
   const offline = !useOnline() && props.online;
   const { fill, edge, ink } = LOOKS[look];
+  const iconOnly = use(IconsOnly) && Icon !== undefined;
   return (
     <ThemedButton
       onPress={() => onPress()}
@@ -53,14 +57,17 @@ export function Button(props: Props): ReactElement {
         styles.button,
         small && styles.small,
         grow && styles.grow,
+        iconOnly && [styles.small, styles.round],
         { backgroundColor: theme[fill], borderColor: theme[edge] },
       ])}
     >
       {pending && <ActivityIndicator aria-hidden color={theme[ink]} />}
       {Icon && !pending && <Icon size={18} color={theme[ink]} />}
-      <Txt kind={small ? 'control' : 'strong'} ink={ink} centred style={styles.label}>
-        {label}
-      </Txt>
+      {!iconOnly && (
+        <Txt kind={small ? 'control' : 'strong'} ink={ink} centred style={styles.label}>
+          {label}
+        </Txt>
+      )}
     </ThemedButton>
   );
 }
@@ -109,6 +116,7 @@ const styles = StyleSheet.create({
   round: {
     width: SMALLEST_TARGET,
     height: SMALLEST_TARGET,
+    paddingHorizontal: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.pill,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../theme';
+import { IconsOnly } from './Button';
 
 interface Props {
   label: string;
@@ -27,7 +28,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
         onResponderRelease={onClose}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {children}
+        <IconsOnly value={false}>{children}</IconsOnly>
       </KeyboardAvoidingView>
     </Modal>
   );

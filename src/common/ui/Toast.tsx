@@ -3,9 +3,14 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { corner, FLOATING, makeStyles, space } from '../../theme';
+import { useLayout } from '../hooks/useLayout';
 import { Txt } from './Txt';
 
 const SHOWN_MS = 3_500;
+
+// It floats above the buttons that a screen pins to its foot, and the tabs under those.
+const PINNED_BUTTONS_HEIGHT = 112;
+const BOTTOM_TABS_HEIGHT = 64;
 
 const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
 
@@ -17,7 +22,8 @@ export function announce(message: string): void {
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const tabsHeight = useLayout().wide ? 0 : BOTTOM_TABS_HEIGHT;
+  const bottom = useSafeAreaInsets().bottom + tabsHeight + PINNED_BUTTONS_HEIGHT;
   const { toast } = useToast();
   useEffect(() => {
     if (!toast) return;
@@ -26,7 +32,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { top: top + space.md }]}>
+    <View role="status" style={[styles.host, { bottom }]}>
       {toast && (
         <View style={styles.toast}>
           <Txt kind="strong" ink="card">
@@ -48,6 +54,7 @@ const useStyles = makeStyles(theme => ({
   },
   toast: {
     ...FLOATING,
+    maxWidth: 560,
     paddingHorizontal: space.lg,
     paddingVertical: space.ms,
     borderRadius: corner.xl,
