@@ -55,9 +55,9 @@ export function Button(props: Props): ReactElement {
       aria-busy={pending}
       style={StyleSheet.flatten([
         styles.button,
-        small && styles.small,
+        (small || iconOnly) && styles.small,
         grow && styles.grow,
-        iconOnly && [styles.small, styles.round],
+        iconOnly && styles.round,
         { backgroundColor: theme[fill], borderColor: theme[edge] },
       ])}
     >

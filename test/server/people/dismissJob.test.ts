@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { Refusal } from '../../../domain/calls/refusal';
 import { resendEmailCall } from '../../../domain/emails/emailLog';
 import { dismissJobCall } from '../../../domain/jobs/job';
 import { inProcessCompany, refusalOf } from '../../support/inProcess';
@@ -7,7 +8,7 @@ test('a failed job can be dismissed and later resent, but a payment must finish'
   let serverIsDown = true;
   const mailer = {
     async send() {
-      if (serverIsDown) throw new Error('Down');
+      if (serverIsDown) throw new Refusal('unreachable', 'The mail server did not answer');
     },
   };
   const clock = { now: Date.now, wait: async () => {} };
