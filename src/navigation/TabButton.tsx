@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { formatCount } from '../../domain/words';
 import { useLayout } from '../common/hooks/useLayout';
 import { Pill, Tap, Txt, type IconType } from '../common/ui';
@@ -32,7 +32,8 @@ export function TabButton({
     <Tap
       aria-label={count > 0 ? `${label}, ${count}` : label}
       aria-current={current ? 'page' : undefined}
-      accessibilityState={{ selected: current }}
+      // Native has no aria-current, and a browser allows no selected state on a button.
+      accessibilityState={Platform.select({ native: { selected: current } })}
       onPress={onPress}
       style={wide ? [styles.inSidebar, current && styles.current] : styles.inBottomBar}
     >

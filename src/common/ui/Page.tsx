@@ -58,7 +58,11 @@ export function Page(props: Props): ReactElement {
               </Txt>
               {badge}
             </Row>
-            {subtitle ? <Txt kind="small">{subtitle}</Txt> : null}
+            {subtitle ? (
+              <Txt kind="small" numberOfLines={3}>
+                {subtitle}
+              </Txt>
+            ) : null}
           </Column>
         </Row>
         {actions}

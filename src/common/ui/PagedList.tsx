@@ -41,6 +41,7 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
             </>
           ) : (
             <FlashList
+              tabIndex={0}
               data={rows}
               keyExtractor={row => row.id}
               renderItem={({ item }) => children(item)}

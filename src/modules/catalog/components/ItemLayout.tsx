@@ -22,7 +22,11 @@ export function ItemLayout({ artwork, children, footer }: Props): ReactElement {
     <Column grow style={wide && styles.beside}>
       <View style={styles.artwork}>{artwork}</View>
       <Panel gap="none" style={[wide ? styles.side : styles.below, cramped && styles.cramped]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.details}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.details}
+        >
           {children}
         </ScrollView>
         <Column gap="ms">
