@@ -1,4 +1,8 @@
-import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/v2/firestore';
+import {
+  onDocumentCreated,
+  onDocumentDeleted,
+  type DocumentOptions,
+} from 'firebase-functions/v2/firestore';
 import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/v2/https';
 import once from 'lodash/once';
 import type { Activity } from '../../domain/activity/activity';
@@ -7,7 +11,8 @@ import { STAGED_ORDERS, sweepStaged } from './campaigns/stagedOrder';
 import type { JobLane } from './common/feature';
 import { toHttpsError } from './common/httpsError';
 import type { ServerServices } from './common/services';
-import { orgContext } from './common/work';
+import { orgContext, type OrgContext } from './common/work';
+import { FILES, sweepChunks } from './files/fileStore';
 import { servePublicFile } from './files/servePublicFile';
 import { turnsCollection, type Turn } from './jobs/queue';
 import { createServer } from './server';
@@ -27,6 +32,16 @@ const ENDPOINT_RESOURCES: Partial<Record<Endpoint, Resources>> = { media: HEAVY,
 
 /** The most that an event-driven function may run for. */
 const TRIGGER_SECONDS = 540;
+
+function triggerOn(collection: string, resources: Resources = {}): DocumentOptions {
+  return {
+    memory: '512MiB',
+    ...resources,
+    document: `orgs/{orgId}/${collection}/{id}`,
+    timeoutSeconds: TRIGGER_SECONDS,
+    retry: true,
+  };
+}
 
 /** Services are built on first use: settings are not readable while functions are discovered. */
 export function createFunctions(
@@ -57,17 +72,20 @@ export function createFunctions(
     handle: (orgId: string, created: T) => Promise<void>,
   ): unknown =>
     onDocumentCreated<string>(
-      {
-        memory: '512MiB',
-        ...resources,
-        document: `orgs/{orgId}/${collection}/{id}`,
-        timeoutSeconds: TRIGGER_SECONDS,
-        retry: true,
-      },
+      triggerOn(collection, resources),
       async ({ params: { orgId }, data }) => {
         if (orgId && data) await handle(orgId, data.data() as T);
       },
     );
+
+  // TTL deletes a document and nothing that belongs to it, but does raise this event.
+  const onDeleted = (
+    collection: string,
+    sweep: (context: OrgContext, id: string) => Promise<void>,
+  ): unknown =>
+    onDocumentDeleted<string>(triggerOn(collection), async ({ params: { orgId, id } }) => {
+      if (orgId && id) await sweep(orgContext(services(), orgId), id);
+    });
 
   const jobRunner = (lane: JobLane, resources: Resources): unknown =>
     onCreated<Turn>(turnsCollection(lane), resources, (orgId, turn) =>
@@ -82,18 +100,8 @@ export function createFunctions(
     onActivity: onCreated<Activity>('activity', {}, (orgId, activity) =>
       server().react(orgId, activity),
     ),
-    // TTL deletes only the staged order itself, and its deletes raise this event too.
-    onStagingEnded: onDocumentDeleted<string>(
-      {
-        memory: '512MiB',
-        document: `orgs/{orgId}/${STAGED_ORDERS}/{id}`,
-        timeoutSeconds: TRIGGER_SECONDS,
-        retry: true,
-      },
-      async ({ params: { orgId, id } }) => {
-        if (orgId && id) await sweepStaged(orgContext(services(), orgId), id);
-      },
-    ),
+    onStagingEnded: onDeleted(STAGED_ORDERS, sweepStaged),
+    onFileExpired: onDeleted(FILES, sweepChunks),
     runLightJobs: jobRunner('light', { secrets: [...mail, ...gateway] }),
     runHeavyJobs: jobRunner('heavy', HEAVY),
   };

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import range from 'lodash/range';
 import { Refusal } from '../../../domain/calls/refusal';
 import { CHUNK_BYTES, chunkCountOf, type StoredFile } from '../../../domain/files/storedFile';
@@ -7,13 +7,19 @@ import { found, readAll } from '../common/documents';
 import type { OrgStore } from '../common/orgStore';
 import type { OrgContext, Work } from '../common/work';
 
-/** Firestore's TTL deletes no subcollections, so each chunk carries its file's expiry too. */
-interface Expiring {
+/**
+ * Only the record expires, and its chunks follow it. Keeping a file must not rewrite them: the
+ * documents that one transaction changes may come to 10 MiB at most.
+ */
+export interface FileRecord extends StoredFile {
   expiresAt: Date | null;
 }
 
-export type FileRecord = StoredFile & Expiring;
-type Chunk = { bytes: Uint8Array } & Expiring;
+interface Chunk {
+  bytes: Uint8Array;
+}
+
+export const FILES = 'files';
 
 export interface NewFile extends Pick<StoredFile, 'name' | 'contentType' | 'access'> {
   id?: string;
@@ -23,11 +29,15 @@ export interface NewFile extends Pick<StoredFile, 'name' | 'contentType' | 'acce
 }
 
 export function fileRef(org: OrgStore, fileId: string): DocumentReference<FileRecord> {
-  return org.collection<FileRecord>('files').doc(fileId);
+  return org.collection<FileRecord>(FILES).doc(fileId);
+}
+
+function chunksOf(org: OrgStore, fileId: string): CollectionReference<Chunk> {
+  return org.collection(`${FILES}/${fileId}/chunks`);
 }
 
 export function chunkRef(org: OrgStore, fileId: string, part: number): DocumentReference<Chunk> {
-  return org.collection<Chunk>(`files/${fileId}/chunks`).doc(String(part));
+  return chunksOf(org, fileId).doc(String(part));
 }
 
 function chunkRefs(org: OrgStore, { id, size }: Pick<StoredFile, 'id' | 'size'>) {
@@ -47,13 +57,15 @@ export async function storeFile(
 ): Promise<StoredFile> {
   const record = describeFile(file, bytes.length, clock.now());
   const { expiresAt, ...stored } = record;
+  // First, so that chunks which were cut short still expire.
+  if (expiresAt) await fileRef(org, record.id).set(record);
   await Promise.all(
     chunkRefs(org, record).map((ref, part) =>
-      ref.set({ bytes: bytes.subarray(part * CHUNK_BYTES, (part + 1) * CHUNK_BYTES), expiresAt }),
+      ref.set({ bytes: bytes.subarray(part * CHUNK_BYTES, (part + 1) * CHUNK_BYTES) }),
     ),
   );
-  // Last, so that a file that exists is whole.
-  await fileRef(org, record.id).set(record);
+  // Last, so that a file that stays for good is whole.
+  if (!expiresAt) await fileRef(org, record.id).set(record);
   return stored;
 }
 
@@ -75,7 +87,10 @@ export async function readFile(
 
 /** Stops a file from expiring, once a record refers to it. */
 export function keepFile({ tx, org }: Work, file: FileRecord): void {
-  if (file.expiresAt === null) return;
-  tx.update(fileRef(org, file.id), { expiresAt: null });
-  for (const ref of chunkRefs(org, file)) tx.update(ref, { expiresAt: null });
+  if (file.expiresAt !== null) tx.update(fileRef(org, file.id), { expiresAt: null });
+}
+
+/** Deletes the chunks of a file that does not exist. */
+export async function sweepChunks({ db, org }: OrgContext, fileId: string): Promise<void> {
+  if (!(await fileRef(org, fileId).get()).exists) await db.recursiveDelete(chunksOf(org, fileId));
 }

@@ -11,22 +11,11 @@ export type PublicImages = ReadonlyMap<string, FileRecord>;
 
 const withThumbnails = (urls: string[]): string[] => urls.flatMap(url => [url, thumbnailOf(url)]);
 
-export async function readPublicImages(
-  { tx, org, now }: Work,
-  urls: string[],
-): Promise<PublicImages> {
+export async function readPublicImages({ tx, org }: Work, urls: string[]): Promise<PublicImages> {
   const wellFormed = uniq(urls).filter(url => imageUrlField.safeParse(url).success);
   const refs = withThumbnails(wellFormed).map(url => fileRef(org, fileIdOf(url)));
-  // Past its expiry a file may still be listed while its chunks are already gone.
-  const usable = (await readAll(tx, refs)).filter(
-    ({ access, expiresAt }) => access === 'public' && (!expiresAt || millisOf(expiresAt) > now),
-  );
+  const usable = (await readAll(tx, refs)).filter(({ access }) => access === 'public');
   return new Map(usable.map(file => [publicUrlOf(org.id, file.id), file]));
-}
-
-/** Firestore takes a Date and gives back a Timestamp. */
-function millisOf(time: Date | { toMillis: () => number }): number {
-  return time instanceof Date ? time.getTime() : time.toMillis();
 }
 
 /** The writing half of `keepPublicImages`. It refuses before it writes anything. */

@@ -45,13 +45,13 @@ export const startUpload: Handler<typeof startUploadCall> = async (call, { name,
 };
 
 export const uploadPart: Handler<typeof uploadPartCall> = async (call, input) => {
-  const { id, size, expiresAt } = await ownFile(call, input.fileId);
+  const { id, size } = await ownFile(call, input.fileId);
   const bytes = Buffer.from(input.base64, 'base64');
   const expected = Math.min(CHUNK_BYTES, size - input.part * CHUNK_BYTES);
   if (expected <= 0 || bytes.length !== expected) {
     throw invalidField('part', 'This part does not fit the file');
   }
   // Files never change: a part that is sent again leaves the first in place.
-  await unlessDoneBefore(chunkRef(call.org, id, input.part).create({ bytes, expiresAt }));
+  await unlessDoneBefore(chunkRef(call.org, id, input.part).create({ bytes }));
   return null;
 };

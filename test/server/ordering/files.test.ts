@@ -5,7 +5,14 @@ import { connectToEmulators } from '../../../dev/stack/connect';
 import { downloadPartCall, startUploadCall, uploadPartCall } from '../../../domain/files/contracts';
 import { CHUNK_BYTES } from '../../../domain/files/storedFile';
 import { LIMITS } from '../../../domain/limits';
-import { readFile, storeFile } from '../../../functions/src/files/fileStore';
+import { transact } from '../../../functions/src/common/work';
+import {
+  fileRef,
+  keepFile,
+  readFile,
+  storeFile,
+  sweepChunks,
+} from '../../../functions/src/files/fileStore';
 import { createCompany } from '../../support/company';
 import { inProcessCompany, refusalOf } from '../../support/inProcess';
 import { ports } from '../../support/ports';
@@ -27,6 +34,25 @@ test('a public file is served whole and cacheable, and a private one not at all'
   expect(bytes.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
   for (const access of ['members', 'admins', 'owner'])
     expect((await fetchStored(access)).status).toBe(404);
+});
+
+test('keeping a file rewrites no chunk, and chunks go only once their file has', async () => {
+  const { context, org } = await inProcessCompany();
+  const file = { name: 'a.pdf', contentType: 'application/pdf', access: 'admins' } as const;
+  const { id } = await storeFile(context, { ...file, lifeMs: 1 }, randomBytes(CHUNK_BYTES + 1));
+  const ref = fileRef(org, id);
+  const chunkWrites = async () =>
+    (await ref.collection('chunks').select().get()).docs.map(chunk => chunk.updateTime);
+  const asStored = await chunkWrites();
+  expect(asStored).toHaveLength(2);
+
+  await transact(context, null, async work => keepFile(work, (await work.tx.get(ref)).data()!));
+  await sweepChunks(context, id);
+  expect(await chunkWrites()).toEqual(asStored);
+
+  await ref.delete();
+  await sweepChunks(context, id);
+  expect(await chunkWrites()).toEqual([]);
 });
 
 test('an upload is its owner’s alone, never changes, and has a size limit', async () => {
