@@ -1,7 +1,9 @@
+import isEmpty from 'lodash/isEmpty';
+import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import { invalidField } from '../calls/refusal';
-import { lineAmount, taxOn, type Amount } from '../money/amounts';
+import { beforeTax, lineAmount, taxOn, type Amount } from '../money/amounts';
 import type { Destination, LineQuantities, Order } from '../orders/order';
 import type { OrderLine } from '../orders/orderLine';
 import type { Instant } from '../records';
@@ -53,7 +55,8 @@ function requireCreditable(destination: Destination, quantities: LineQuantities)
 
 /**
  * The value of some of a destination's units, with their tax. Each figure is the rise in the
- * running total, so many small credits come to the same as one large one.
+ * running total, so many small credits come to the same as one large one. A destination that will
+ * never be sent anything gets its shipping back too.
  */
 export function chargesToCredit(
   order: Order,
@@ -87,5 +90,14 @@ export function chargesToCredit(
     }));
   const subtotal = sumBy(lines, line => line.amount);
   const tax = take(taxOf(after) - taxOf(before));
-  return { lines, subtotal, shipping: 0, tax, amount: subtotal + tax };
+  const getsNothing = isEmpty(destination.shipped) && isMatch(after, destination.quantities);
+  const taxedShipping = getsNothing && order.shipping > 0 ? room : 0;
+  const shipping = beforeTax(taxedShipping, order.taxRate);
+  return {
+    lines,
+    subtotal,
+    shipping,
+    tax: tax + taxedShipping - shipping,
+    amount: subtotal + tax + taxedShipping,
+  };
 }

@@ -20,6 +20,12 @@ export function lineAmount(qty: number, unitPrice: UnitPrice, currency: string):
   return scaleHalfUp(qty, unitPrice, 10 ** (UNIT_PRICE_DECIMALS - decimalsOf(currency)));
 }
 
+const HUNDRED_PERCENT: TaxRate = 100 * 10 ** TAX_RATE_DECIMALS;
+
 export function taxOn(amount: Amount, rate: TaxRate): Amount {
-  return scaleHalfUp(amount, rate, 100 * 10 ** TAX_RATE_DECIMALS);
+  return scaleHalfUp(amount, rate, HUNDRED_PERCENT);
+}
+
+export function beforeTax(taxed: Amount, rate: TaxRate): Amount {
+  return scaleHalfUp(taxed, HUNDRED_PERCENT, HUNDRED_PERCENT + rate);
 }

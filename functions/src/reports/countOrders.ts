@@ -1,13 +1,15 @@
 import type { Activity } from '../../../domain/activity/activity';
 import { isCounted } from '../../../domain/reports/orderShare';
 import { rowsOf } from '../common/documents';
+import { ofType } from '../common/feature';
 import type { OrgStore } from '../common/orgStore';
 import type { OrgContext } from '../common/work';
+import { PROBLEM_ANSWERED } from '../deliveries/problemStore';
 import { commitWithoutLocks } from './optimistic';
 import { isBehind, postShares, readStandings } from './postShares';
 
-/** Closing units that cost nothing changes an order's share but not its spend. */
-const CHANGES_UNITS: Activity['type'] = 'order.restClosed';
+/** Crediting units that cost nothing changes an order's share but not its spend. */
+const changesUnits = ofType('order.restClosed', PROBLEM_ANSWERED);
 
 async function thoseBehind(org: OrgStore, orderIds: string[]): Promise<string[]> {
   return (await readStandings(org, orderIds)).filter(isBehind).map(({ order }) => order.id);
@@ -29,7 +31,8 @@ export async function countOrders(org: OrgStore, orderIds: string[]): Promise<vo
 }
 
 /** Costs two reads when the event changed nothing that reports count. */
-export async function followOrder({ org }: OrgContext, { orderId, type }: Activity): Promise<void> {
+export async function followOrder({ org }: OrgContext, activity: Activity): Promise<void> {
+  const { orderId } = activity;
   if (orderId === null) return;
-  await countOrders(org, type === CHANGES_UNITS ? [orderId] : await thoseBehind(org, [orderId]));
+  await countOrders(org, changesUnits(activity) ? [orderId] : await thoseBehind(org, [orderId]));
 }

@@ -28,7 +28,13 @@ it('crediting every unit, in any parts, gives back the goods and their tax and n
     const value = Math.max(goods + taxOn(goods, taxRate) - shortBy, 0);
     const order: any = { currency, taxRate, lines, total: value + 500, credited: 0 };
     const quantities = Object.fromEntries(lines.map(line => [line.id, line.qty]));
-    const destination: any = { quantities, value, credited: 0, creditedUnits: {} };
+    const destination: any = {
+      quantities,
+      shipped: quantities,
+      value,
+      credited: 0,
+      creditedUnits: {},
+    };
 
     for (const units of lines.flatMap(line => line.parts.map(qty => ({ [line.id]: qty })))) {
       const credit = chargesToCredit(order, destination, units);
