@@ -3,6 +3,7 @@ import { isInForce } from '../../../domain/approvals/delegation';
 import { HELD_BY_ADMINS, isEligible } from '../../../domain/approvals/route';
 import { screenPath } from '../../../domain/emails/screenPaths';
 import { formatAmount } from '../../../domain/money/format';
+import { canDecide } from '../../../domain/users/user';
 import { found, readAll, rowsOf } from '../common/documents';
 import type { EmailWriter } from '../common/feature';
 import type { OrgContext } from '../common/work';
@@ -32,7 +33,7 @@ export async function emailHolders(context: OrgContext, activity: Activity): Pro
   await emailOnce(
     context,
     { type: 'approvalNeeded', refId: order.id, about, occasion: activity.id },
-    holders,
+    holders.filter(canDecide),
   );
 }
 

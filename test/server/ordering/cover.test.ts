@@ -40,6 +40,17 @@ describe.concurrent('approval cover', () => {
     ]);
   });
 
+  test('tells a delegate nothing once they are demoted', async () => {
+    const company = await inProcessCompany();
+    const grace = await company.addPerson('grace', 'Grace Cover', 'approver');
+    company.now = Date.parse('2027-03-10T15:00:00Z');
+    await away(company, company.manager, grace);
+    await company.org.users.doc(grace.id).update({ role: 'orderer' });
+    await company.submit(company.rep, [[company.poster, 30]]);
+    await company.settle();
+    expect(company.sent.map(email => email.to.name)).toEqual(['Daniel Manager']);
+  });
+
   test('never lets anyone decide their own order or two steps, by delegation or reassignment', async () => {
     const company = await inProcessCompany();
     const { manager, brand, admin, poster } = company;
