@@ -26,6 +26,13 @@ export const retryDraft: Handler<typeof retryDraftCall> = (call, { orderId, ...p
 
     const cart = { ...payment, lines, locationId };
     const { parts, quote, items, location } = await priceCart(call, work, cart);
+    const redesigned = lines.find(
+      ({ itemId, artwork }) => items.get(itemId)?.templateId !== (artwork?.templateId ?? null),
+    );
+    if (redesigned) {
+      const change = `${redesigned.itemName} has a different design now`;
+      throw new Refusal('wrongState', `${change}. Discard this draft and reorder it`);
+    }
     const today = dayOf(work.now, parts.organisation.timeZone);
     const draft = draftOrder({
       ...parts,

@@ -127,6 +127,16 @@ describe.concurrent('a card order', () => {
     await company.expectBooksToMatchLedger();
   });
 
+  it('is not retried without artwork once its item has a template', async () => {
+    const company = await payingCompany();
+    const orderId = await declinedDraft(company, 8);
+    await company.org.items.doc(company.poster.id).update({ templateId: 'poster' });
+    const payment = { orderId, paymentMethod: 'budget', expectedTotal: 80_00 } as const;
+    expect((await refusalOf(company.call(company.rep, retryDraftCall, payment))).message).toBe(
+      'Spring poster has a different design now. Discard this draft and reorder it',
+    );
+  });
+
   it('has its hold voided when the stock goes while the card is checked', async () => {
     const company = await payingCompany();
     const gateway = company.context.gateway!;
