@@ -1,3 +1,4 @@
+import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Activity } from '../../../domain/activity/activity';
 import {
   describeTopUpRequest,
@@ -20,7 +21,9 @@ import { grantTopUp } from './topUp';
 export const TOP_UP_ASKED = 'budget.topUpAsked';
 export const TOP_UP_ANSWERED = 'budget.topUpAnswered';
 
-const requestsOf = (org: OrgStore) => org.collection<TopUpRequest>('topUpRequests');
+export function topUpRequestsOf(org: OrgStore): CollectionReference<TopUpRequest> {
+  return org.collection('topUpRequests');
+}
 
 const about = ({ id, departmentId, departmentName }: TopUpRequest) => ({
   subject: { kind: 'department', id: departmentId, name: departmentName },
@@ -36,14 +39,16 @@ export const requestTopUp: Handler<typeof requestTopUpCall> = (
     const [orgDoc, departmentDoc, open] = await Promise.all([
       tx.get(org.ref),
       tx.get(org.departments.doc(user.departmentId)),
-      tx.get(requestsOf(org).where('userId', '==', user.id).where('open', '==', true).limit(1)),
+      tx.get(
+        topUpRequestsOf(org).where('userId', '==', user.id).where('open', '==', true).limit(1),
+      ),
     ]);
     if (!open.empty)
       throw new Refusal('wrongState', 'Your last request is still waiting for an answer');
 
     const { currency } = found(orgDoc, 'organisation');
     const request: TopUpRequest = {
-      id: requestsOf(org).doc().id,
+      id: topUpRequestsOf(org).doc().id,
       userId: user.id,
       userName: user.displayName,
       departmentId: user.departmentId,
@@ -55,7 +60,7 @@ export const requestTopUp: Handler<typeof requestTopUpCall> = (
       open: true,
       answer: null,
     };
-    tx.create(requestsOf(org).doc(request.id), request);
+    tx.create(topUpRequestsOf(org).doc(request.id), request);
     const title = `Asked for a top-up of ${formatAmount(amount, currency)}`;
     record({ type: TOP_UP_ASKED, title, detail: reason, ...about(request) });
     return { id: request.id };
@@ -67,7 +72,7 @@ export const answerTopUp: Handler<typeof answerTopUpCall> = (
 ) =>
   call.commit(async work => {
     const { tx, org, now } = work;
-    const ref = requestsOf(org).doc(topUpRequestId);
+    const ref = topUpRequestsOf(org).doc(topUpRequestId);
     const request = found(await tx.get(ref), 'request');
     if (request.answer)
       throw new Refusal('wrongState', `${request.answer.byName} has already answered`);
@@ -94,7 +99,7 @@ export async function emailAboutTopUp(
 ): Promise<void> {
   if (!refId) return;
   const { db, org } = context;
-  const { userId } = found(await requestsOf(org).doc(refId).get(), 'request');
+  const { userId } = found(await topUpRequestsOf(org).doc(refId).get(), 'request');
   const readers =
     type === TOP_UP_ASKED
       ? rowsOf(await activeAdmins(org).get()).filter(admin => admin.id !== userId)
@@ -103,7 +108,7 @@ export async function emailAboutTopUp(
 }
 
 export const topUpEmail: EmailWriter = async ({ org }, { refId, userId }) => {
-  const request = found(await requestsOf(org).doc(refId).get(), 'request');
+  const request = found(await topUpRequestsOf(org).doc(refId).get(), 'request');
   if (userId === request.userId) {
     return {
       subject: `Your budget top-up was ${request.answer?.granted ? 'granted' : 'declined'}`,

@@ -5,6 +5,7 @@ import { decimalsOf } from '../../../domain/money/currency';
 import { formatBareAmount } from '../../../domain/money/format';
 import { CURRENCY_IS_FIXED } from '../../../domain/organisation/contracts';
 import { restateAmount } from '../../../domain/organisation/restateAmount';
+import { topUpRequestsOf } from '../budgets/topUpRequests';
 import { rowsOf } from '../common/documents';
 import type { Work } from '../common/work';
 
@@ -33,6 +34,10 @@ export async function changeCurrency(
 ): Promise<void> {
   const orders = await tx.get(org.orders.limit(1));
   if (!orders.empty) throw invalidField('currency', CURRENCY_IS_FIXED);
+  const asked = await tx.get(topUpRequestsOf(org).where('open', '==', true).limit(1));
+  if (!asked.empty) {
+    throw invalidField('currency', `A top-up was asked for in ${from}. Answer it first`);
+  }
   if (decimalsOf(from) === decimalsOf(to)) return;
 
   const [topUps, departments] = await Promise.all([

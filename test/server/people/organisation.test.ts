@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { requestTopUpCall } from '../../../domain/budgets/topUpRequest';
 import {
   CURRENCY_IS_FIXED,
   saveBrandingCall,
@@ -35,6 +36,16 @@ describe.concurrent('an organisation', () => {
       currency: 'North region’s budget of 999.50 cannot be written in JPY. Change it first',
     });
     expect((await company.settings()).currency).toBe('USD');
+  });
+
+  test('keeps its currency while a top-up in it awaits an answer', async () => {
+    const company = await companyWithSettings();
+    await company.call(company.rep, requestTopUpCall, { amount: 30_00, reason: 'Launch' });
+    for (const currency of ['JPY', 'EUR']) {
+      expect((await refusalOf(company.save({ currency }))).fields).toEqual({
+        currency: 'A top-up was asked for in USD. Answer it first',
+      });
+    }
   });
 
   test('keeps its currency once an order exists, and can still change the rest', async () => {
