@@ -8,14 +8,13 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { countOf, countUpTo, formatCount } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Row } from '../../../common/ui';
 import { useCartEntries } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { useApprovalsDuty } from '../../approvals/hooks/useApprovals';
 import { useCatalog } from '../../catalog/hooks/useCatalog';
 import { InvoicesTile } from '../../invoices/components/InvoicesTile';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
-import { HomeTile } from './HomeTile';
+import { HomeTile, TileGrid } from './HomeTile';
 
 /** Counting stops here, so that Home's reads do not grow with the business. */
 const MOST_COUNTED = 10;
@@ -41,7 +40,7 @@ export function HomeTiles(): ReactElement {
   const { approves, waiting } = useApprovalsDuty();
   const shipped = useLatestOrders(MOST_COUNTED, { status: 'shipped' }).data;
   return (
-    <Row wrap gap="md" align="stretch">
+    <TileGrid>
       <HomeTile
         icon={LayoutGrid}
         title="Catalog"
@@ -87,6 +86,6 @@ export function HomeTiles(): ReactElement {
           onPress={() => open('Admin')}
         />
       )}
-    </Row>
+    </TileGrid>
   );
 }
