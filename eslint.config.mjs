@@ -6,6 +6,12 @@ import ts from 'typescript-eslint';
 
 const source = ['{src,web,domain,artwork,functions/src}/**/*.{ts,tsx}'];
 
+const browserOnly = [
+  ...['window', 'document', 'location', 'history', 'navigator', 'localStorage', 'sessionStorage'],
+  ...['indexedDB', 'crypto', 'structuredClone', 'TextDecoder', 'ReadableStream', 'Blob', 'URL'],
+];
+const message = 'Missing or incomplete on iOS and Android.';
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', '.cache', 'test-results', '**/lib']),
   js.configs.recommended,
@@ -34,6 +40,33 @@ export default defineConfig(
     },
   },
   { files: ['{src,web}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['{src,domain,artwork}/**/*.{ts,tsx}'],
+    ignores: [
+      'src/services/web/**',
+      // These check the platform or the feature first.
+      'src/**/{Recovery,PhoneFormatPanel}.tsx',
+      'src/**/{useLeaveGuard,useShortcuts}.ts',
+      // Only the server reads a spreadsheet's numbers.
+      'domain/spreadsheets/numbers.ts',
+    ],
+    rules: {
+      'no-restricted-globals': ['error', ...browserOnly.map(name => ({ name, message }))],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message,
+        },
+        { object: 'AbortSignal', message },
+        ...['formatToParts', 'formatRange', 'throwIfAborted'].map(property => ({
+          property,
+          message,
+        })),
+      ],
+    },
+  },
   {
     files: ['{test,bench}/**'],
     languageOptions: { globals: globals.jest },
