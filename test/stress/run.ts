@@ -10,6 +10,7 @@ import { seededChance } from '../../dev/samples/pastOrder';
 import { exitWith } from '../../dev/stack/settings';
 import { retryJobCall } from '../../domain/jobs/job';
 import { HOUR } from '../../domain/time/durations';
+import { saveUserCall } from '../../domain/users/contracts';
 import { claimsOf } from '../../domain/users/user';
 import { findDifferences } from '../../functions/src/consistency/findDifferences';
 import type { Company } from '../support/company';
@@ -103,6 +104,13 @@ async function playRound(workers: Workers, company: Company) {
 
 /** With everything up again, leases run out and an admin presses Retry on each failed job. */
 async function settle(workers: Workers, events: Events, companies: Company[]) {
+  // Email to a disabled user fails for good, so everyone is enabled again first.
+  for (const company of companies) {
+    for (const { id, version, ...user } of await company.all('users')) {
+      const enabled = { ...user, active: true, target: { id, version } };
+      if (!user.active) await act(workers, [company.admin, saveUserCall, enabled]);
+    }
+  }
   for (let round = 0, busy = 1; busy > 0 && round < MOST_SETTLING_ROUNDS; round++) {
     workers.weather.clockAhead += HOUR;
     busy = await events.deliverDue();
@@ -113,6 +121,7 @@ async function settle(workers: Workers, events: Events, companies: Company[]) {
         busy++;
       }
     }
+    console.log(`Settling: ${busy} triggers and jobs, ${Math.round(process.uptime())} s`);
   }
 }
 

@@ -7,7 +7,7 @@ import { readAssets, type Asset } from '../templates/assets';
 /** How long photos and rows wait in a cart. */
 export const UNORDERED_LIFE = 90 * DAY;
 
-/** Leaves out what is someone else's, and what is past its expiry and so may have lost chunks. */
+/** Leaves out what is someone else's, and what is past its expiry. */
 export async function readOwnFiles(
   reader: Transaction | Firestore,
   { org, clock }: OrgContext,

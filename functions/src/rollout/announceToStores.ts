@@ -10,7 +10,8 @@ import { getOrder } from '../orders/orderEmails';
 import { readOrder } from '../orders/orderStore';
 import { writeShare } from './shareStore';
 
-const STORES_PER_STEP = 200;
+/** The index entries of their search keys count towards a transaction's 10 MiB. */
+const STORES_PER_STEP = 50;
 /** The most values that an `in` filter takes. */
 const STORES_PER_QUERY = 30;
 

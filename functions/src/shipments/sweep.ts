@@ -5,7 +5,7 @@ import { transact, type Actor, type Work } from '../common/work';
 import { startJob } from '../jobs/queue';
 import { readOrder } from '../orders/orderStore';
 
-const DESTINATIONS_PER_STEP = 200;
+const DESTINATIONS_PER_STEP = 50;
 
 interface SweepState<Input> {
   orderId: string;

@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import { Refusal } from '../../../../domain/calls/refusal';
 import {
@@ -5,7 +6,7 @@ import {
   type ImportRun,
   type RowReport,
 } from '../../../../domain/spreadsheets/imports';
-import { found } from '../../common/documents';
+import { found, hasStatus } from '../../common/documents';
 import type { JobKind } from '../../common/feature';
 import { transact, type OrgContext, type Work } from '../../common/work';
 import { kindNamed } from '../kinds';
@@ -41,11 +42,13 @@ async function applyRows(
     const kind = kindNamed(run.request.kind);
     return await advance(context, run, rows, work => kind.apply(work, changes));
   } catch (error) {
-    if (!(error instanceof Refusal) || error.retryable) throw error;
-    if (rows.length > 1) {
+    const isRefused = error instanceof Refusal && !error.retryable;
+    // Firestore reports a transaction over its 10 MiB, index entries included, as a bad argument.
+    if (rows.length > 1 && (isRefused || hasStatus(error, GrpcStatus.INVALID_ARGUMENT))) {
       for (const row of rows) run = await applyRows(context, run, [row]);
       return run;
     }
+    if (!isRefused) throw error;
     const refused = rows.map(row => refusedRow(row, error.message));
     const ref = refusalsOf(context.org, run.id).doc(`late-${run.done}`);
     return advance(context, run, refused, ({ tx }) => tx.set(ref, { rows: refused }));
