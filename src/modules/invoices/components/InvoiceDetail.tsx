@@ -58,7 +58,7 @@ export function InvoiceDetail({ invoiceId }: { invoiceId: string }): ReactElemen
       {invoice => (
         <Column key={invoice.id} role="region" aria-label="Invoice detail" grow>
           <InvoiceHeading invoice={invoice} />
-          <ScrollView tabIndex={0} tabIndex={0} contentContainerStyle={styles.body}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
             <InvoiceLines invoice={invoice} />
             <TotalsTable
               totals={{ ...invoice, total: invoice.amount }}

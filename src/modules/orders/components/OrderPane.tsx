@@ -25,7 +25,6 @@ export function OrderPane({ orderId, lead, actions }: Props): ReactElement {
           <OrderHeading order={order} />
           <ScrollView
             tabIndex={0}
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
