@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { submitOrderCall } from '../../../domain/orders/contracts';
 import { DAY } from '../../../domain/time/durations';
 import { placeCampaign } from '../../support/campaign';
+import type { Company } from '../../support/company';
 import { callOverHttp, idTokenOf } from '../../support/overHttp';
 import { pdfText } from '../../support/pdfReader';
 import { addCard } from '../../support/personalised';
@@ -54,14 +55,31 @@ async function scan(page: Page, number: string) {
   await page.keyboard.type(`${number}\n`);
 }
 
+/** One order and copies of it. The emulator would queue the app's calls behind 50 submits' triggers. */
+async function addApprovedOrders(company: Company, count: number) {
+  const { org, rep, poster } = company;
+  const order = await company.order((await company.submit(rep, [[poster, 1]])).orderId);
+  const [destination] = await company.all(`orders/${order.id}/destinations`);
+  const batch = company.context.db.batch();
+  for (let copy = 1; copy < count; copy++) {
+    const id = `copy${copy}`;
+    batch.set(org.orders.doc(id), { ...order, id, number: String(Number(order.number) + copy) });
+    batch.set(org.destinationsOf(id).doc(destination.id), { ...destination, orderId: id });
+  }
+  batch.update(org.items.doc(poster.id), {
+    stockOnHand: poster.stockOnHand - count,
+    reserved: count,
+  });
+  await batch.commit();
+}
+
 test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
   test('50 approved orders are shipped, with slips and tracking, in at most 12 taps', async ({
     page,
     company,
   }) => {
     test.slow();
-    for (let count = 0; count < 50; count++)
-      await company.submit(company.rep, [[company.poster, 1]]);
+    await addApprovedOrders(company, 50);
     await signIn(page, company.admin);
     let taps = 0;
     await page.exposeFunction('countTap', () => taps++);
@@ -94,6 +112,11 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
       ]),
     );
     expect(await company.item(company.poster)).toMatchObject({ stockOnHand: 950, reserved: 0 });
+    const emailed = async () =>
+      (await company.all('emailLogs')).filter(
+        log => log.type === 'shipped' && log.status === 'sent',
+      );
+    await expect.poll(emailed, { timeout: 90_000 }).toHaveLength(50);
   });
 
   test('queues are sorted and searched, and give papers and imposed print files', async ({
