@@ -26,7 +26,7 @@ function greetingAt(hour: number): string {
 
 export function HomeScreen(): ReactElement {
   const { user, organisation } = useMembership();
-  const { wide } = useLayout();
+  const { wide, narrow } = useLayout();
   const department = useDepartment(user.departmentId).data;
   const location = useLocation(user.locationId).data;
   return (
@@ -40,8 +40,8 @@ export function HomeScreen(): ReactElement {
       )}
       actions={
         !wide && (
-          <View style={styles.mark}>
-            <OrganisationMark brand={organisation} />
+          <View style={!narrow && styles.mark}>
+            <OrganisationMark brand={organisation} logoOnly={narrow} />
           </View>
         )
       }
@@ -65,4 +65,4 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mark: { width: 170 } });
+const styles = StyleSheet.create({ mark: { width: 210 } });

@@ -4,7 +4,12 @@ import type { Branding } from '../../../../domain/organisation/organisation';
 import { Picture, Row, Txt } from '../../../common/ui';
 import { corner, makeStyles } from '../../../theme';
 
-export function OrganisationMark({ brand: { name, logoUrl } }: { brand: Branding }): ReactElement {
+interface Props {
+  brand: Branding;
+  logoOnly?: boolean;
+}
+
+export function OrganisationMark({ brand: { name, logoUrl }, logoOnly }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Row>
@@ -17,9 +22,11 @@ export function OrganisationMark({ brand: { name, logoUrl } }: { brand: Branding
           </Txt>
         </View>
       )}
-      <Txt kind="strong" numberOfLines={2} grow style={styles.name}>
-        {name}
-      </Txt>
+      {!logoOnly && (
+        <Txt kind="strong" numberOfLines={2} grow style={styles.name}>
+          {name}
+        </Txt>
+      )}
     </Row>
   );
 }
