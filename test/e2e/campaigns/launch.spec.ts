@@ -4,6 +4,8 @@ import type { Page } from '@playwright/test';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import { addDays, dayOf } from '../../../domain/time/calendar';
+import { flag } from '../../support/pictures';
+import { importTracking, startProduction } from '../fulfilment/steps';
 import { expect, test } from '../support/fixtures';
 import {
   button,
@@ -12,6 +14,7 @@ import {
   field,
   orderDetail,
   photograph,
+  receivedMail,
   screen,
   signIn,
 } from '../support/steps';
@@ -126,6 +129,16 @@ async function exportedQuantities(page: Page) {
   return rows.slice(1).map(row => row.split(',').slice(3, 9).map(Number));
 }
 
+async function markInstalled(page: Page) {
+  await button(page, 'Mark installed').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(dialog(page), 'Add photo').click();
+  const buffer = await flag(900, 600).jpeg().toBuffer();
+  await (await chooser).setFiles({ name: 'window.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(button(dialog(page), 'Change photo')).toBeVisible();
+  await button(dialog(page), 'Mark installed').click();
+}
+
 test('a launch for 400 stores, from import to one store’s confirmation @campaigns', async ({
   page,
   device,
@@ -195,6 +208,40 @@ test('a launch for 400 stores, from import to one store’s confirmation @campai
       .toMatchObject([{ complete: true, pieces: 399 }]);
   });
 
+  const locationId = destinations.find(to => to.address.storeCode === OVERRIDDEN).id;
+  const clerk = await company.addPerson('clerk', 'Sam Clerk', 'orderer', { locationId });
+
+  await test.step('ship', async () => {
+    await startProduction(page, order.number);
+    await importTracking(
+      page,
+      EXPECTED.stores.map(({ code }) => ({
+        orderNumber: order.number,
+        storeCode: code,
+        trackingNumber: `1Z999AA1012345${code}`,
+      })),
+    );
+    for (const [at, item] of items.slice(0, 5).entries()) {
+      const stockOnHand = OPENING_STOCK - EXPECTED.pieces[at];
+      expect(await company.item(item)).toMatchObject({ stockOnHand, reserved: 0 });
+    }
+  });
+
+  await test.step('one store confirms', async () => {
+    await page.goto('/admin/campaigns');
+    await button(screen(page), 'Spring launch').click();
+    await expect(figure(page, 'Shipped')).toContainText('399 of 399');
+    const store = await device(clerk);
+    await expect(figure(store, 'Spring launch')).toContainText(
+      /12 × Window cling10 × Shelf wobbler100 × Offer flyer1 × Store poster.*1Z999AA10123451002/,
+    );
+    await receivedMail(clerk, /Spring launch has shipped/);
+    await button(store, 'Confirm receipt').click();
+    await expect(figure(page, 'Delivered')).toContainText('1 of 399');
+    await markInstalled(store);
+    await expect(figure(page, 'Installed')).toContainText('1 of 399');
+  });
+
   await test.step('report', async () => {
     await page.goto('/reports');
     await expect(page.getByRole('radio', { name: /^Spend / })).toContainText(
@@ -213,5 +260,8 @@ test('a launch for 400 stores, from import to one store’s confirmation @campai
     expect(
       credited.filter(([, spend], at) => Math.abs(spend - EXPECTED.stores[at].cents) > 1),
     ).toEqual([]);
+
+    await page.goto(`/orders?locationId=${locationId}`);
+    await expect(button(screen(page), `Order ${order.number}`)).toContainText('399 stores');
   });
 });
