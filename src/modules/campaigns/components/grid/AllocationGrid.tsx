@@ -107,6 +107,7 @@ export function AllocationGrid(props: Props): ReactElement {
               renderItem={({ item }) => (
                 <GridRow row={item} grid={grid} shown={shown} actions={actions} />
               )}
+              role="rowgroup"
               tabIndex={actions ? undefined : 0}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
