@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { byCard } from '../../../dev/payments/testCards';
 import { campaignLine, campaignSteps } from '../../../dev/samples/campaignSteps';
 import { EVERY_STORE } from '../../../domain/campaigns/campaign';
 import {
@@ -13,6 +14,7 @@ import { readFile } from '../../../functions/src/files/fileStore';
 import { addStorePoster, placeCampaign } from '../../support/campaign';
 import { inProcessCompany, refusalOf } from '../../support/inProcess';
 import { pdfText } from '../../support/pdfReader';
+import { payingCompany } from '../payments/support';
 
 /** A draft of six posters each for Harbour Street and Mill Road, which costs 120.00. */
 async function withDraft(options = {}) {
@@ -88,6 +90,27 @@ describe.concurrent('a campaign', () => {
       { departmentId: 'retail', holder: company.brand.id },
     ]);
     expect(await company.budget()).toMatchObject({ awaiting: 0 });
+  });
+
+  test('can be paid by card, and submitted again after a decline', async () => {
+    const company = await payingCompany();
+    const steps = campaignSteps(company, company.admin);
+    const { id } = await steps.save({ lines: [campaignLine(company.poster, 6)] });
+    const pay = async (version: number, card) =>
+      company.call(company.admin, submitCampaignCall, {
+        ...(await steps.stage({ id, version })),
+        ...byCard(card),
+      });
+    const { message, data } = await refusalOf(pay(1, 'decline'));
+    expect(message).toBe('Payment declined');
+    expect(await company.item(company.poster)).toMatchObject({ reserved: 0 });
+
+    await company.advance(String(data.orderId), 'cancelled');
+    await company.call(company.admin, reopenCampaignCall, { campaignId: id });
+    const { orderId } = await pay(2, 'success');
+    await company.settle();
+    expect(await company.invoice(orderId)).toMatchObject({ amount: 60_00, status: 'paid' });
+    await company.expectBooksToMatchLedger();
   });
 
   test('prints each store’s own artwork in store order, and names a store that fails', async () => {
