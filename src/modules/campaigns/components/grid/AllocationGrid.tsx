@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StoreRow } from '../../../../../domain/campaigns/allocate';
 import { Column, IconButton, NoMatches, Row, SearchBox, Txt } from '../../../../common/ui';
@@ -19,6 +19,8 @@ import {
   WIDEST_COLUMN,
   type ColumnWindow,
 } from './measures';
+
+const StoreSearch = memo(SearchBox);
 
 /** As many columns as fit, turned so that the one being worked on is among them. */
 function useColumnWindow(
@@ -71,7 +73,7 @@ export function AllocationGrid(props: Props): ReactElement {
     <Column grow gap="ms" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <Row wrap gap="sm">
         <View style={styles.search}>
-          <SearchBox label="Find a store" value={search} onChange={setSearch} />
+          <StoreSearch label="Find a store" value={search} onChange={setSearch} />
         </View>
         <ExportButton small table={() => gridTable(name, grid)} />
         {width > 0 && columns.length > shown.count && (

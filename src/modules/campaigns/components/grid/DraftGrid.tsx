@@ -10,6 +10,7 @@ import type { CampaignDraft } from '../../hooks/useCampaignDraft';
 import type { Outcome } from '../../hooks/useOutcome';
 import { withLine, withStores } from '../../services/planEdits';
 import { AllocationGrid } from './AllocationGrid';
+import type { GridActions } from './GridRow';
 import { ShareDialog } from './ShareDialog';
 import { StoreDialog } from './StoreDialog';
 
@@ -32,6 +33,10 @@ export function DraftGrid({ draft, estate, outcome, focusedLineId }: Props): Rea
   const { fields, change } = draft;
   const { grid, troubled } = outcome;
   const [opened, setOpened] = useState<{ storeId: string; lineId?: string } | null>(null);
+  const [actions] = useState<GridActions>(() => ({
+    openStore: storeId => setOpened({ storeId }),
+    openShare: (storeId, lineId) => setOpened({ storeId, lineId }),
+  }));
   const [reviewing, setReviewing] = useState(false);
   if (reviewing && troubled.length === 0) setReviewing(false);
   const row = opened && grid.rows.find(({ store }) => store.id === opened.storeId);
@@ -100,10 +105,7 @@ export function DraftGrid({ draft, estate, outcome, focusedLineId }: Props): Rea
         grid={grid}
         rows={reviewing ? troubled : grid.rows}
         focusedLineId={focusedLineId}
-        actions={{
-          openStore: storeId => setOpened({ storeId }),
-          openShare: (storeId, lineId) => setOpened({ storeId, lineId }),
-        }}
+        actions={actions}
       />
       {row && line && (
         <ShareDialog

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Share, StoreRow } from '../../../../../domain/campaigns/allocate';
+import type { Share, Store, StoreRow } from '../../../../../domain/campaigns/allocate';
 import { locationLabel } from '../../../../../domain/locations/location';
 import { formatAmount } from '../../../../../domain/money/format';
 import { formatCount } from '../../../../../domain/words';
@@ -25,18 +25,55 @@ function Target({ label, onPress, ...view }: TargetProps): ReactElement {
   return onPress ? <Tap aria-label={label} onPress={onPress} {...view} /> : <View {...view} />;
 }
 
-function ShareFigure({ share: { qty, byHand, problem } }: { share: Share }): ReactElement {
+interface CellProps {
+  store: Store;
+  actions: GridActions | undefined;
+}
+
+// A rule changes one column, so cells are memoised on values that the others keep.
+const StoreCell = memo(function StoreCell({ store, actions }: CellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="rowheader" style={styles.storeColumn}>
+      <Target
+        label={locationLabel(store)}
+        onPress={actions && (() => actions.openStore(store.id))}
+        style={styles.store}
+      >
+        <Txt kind="control" numberOfLines={1}>
+          {store.name}
+        </Txt>
+        <Txt kind="small" numberOfLines={1}>
+          {store.storeCode}
+        </Txt>
+      </Target>
+    </View>
+  );
+});
+
+type ShareCellProps = CellProps & Share & { lineId: string; itemName: string; width: number };
+
+const ShareCell = memo(function ShareCell(props: ShareCellProps): ReactElement {
+  const { store, actions, qty, byHand, problem, lineId, itemName, width } = props;
   const styles = useStyles();
   const ink = problem ? 'danger' : byHand ? 'brandText' : qty === 0 ? 'quiet' : 'text';
   const nothing = problem ? '?' : byHand ? '0' : '–';
   return (
-    <View style={[styles.figure, byHand && styles.byHand, problem !== null && styles.troubled]}>
-      <Txt kind={byHand || problem ? 'strong' : 'body'} ink={ink} style={styles.digits}>
-        {qty > 0 ? formatCount(qty) : nothing}
-      </Txt>
+    <View role="cell" style={{ width }}>
+      <Target
+        label={`${itemName} for ${locationLabel(store)}: ${qty}${byHand ? ', set by hand' : ''}`}
+        onPress={actions && (() => actions.openShare(store.id, lineId))}
+        style={styles.share}
+      >
+        <View style={[styles.figure, byHand && styles.byHand, problem !== null && styles.troubled]}>
+          <Txt kind={byHand || problem ? 'strong' : 'body'} ink={ink} style={styles.digits}>
+            {qty > 0 ? formatCount(qty) : nothing}
+          </Txt>
+        </View>
+      </Target>
     </View>
   );
-}
+});
 
 interface Props {
   row: StoreRow;
@@ -48,40 +85,26 @@ interface Props {
 export function GridRow({ row, grid, shown, actions }: Props): ReactElement {
   const styles = useStyles();
   const { store, shares, problems } = row;
-  const label = locationLabel(store);
   const cell = (share: Share, place: number): ReactNode => {
     const column = grid.columns[shown.first + place];
     return (
       column && (
-        <View key={place} role="cell" style={{ width: shown.width }}>
-          <Target
-            label={`${column.name} for ${label}: ${share.qty}${share.byHand ? ', set by hand' : ''}`}
-            onPress={actions && (() => actions.openShare(store.id, column.id))}
-            style={styles.share}
-          >
-            <ShareFigure share={share} />
-          </Target>
-        </View>
+        <ShareCell
+          key={place}
+          {...share}
+          store={store}
+          actions={actions}
+          lineId={column.id}
+          itemName={column.name}
+          width={shown.width}
+        />
       )
     );
   };
   return (
     <View role="row" style={styles.row}>
       <View style={styles.cells}>
-        <View role="rowheader" style={styles.storeColumn}>
-          <Target
-            label={label}
-            onPress={actions && (() => actions.openStore(store.id))}
-            style={styles.store}
-          >
-            <Txt kind="control" numberOfLines={1}>
-              {store.name}
-            </Txt>
-            <Txt kind="small" numberOfLines={1}>
-              {store.storeCode}
-            </Txt>
-          </Target>
-        </View>
+        <StoreCell store={store} actions={actions} />
         {shares.slice(shown.first, shown.first + shown.count).map(cell)}
         {shown.showsValue && (
           <Txt role="cell" kind="small" numberOfLines={1} style={[styles.value, styles.digits]}>
