@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { watchConnection } from './common/api/connection';
@@ -21,7 +21,8 @@ interface Props {
 function ConnectedApp({ services }: Props): ReactElement {
   useState(() => provideServices(services()));
   useEffect(() => watchConnection(), []);
-  useEffect(() => watchSession(), []);
+  // Storage can then open while the launch screen is painted.
+  useLayoutEffect(() => watchSession(), []);
   return (
     <QueryClientProvider client={queryCache}>
       <SafeAreaView edges={['top']} style={useStyles().app}>

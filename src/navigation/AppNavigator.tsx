@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 import { LaunchScreen } from '../modules/auth/screens/LaunchScreen';
 import { useSessionStore } from '../stores/sessionStore';
@@ -10,8 +11,14 @@ const MemberArea = loadedOnDemand(async () => {
     import('./MemberArea'),
     import('../modules/catalog/screens/CatalogScreen'),
   ]);
+  await area.preloadTab('catalog');
   return area.MemberArea;
 });
+
+/** Starts on the code behind sign-in before it is known whether anyone is signed in. */
+export function preloadMemberArea(): void {
+  MemberArea.preload?.().catch(noop);
+}
 
 export function AppNavigator(): ReactElement {
   const session = useSessionStore(state => state.session);

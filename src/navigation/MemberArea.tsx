@@ -10,7 +10,7 @@ import type { Identity } from '../stores/sessionStore';
 import { Container, pathsOf, type Links } from './Container';
 import type { StackNavigation } from './memberScreens';
 import type { Route, Tab } from './route';
-import { routesAt } from './routes';
+import { rootOf, routesAt } from './routes';
 import { ScreenHost } from './ScreenHost';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -30,6 +30,10 @@ const LINKS = {
     screens: { Tabs: { screens: Object.fromEntries(tabPaths) }, ...pathsOf(routesAt('overTabs')) },
   },
 } as Links;
+
+export async function preloadTab(tab: Tab): Promise<void> {
+  await rootOf(tab)?.Screen.preload?.();
+}
 
 function stackScreens(routes: Route[], tab: Tab | null): ReactElement[] {
   return routes.map(route => (

@@ -1,6 +1,9 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
-export type OnDemand<Props> = ComponentType<Props & { whileLoading?: ReactNode }>;
+export type OnDemand<Props> = ComponentType<Props & { whileLoading?: ReactNode }> & {
+  /** Fetches the code now, so that nothing stands in for the component when it is shown. */
+  preload?: () => Promise<unknown>;
+};
 
 /**
  * A component whose code is fetched when first shown. Unlike `lazy`, it appears as soon as the code
@@ -10,20 +13,26 @@ export function loadedOnDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): OnDemand<Props> {
   let loaded: ComponentType<Props> | undefined;
-  return function LoadedOnDemand({ whileLoading, ...props }) {
+  const preload = async (): Promise<ComponentType<Props>> => (loaded ??= await load());
+
+  function LoadedOnDemand({
+    whileLoading,
+    ...props
+  }: Props & { whileLoading?: ReactNode }): ReactNode {
     const [{ Component, failure }, setOutcome] = useState<{
       Component?: ComponentType<Props>;
       failure?: Error;
     }>({ Component: loaded });
     useEffect(() => {
       if (Component) return;
-      load().then(
-        arrived => setOutcome({ Component: (loaded = arrived) }),
+      preload().then(
+        arrived => setOutcome({ Component: arrived }),
         (error: Error) => setOutcome({ failure: error }),
       );
     }, [Component]);
 
     if (failure) throw failure;
     return Component ? <Component {...(props as Props)} /> : whileLoading;
-  };
+  }
+  return Object.assign(LoadedOnDemand, { preload });
 }

@@ -22,7 +22,7 @@ export class DeviceCopy {
 
   constructor(
     private readonly storage: AsyncStorage,
-    userId: string,
+    readonly userId: string,
   ) {
     this.prefix = `copy/${COPY_VERSION}/${userId}/`;
   }

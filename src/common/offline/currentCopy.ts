@@ -17,6 +17,7 @@ export function currentCopy(): DeviceCopy | null {
 }
 
 export function openCopy(userId: string): void {
+  if (current?.userId === userId) return;
   current = new DeviceCopy(appServices().storage, userId);
   void current.read(CONFIRMED_AT).then(text => {
     if (text) useAge.setState(({ confirmedAt }) => ({ confirmedAt: confirmedAt ?? Number(text) }));

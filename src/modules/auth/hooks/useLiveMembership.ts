@@ -10,6 +10,7 @@ import { together, type Loadable } from '../../../common/ui';
 import { applyBranding } from '../../../stores/brandingStore';
 import type { Membership } from '../../../stores/membership';
 import type { Identity } from '../../../stores/sessionStore';
+import { openingKeys } from '../../offline/services/openingData';
 import { ACCOUNT_DISABLED, endSession, refreshIdentity } from '../services/session';
 
 const CLAIMS_RETRY_MS = 3 * SECOND;
@@ -17,9 +18,10 @@ const CLAIMS_RETRY_MS = 3 * SECOND;
 /** Follows the user's own record and organisation, and acts on a change to either at once. */
 export function useLiveMembership(identity: Identity): Loadable<Membership> {
   const { id, orgId } = identity;
-  const me = useLive(['me', id], watchDoc(orgCollection<User>(orgId, 'users'), id));
+  const keys = openingKeys(identity);
+  const me = useLive(keys.me, watchDoc(orgCollection<User>(orgId, 'users'), id));
   const org = useLive(
-    ['organisation', orgId],
+    keys.organisation,
     watchDoc(rootCollection<Organisation>('orgs'), orgId),
   );
   const [record, organisation] = [me.data, org.data];

@@ -16,6 +16,7 @@ import { forgetAllKept } from '../../../common/offline/queryCopy';
 import { appServices } from '../../../services/appServices';
 import { applyBranding } from '../../../stores/brandingStore';
 import { useSessionStore, type Identity, type Session } from '../../../stores/sessionStore';
+import { readOpeningData } from '../../offline/services/openingData';
 import { readSavedIdentity, saveIdentity } from './savedIdentity';
 
 export const ACCOUNT_DISABLED = 'Account disabled';
@@ -95,8 +96,11 @@ async function follow(account: Account | null): Promise<void> {
  * answered or has timed out. From then on the session keeps in step with the ID token.
  */
 export function watchSession(): () => void {
-  const resumed = readSavedIdentity().then(identity => {
-    if (identity && status() === 'starting') setSession({ status: 'signedIn', identity });
+  const resumed = readSavedIdentity().then(async identity => {
+    if (!identity || status() !== 'starting') return;
+    openCopy(identity.id);
+    await readOpeningData(identity);
+    if (status() === 'starting') setSession({ status: 'signedIn', identity });
   });
   return onIdTokenChanged(
     appServices().firebase.auth,

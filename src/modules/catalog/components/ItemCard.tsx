@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isLowStock, type Item } from '../../../../domain/catalog/item';
 import { formatUnitPrice } from '../../../../domain/money/format';
-import { Column, Picture, Pill, Row, TapCard, Txt } from '../../../common/ui';
+import { Picture, Pill, Row, TapCard, Txt } from '../../../common/ui';
 import { space } from '../../../theme';
 import { stockWords } from './stockWords';
 
@@ -13,30 +13,32 @@ interface Props {
   onOpen: (item: Item) => void;
 }
 
-export const ItemCard = memo(function ItemCard({
-  item,
-  currency,
-  nameLines,
-  onOpen,
-}: Props): ReactElement {
+function Badges({ item }: Pick<Props, 'item'>): ReactElement | null {
+  const [low, templated] = [isLowStock(item), item.templateId !== null];
+  if (!low && !templated) return null;
+  return (
+    <Row gap="xs" wrap style={styles.badges}>
+      {low && <Pill label="Low stock" mood="caution" />}
+      {templated && <Pill label="Personalise" mood="info" />}
+    </Row>
+  );
+}
+
+export const ItemCard = memo(function ItemCard(props: Props): ReactElement {
+  const { item, currency, nameLines, onOpen } = props;
   return (
     <TapCard onPress={() => onOpen(item)} style={styles.card}>
       <Picture url={item.imageUrls[0]} style={styles.picture} />
-      <Column gap="xs" style={styles.words}>
-        <Txt kind="strong" numberOfLines={nameLines}>
-          {item.name}
+      <Txt kind="strong" numberOfLines={nameLines} style={styles.name}>
+        {item.name}
+      </Txt>
+      <View style={styles.figures}>
+        <Txt kind="strong" ink="brandText">
+          {formatUnitPrice(item.unitPrice, currency)}
         </Txt>
-        <Row wrap gap="none" style={styles.figures}>
-          <Txt kind="strong" ink="brandText">
-            {formatUnitPrice(item.unitPrice, currency)}
-          </Txt>
-          <Txt kind="small">{stockWords(item)}</Txt>
-        </Row>
-      </Column>
-      <Row gap="xs" wrap style={styles.badges}>
-        {isLowStock(item) && <Pill label="Low stock" mood="caution" />}
-        {item.templateId !== null && <Pill label="Personalise" mood="info" />}
-      </Row>
+        <Txt kind="small">{stockWords(item)}</Txt>
+      </View>
+      <Badges item={item} />
     </TapCard>
   );
 });
@@ -44,7 +46,14 @@ export const ItemCard = memo(function ItemCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, marginHorizontal: space.sm, marginBottom: space.md, padding: space.sm },
   picture: { aspectRatio: 1, padding: 20 },
-  words: { flexGrow: 1, justifyContent: 'space-between', padding: space.sm, paddingTop: 10 },
-  figures: { justifyContent: 'space-between', columnGap: space.sm },
-  badges: { position: 'absolute', top: 14, left: 14, right: 14 },
+  name: { marginHorizontal: space.sm, marginTop: 10, marginBottom: 'auto' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    padding: space.sm,
+    paddingTop: space.xs,
+  },
 });

@@ -5,6 +5,7 @@ import { awaitedSource } from '../../../common/api/source';
 import { useLive } from '../../../common/hooks/useLive';
 import type { Loadable } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
+import { openingKeys } from '../../offline/services/openingData';
 import { watchCatalog } from '../services/catalogQueries';
 
 // Unchanged items already keep their identity, so comparing thousands of them would gain nothing.
@@ -13,7 +14,7 @@ queryCache.setQueryDefaults(['catalog'], { structuralSharing: false });
 /** Every item that the user's role may order, by name. */
 export function useCatalog(): Loadable<Item[]> {
   const { user } = useMembership();
-  const key = ['catalog', user.role];
+  const key = openingKeys(user).catalog;
   const changes = awaitedSource(async () => watchCatalog(user, await lastKnown(key)));
   const { data, error, refetch } = useLive(key, changes);
   return { data: data?.items.rows, error, refetch };

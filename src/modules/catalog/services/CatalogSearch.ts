@@ -5,6 +5,8 @@ import { fold } from '../../../../domain/records';
 
 /** How long indexing may hold up the screen at a time. */
 const SLICE_MS = 8;
+/** The first cards are painted before it begins. */
+const HEAD_START_MS = 200;
 
 const MATCH_SCORES = { typo: 1, start: 2, whole: 3 };
 const TITLE_WEIGHT = 4;
@@ -53,7 +55,7 @@ export class CatalogSearch {
     const step = (): void => {
       if (!this.index(items, Date.now() + SLICE_MS)) timer = setTimeout(step, 0);
     };
-    let timer = setTimeout(step, 0);
+    let timer = setTimeout(step, HEAD_START_MS);
     return () => clearTimeout(timer);
   }
 

@@ -1,0 +1,6 @@
+import { useReadAhead } from '../hooks/useReadAhead';
+
+export function ReadAhead(): null {
+  useReadAhead();
+  return null;
+}
