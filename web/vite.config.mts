@@ -9,6 +9,13 @@ const extensions = ['.web.mjs', '.web.js', '.web.jsx', '.web.ts', '.web.tsx'].fl
 ]);
 const resolve = { extensions: [...extensions, '.json'] };
 
+// A start fetches these three scripts. Left to itself, the bundler cuts them into eighteen.
+const groups = [
+  { name: 'start', tags: ['$initial' as const] },
+  { name: 'dates', test: /node_modules.moment/ },
+  { name: 'members', test: /(MemberArea|CatalogScreen)\.tsx/ },
+];
+
 const installable = () =>
   VitePWA({
     injectRegister: false,
@@ -46,5 +53,10 @@ export default defineConfig(({ mode }) => ({
     extensions: ['.jsx'],
     rolldownOptions: { resolve },
   },
-  build: { outDir: '../dist/web', emptyOutDir: true, reportCompressedSize: false },
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    rolldownOptions: { output: { codeSplitting: { groups } } },
+  },
 }));

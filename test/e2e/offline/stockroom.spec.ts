@@ -43,7 +43,7 @@ test.describe('with no signal', { tag: '@offline' }, () => {
   }) => {
     const { rep, poster } = company;
     const imageUrls = [await addPicture(company, 'item', '#e8833a')];
-    await company.addItem({ name: 'Window banner', sku: 'WB-7', imageUrls });
+    await company.addItem({ name: 'Window banner with eyelets, large', sku: 'WB-7', imageUrls });
     await company.addLocation({ name: 'Mill Lane', storeCode: '0050', departmentId: 'north' });
     await company.org.ref.update({ logoUrl: await addPicture(company, 'logo', '#14594a') });
     company.now = Date.now() - 10 * DAY;
@@ -70,6 +70,7 @@ test.describe('with no signal', { tag: '@offline' }, () => {
     await photograph(page, 'offline-home');
 
     await tab(page, 'Catalog').click();
+    await photograph(page, 'offline-catalog');
     await page.getByLabel('Search name or SKU').fill('windw');
     await expect(button(screen(page), 'Spring poster')).toBeHidden();
     const thumbnail = button(screen(page), 'Window banner').locator('img');

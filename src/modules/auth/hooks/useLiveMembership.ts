@@ -20,10 +20,7 @@ export function useLiveMembership(identity: Identity): Loadable<Membership> {
   const { id, orgId } = identity;
   const keys = openingKeys(identity);
   const me = useLive(keys.me, watchDoc(orgCollection<User>(orgId, 'users'), id));
-  const org = useLive(
-    keys.organisation,
-    watchDoc(rootCollection<Organisation>('orgs'), orgId),
-  );
+  const org = useLive(keys.organisation, watchDoc(rootCollection<Organisation>('orgs'), orgId));
   const [record, organisation] = [me.data, org.data];
 
   const cutOff = me.error?.code === 'noAccess' || record === null || record?.active === false;

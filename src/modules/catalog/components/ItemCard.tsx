@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingTop: space.xs,
   },
+  badges: { position: 'absolute', top: 14, left: 14, right: 14 },
 });

@@ -20,5 +20,9 @@ export function BackgroundSync(): ReactElement | null {
   const { role, departmentId } = useMembership().user;
   useCartChanges();
   // A change of either empties the copy, so it is filled again.
-  return useElapsed(HEAD_START_MS) ? <Suspense><ReadAhead key={`${role} ${departmentId}`} /></Suspense> : null;
+  return useElapsed(HEAD_START_MS) ? (
+    <Suspense>
+      <ReadAhead key={`${role} ${departmentId}`} />
+    </Suspense>
+  ) : null;
 }

@@ -26,6 +26,10 @@ async function putInCache<T>(queryKey: QueryKey): Promise<T | undefined> {
 /** Reads the copy while the screens' code loads, so that they are drawn once, whole and branded. */
 export async function readOpeningData(identity: Identity): Promise<void> {
   const { me, organisation, catalog } = openingKeys(identity);
-  const [brand] = await Promise.all([putInCache<Organisation>(organisation), putInCache(me), putInCache(catalog)]);
+  const [brand] = await Promise.all([
+    putInCache<Organisation>(organisation),
+    putInCache(me),
+    putInCache(catalog),
+  ]);
   if (brand) applyBranding(brand);
 }
