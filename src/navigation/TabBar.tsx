@@ -95,6 +95,6 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.card,
   },
   sidebarContent: { flexGrow: 1, gap: 2, padding: space.ms },
-  brand: { padding: space.sm, paddingBottom: 20 },
+  brand: { padding: space.sm, paddingRight: 0, paddingBottom: 20 },
   gap: { flexGrow: 1 },
 }));

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, makeStyles, space, type Space } from '../../theme';
 import { Txt } from './Txt';
@@ -60,6 +60,19 @@ export function Panel({
   );
 }
 
+/** A name with a figure or pill opposite it, or under it where the name would be squeezed. */
+export function NameLine({ name, children }: { name: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.nameLine}>
+      <Txt kind="strong" style={styles.name}>
+        {name}
+      </Txt>
+      {children}
+    </Row>
+  );
+}
+
 export function Rule(): ReactElement {
   return <View style={useStyles().rule} />;
 }
@@ -73,5 +86,7 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.card,
   },
   inset: { backgroundColor: theme.page },
+  nameLine: { rowGap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   rule: { height: 1, backgroundColor: theme.border },
 }));

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { decideApprovalCall, type ApprovalAction } from '../../../../domain/approvals/contracts';
 import type { Order } from '../../../../domain/orders/order';
 import { useCall } from '../../../common/hooks/useCall';
+import { useLayout } from '../../../common/hooks/useLayout';
 import { announce, Button, Column, Notice, OfflineNotice, Row } from '../../../common/ui';
 import { DecisionDialog } from './DecisionDialog';
 
@@ -15,6 +16,7 @@ export function DecisionActions({
   order: Order;
   onDecided: () => void;
 }): ReactElement {
+  const { narrow } = useLayout();
   const [commenting, setCommenting] = useState<Decision | null>(null);
   const finish = (decision: Decision): void => {
     announce(`You ${decision === 'reject' ? 'rejected' : 'approved'} order ${order.number}`);
@@ -34,7 +36,7 @@ export function DecisionActions({
     <Column gap="ms">
       <Notice mood="danger" message={approval.refusal?.message} />
       <OfflineNotice />
-      <Row>
+      <Row wrap gap={narrow ? 'sm' : 'ms'}>
         <Button
           label="Reject"
           look="outline"
@@ -51,7 +53,7 @@ export function DecisionActions({
         />
         <Button
           label="Approve"
-          icon={Check}
+          icon={narrow ? undefined : Check}
           grow
           online
           pending={approval.pending}

@@ -20,7 +20,7 @@ export function PendingStepRow({ order, overdueAfterDays, onReassign }: Props): 
     <ListRow
       title={dotted(`Order ${order.number}`, formatAmount(order.total, order.currency))}
       subtitle={dotted(order.userName, order.departmentName)}
-      after={
+      actions={
         <Button
           label="Reassign"
           icon={UserPen}

@@ -85,7 +85,7 @@ export function OpenTopUpRequests(): ReactElement {
                 key={request.id}
                 title={`${formatAmount(request.amount, request.currency)} for ${request.departmentName}`}
                 subtitle={`${request.userName}: ${request.reason}`}
-                after={
+                actions={
                   <Button
                     label="Answer"
                     look="outline"

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { formatAmount } from '../../../../domain/money/format';
 import { dotted } from '../../../../domain/words';
-import { Column, Loaded, Panel, Row, Txt } from '../../../common/ui';
+import { Column, Loaded, NameLine, Panel, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useMyTeams } from '../../departments/hooks/useDepartments';
 import { useBudget } from '../hooks/useBudget';
@@ -15,14 +15,11 @@ export function TeamBudget({ departmentId }: { departmentId: string }): ReactEle
     <Loaded from={useBudget(departmentId)} skeleton={{ rows: 1, height: 60 }}>
       {budget => (
         <Column gap="xs">
-          <Row>
-            <Txt kind="strong" grow>
-              {budget.department.name}
-            </Txt>
+          <NameLine name={budget.department.name}>
             <Txt kind="control">
               {budget.remaining === null ? 'No limit' : `${money(budget.remaining)} left`}
             </Txt>
-          </Row>
+          </NameLine>
           <BudgetMeter budget={budget} coming={budget.awaiting} />
           <Txt kind="small">
             {dotted(

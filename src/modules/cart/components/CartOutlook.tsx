@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { needsApproval, previewApprovers } from '../../../../domain/approvals/route';
 import type { Amount } from '../../../../domain/money/amounts';
 import { formatAmount } from '../../../../domain/money/format';
-import { Panel, Row, Txt } from '../../../common/ui';
+import { NameLine, Panel, Row, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useTheme } from '../../../theme';
 import { BudgetMeter } from '../../budgets/components/BudgetMeter';
@@ -27,12 +27,9 @@ export function CartOutlook({ budget, total }: Props): ReactElement {
   const { name, approvers, autoApproveUnder } = budget.department;
   return (
     <Panel inset>
-      <Row>
-        <Txt kind="strong" grow>
-          {name} budget
-        </Txt>
+      <NameLine name={`${name} budget`}>
         <Txt kind="small">{budgetLeft(budget.remaining, total, organisation.currency)}</Txt>
-      </Row>
+      </NameLine>
       <BudgetMeter budget={budget} coming={total} />
       <Row gap="sm">
         <Info size={16} color={theme.quiet} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { REMEDY_NAMES, type DeliveryProblem } from '../../../../domain/deliveries/problem';
 import type { Order } from '../../../../domain/orders/order';
-import { Button, Panel, Pill, Row, Txt } from '../../../common/ui';
+import { Button, NameLine, Panel, Pill, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useProblemsOf } from '../hooks/useProblems';
 import { AnswerProblemDialog } from './AnswerProblemDialog';
@@ -13,16 +13,13 @@ function ProblemPanel({ problem }: { problem: DeliveryProblem }): ReactElement {
   const { summary, userName, comment, photoId, orderId, answer } = problem;
   return (
     <Panel inset role="group" aria-label="Reported problem">
-      <Row>
-        <Txt kind="strong" grow>
-          {summary}
-        </Txt>
+      <NameLine name={summary}>
         {answer ? (
           <Pill label={REMEDY_NAMES[answer.remedy]} />
         ) : (
           <Pill label="Awaiting an answer" mood="caution" />
         )}
-      </Row>
+      </NameLine>
       {comment !== '' && (
         <Txt>
           {userName}: {comment}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatAmount, formatUnitPrice } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
 import { isPersonalised, type OrderLine } from '../../../../domain/orders/orderLine';
 import { dotted, formatCount } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { ListRow, Thumbnail, Txt } from '../../../common/ui';
+import { space } from '../../../theme';
 import { OrderLineProof, OrderLineWording } from '../../personalisation/components/OrderLineProof';
 import { PrintFiles } from '../../personalisation/components/PrintFiles';
 
@@ -25,12 +26,12 @@ export function OrderLineRow({ order, line }: { order: Order; line: OrderLine })
           )
         }
         after={
-          <>
+          <View style={narrow ? styles.stacked : styles.inLine}>
             <Txt kind="small">× {formatCount(line.qty)}</Txt>
             <Txt kind="strong" style={styles.amount}>
               {formatAmount(line.amount, order.currency)}
             </Txt>
-          </>
+          </View>
         }
       >
         {isPersonalised(line) && <OrderLineWording order={order} line={line} />}
@@ -40,4 +41,8 @@ export function OrderLineRow({ order, line }: { order: Order; line: OrderLine })
   );
 }
 
-const styles = StyleSheet.create({ amount: { minWidth: 68, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  stacked: { alignItems: 'flex-end' },
+  inLine: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  amount: { minWidth: 68, textAlign: 'right' },
+});

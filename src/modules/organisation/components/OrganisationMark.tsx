@@ -4,6 +4,8 @@ import type { Branding } from '../../../../domain/organisation/organisation';
 import { Picture, Row, Txt } from '../../../common/ui';
 import { corner, makeStyles } from '../../../theme';
 
+const LONG_NAME = 28;
+
 interface Props {
   brand: Branding;
   logoOnly?: boolean;
@@ -12,7 +14,7 @@ interface Props {
 export function OrganisationMark({ brand: { name, logoUrl }, logoOnly }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Row>
+    <Row gap="sm">
       {logoUrl ? (
         <Picture url={logoUrl} label={`${name} logo`} style={styles.logo} />
       ) : (
@@ -23,7 +25,12 @@ export function OrganisationMark({ brand: { name, logoUrl }, logoOnly }: Props):
         </View>
       )}
       {!logoOnly && (
-        <Txt kind="strong" numberOfLines={2} grow style={styles.name}>
+        <Txt
+          kind={name.length > LONG_NAME ? 'label' : 'strong'}
+          numberOfLines={3}
+          grow
+          style={styles.name}
+        >
           {name}
         </Txt>
       )}

@@ -4,7 +4,16 @@ import type { Swatch } from '../../../../../domain/templates/brandKit';
 import { saveBrandKitCall } from '../../../../../domain/templates/contracts';
 import type { StoredBrandKit } from '../../../../../domain/templates/stored';
 import { useCallForm } from '../../../../common/hooks/useCallForm';
-import { announce, CheckField, FormDialog, Row, TextField, Txt } from '../../../../common/ui';
+import { useLayout } from '../../../../common/hooks/useLayout';
+import {
+  announce,
+  CheckField,
+  EvenGrid,
+  FormDialog,
+  Row,
+  TextField,
+  Txt,
+} from '../../../../common/ui';
 import { MeasureField } from '../MeasureField';
 import { SwatchDot } from '../SwatchDot';
 
@@ -22,6 +31,7 @@ interface Props {
 }
 
 export function SwatchDialog({ kit, swatch, onClose }: Props): ReactElement {
+  const { narrow } = useLayout();
   const swatches = unionBy(kit.swatches, [swatch], 'id');
   const form = useCallForm(saveBrandKitCall, { ...kit, swatches }, () => {
     announce('Swatch saved');
@@ -36,18 +46,19 @@ export function SwatchDialog({ kit, swatch, onClose }: Props): ReactElement {
         <SwatchDot swatch={form.values.swatches[index] ?? swatch} size={72} />
         <TextField label="Name" grow {...form.bind(`swatches.${index}.name`)} />
       </Row>
-      <Row gap="sm" align="flex-start">
+      <EvenGrid gap="sm" columns={narrow ? 2 : 4}>
         {INKS.map(([ink, label]) => (
-          <MeasureField
-            key={ink}
-            label={label}
-            unit="%"
-            min={0}
-            max={100}
-            {...form.bind(`swatches.${index}.cmyk.${ink}`)}
-          />
+          <Row key={ink}>
+            <MeasureField
+              label={label}
+              unit="%"
+              min={0}
+              max={100}
+              {...form.bind(`swatches.${index}.cmyk.${ink}`)}
+            />
+          </Row>
         ))}
-      </Row>
+      </EvenGrid>
       <Txt kind="small">The press gets these exact values. A screen can only come close.</Txt>
       <CheckField
         label="Spot colour"
