@@ -13,6 +13,8 @@ const untranspiled = [
   '@shopify',
   'lucide-react-native',
   'standard-navigation',
+  '@exodus',
+  'qr',
   'firebase',
   '@firebase(?!/firestore)',
 ];

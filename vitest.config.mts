@@ -5,6 +5,7 @@ const setupFiles = ['test/support/seedProperties.ts'];
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    silent: 'passed-only',
     projects: [
       {
         test: {

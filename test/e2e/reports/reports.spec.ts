@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
+import moment from 'moment-timezone';
 import type { Page } from '@playwright/test';
 import { addDays, dayOf } from '../../../domain/time/calendar';
 import { DAY } from '../../../domain/time/durations';
@@ -76,7 +77,7 @@ test.describe('reports', { tag: '@reports' }, () => {
       [10, company.poster, 7],
       [2, flyer, 60],
     ] as const) {
-      company.now = Date.now() - days * DAY;
+      company.now = moment.tz('America/New_York').subtract(days, 'days').valueOf();
       await company.submit(company.rep, [[item, qty]]);
     }
     const page = await device(company.admin, '/reports?from=nonsense', {
@@ -90,11 +91,12 @@ test.describe('reports', { tag: '@reports' }, () => {
       .analyze();
     expect(violations).toEqual([]);
 
-    const bar = page.getByRole('button', { name: /\d{4}, \$70\.00$/ });
-    await bar.tap();
+    const chart = button(page, 'Choose a bar');
+    await chart.tap({ position: { x: (await chart.boundingBox())!.width - 5, y: 100 } });
+    for (let daysAgo = 0; daysAgo < 10; daysAgo++) await button(page, 'Earlier').tap();
     await expect(screen(page).getByRole('status')).toContainText('$70.00');
     await photograph(page, 'usage-touched');
-    await bar.tap();
+    await button(page, 'See orders').tap();
     await button(region(page, 'Orders'), 'Order 1002').click();
     await expect(orderDetail(page)).toContainText('Spring poster');
     await page.goBack();
