@@ -110,7 +110,10 @@ export class DeviceCopy {
     const keys = range(head.parts).map(part => this.keyOf(part, name));
     const rest = head.parts > 1 ? await this.storage.getMany(keys.slice(1)) : {};
     const text = keys.map(key => first[key] ?? rest[key]).join('');
-    return checksumOf(text) === head.checksum ? text : undefined;
+    if (checksumOf(text) !== head.checksum) return void this.checksums.delete(name);
+    // A large catalog that the server then confirms need not be written again.
+    if (head.parts > 1 && !this.checksums.has(name)) this.checksums.set(name, head.checksum);
+    return text;
   }
 
   private async writeLatest(name: string): Promise<void> {
