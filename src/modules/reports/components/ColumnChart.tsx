@@ -1,9 +1,11 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
 import clamp from 'lodash/clamp';
-import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { Txt } from '../../../common/ui';
+import { Button, IconButton, Row, Txt } from '../../../common/ui';
 import { corner, FLOATING, makeStyles, space, typeScale, useTheme } from '../../../theme';
 
 export interface ChartBar {
@@ -33,7 +35,7 @@ const TICK_COUNT = 3;
 const DIGIT_WIDTH = 7.5;
 const LABEL_WIDTH = 44;
 const WIDEST_BAR = 56;
-const CALLOUT_WIDTH = 196;
+const CALLOUT_WIDTH = 244;
 
 function Plot({
   bars,
@@ -44,8 +46,10 @@ function Plot({
 }: Props & { width: number }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const [touchedTitle, setTouchedTitle] = useState<string | null>(null);
-  const touched = bars.find(bar => bar.title === touchedTitle);
+  const [chosen, setChosen] = useState<{ index: number; calloutAt: number } | null>(null);
+  const [hovered, setHovered] = useState<number | null>(null);
+  const pressedAt = useRef<number>(undefined);
+  const touched = bars[chosen?.index ?? hovered ?? -1];
 
   const tallest = Math.max(
     TICK_COUNT * wholeUnit,
@@ -81,8 +85,15 @@ function Plot({
   /** Beside the bar, on whichever side has more room. */
   const calloutLeft = (bar: ChartBar): number => {
     const [middle, clear] = [middleOf(bar), barWidth / 2 + space.sm];
-    const beside = middle > width / 2 ? middle - clear - CALLOUT_WIDTH : middle + clear;
-    return clamp(beside, 0, width - CALLOUT_WIDTH);
+    return middle > width / 2 ? middle - clear - CALLOUT_WIDTH : middle + clear;
+  };
+  const indexAt = (across: number): number =>
+    clamp(Math.floor((across - left) / x.step()), 0, bars.length - 1);
+  /** A key press has no position, so it starts from the latest bar. */
+  const choose = (): void => {
+    const index = indexAt(pressedAt.current ?? width);
+    const bar = bars[index];
+    setChosen(bar && index !== chosen?.index ? { index, calloutAt: calloutLeft(bar) } : null);
   };
 
   return (
@@ -115,26 +126,50 @@ function Plot({
           </G>
         ))}
       </Svg>
-      {/* A finger shows a bar's value first and opens it second; a pointer has already hovered. */}
-      {bars.map(bar => (
-        <Pressable
-          key={bar.title}
-          role="button"
-          aria-label={`${bar.title}, ${formatValue(bar.value)}`}
-          onHoverIn={() => setTouchedTitle(bar.title)}
-          onHoverOut={() => setTouchedTitle(null)}
-          onPress={() => (bar === touched ? bar.open() : setTouchedTitle(bar.title))}
-          style={[styles.target, { left: x(bar.title), width: x.step() }]}
-        />
-      ))}
+      {/* Bars are too thin for a finger, so a press takes the nearest and the arrows correct it. */}
+      <Pressable
+        role="button"
+        aria-label="Choose a bar"
+        onPointerMove={({ nativeEvent }) =>
+          nativeEvent.pointerType === 'mouse' && setHovered(indexAt(nativeEvent.offsetX))
+        }
+        onHoverOut={() => setHovered(null)}
+        onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.locationX)}
+        onPress={choose}
+        style={StyleSheet.absoluteFill}
+      />
       {touched && (
-        <View role="status" style={[styles.callout, { left: calloutLeft(touched) }]}>
+        <View
+          role="status"
+          aria-label="Bar"
+          style={[
+            styles.callout,
+            !chosen && styles.passing,
+            { left: clamp(chosen?.calloutAt ?? calloutLeft(touched), 0, width - CALLOUT_WIDTH) },
+          ]}
+        >
           <Txt kind="small">{touched.title}</Txt>
           <Txt kind="heading">{formatValue(touched.value)}</Txt>
           <Txt kind="small">Previously {formatValue(touched.previous)}</Txt>
-          <Txt kind="label" ink="brandText">
-            Press the bar for its orders
-          </Txt>
+          {chosen && (
+            <Row gap="sm" style={styles.steps}>
+              <IconButton
+                label="Earlier"
+                icon={ChevronLeft}
+                look="outline"
+                disabled={chosen.index === 0}
+                onPress={() => setChosen({ ...chosen, index: chosen.index - 1 })}
+              />
+              <Button label="See orders" look="soft" small grow onPress={touched.open} />
+              <IconButton
+                label="Later"
+                icon={ChevronRight}
+                look="outline"
+                disabled={chosen.index === bars.length - 1}
+                onPress={() => setChosen({ ...chosen, index: chosen.index + 1 })}
+              />
+            </Row>
+          )}
         </View>
       )}
     </>
@@ -153,7 +188,8 @@ export function ColumnChart(props: Props): ReactElement {
 
 const useStyles = makeStyles(theme => ({
   chart: { height: HEIGHT },
-  target: { position: 'absolute', top: 0, bottom: 0 },
+  passing: { pointerEvents: 'none' },
+  steps: { marginTop: space.sm },
   callout: {
     ...FLOATING,
     position: 'absolute',
@@ -164,6 +200,5 @@ const useStyles = makeStyles(theme => ({
     borderWidth: 1,
     borderColor: theme.border,
     backgroundColor: theme.card,
-    pointerEvents: 'none',
   },
 }));
