@@ -17,8 +17,8 @@ import {
   Row,
 } from '../../../common/ui';
 import { space } from '../../../theme';
-import { Segments } from '../../templates/components/Segments';
-import { useLeaveGuard } from '../../templates/hooks/useLeaveGuard';
+import { Segments } from '../../../common/ui/Segments';
+import { useLeaveGuard } from '../../../common/hooks/useLeaveGuard';
 import type { CampaignDraft } from '../hooks/useCampaignDraft';
 import { useOutcome } from '../hooks/useOutcome';
 import type { ArtworkFindings, FindingsByLine } from '../services/artworkFindings';

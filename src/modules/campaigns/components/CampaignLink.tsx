@@ -4,7 +4,7 @@ import type { Order } from '../../../../domain/orders/order';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
-import { LinkCard } from '../../invoices/components/LinkCard';
+import { LinkCard } from '../../../common/ui/LinkCard';
 
 /** From a campaign's order to what each store gets. */
 export function CampaignLink({ order }: { order: Order }): ReactElement | null {

@@ -4,7 +4,7 @@ import { acceptPhotoCall } from '../../../../domain/personalisation/contracts';
 import { callServer } from '../../../common/api/callServer';
 import type { Bound } from '../../../common/hooks/useFields';
 import { Button, Field, ProgressBar } from '../../../common/ui';
-import { useCheckedUpload } from '../../templates/hooks/useCheckedUpload';
+import { useCheckedUpload } from '../../../common/hooks/useCheckedUpload';
 import { PrivatePhoto } from './PrivatePhoto';
 
 /** A photo for head office to look at. Its value is the id of the screen-sized copy, or empty. */

@@ -14,7 +14,7 @@ import { InvoiceActions } from './InvoiceActions';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoicePill } from './InvoicePill';
 import { InvoiceStatement } from './InvoiceStatement';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '../../../common/ui/LinkCard';
 
 function InvoiceHeading({ invoice }: { invoice: Invoice }): ReactElement {
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { useInvoiceOfOrder } from '../hooks/useInvoices';
 import { InvoicePill } from './InvoicePill';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '../../../common/ui/LinkCard';
 
 export function OrderInvoice({ orderId }: { orderId: string }): ReactElement | null {
   const screens = useScreens();

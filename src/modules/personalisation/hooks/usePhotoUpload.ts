@@ -3,7 +3,7 @@ import type { ImageAsset } from '../../../../domain/templates/stored';
 import { callServer } from '../../../common/api/callServer';
 import { queryCache } from '../../../common/api/queryCache';
 import { keep } from '../../../common/offline/queryCopy';
-import { useCheckedUpload, type CheckedUpload } from '../../templates/hooks/useCheckedUpload';
+import { useCheckedUpload, type CheckedUpload } from '../../../common/hooks/useCheckedUpload';
 import { photoQuery } from '../services/artworkQueries';
 
 async function acceptPhoto(fileId: string): Promise<ImageAsset> {

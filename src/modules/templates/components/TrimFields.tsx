@@ -6,9 +6,9 @@ import { formatTrim } from '../../../../domain/templates/trimWords';
 import type { Bound } from '../../../common/hooks/useFields';
 import { IconButton, optionsOf, Row } from '../../../common/ui';
 import { limitsOf } from '../services/limitsOf';
-import { ListPicker } from './ListPicker';
+import { ListPicker } from '../../../common/ui/fields/ListPicker';
 import { MeasureField } from './MeasureField';
-import { Segments } from './Segments';
+import { Segments } from '../../../common/ui/Segments';
 
 const PRESETS = Object.entries(TRIM_PRESETS).map(([label, value]) => ({
   label,

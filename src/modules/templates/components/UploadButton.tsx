@@ -1,7 +1,7 @@
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { Button, Column, ProgressBar } from '../../../common/ui';
-import type { CheckedUpload } from '../hooks/useCheckedUpload';
+import type { CheckedUpload } from '../../../common/hooks/useCheckedUpload';
 
 export function UploadButton(props: { label: string; upload: CheckedUpload }): ReactElement {
   const { pick, progress } = props.upload;

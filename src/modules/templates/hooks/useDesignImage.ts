@@ -1,7 +1,7 @@
 import { acceptTemplateImageCall } from '../../../../domain/templates/contracts';
 import type { ImageAsset } from '../../../../domain/templates/stored';
 import { callServer } from '../../../common/api/callServer';
-import { useCheckedUpload, type CheckedUpload } from './useCheckedUpload';
+import { useCheckedUpload, type CheckedUpload } from '../../../common/hooks/useCheckedUpload';
 import type { Editor } from './useEditor';
 
 /** Uploads an image for the design. A refusal shows as the editor's notice. */

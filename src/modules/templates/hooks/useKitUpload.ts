@@ -8,7 +8,7 @@ import { callServer } from '../../../common/api/callServer';
 import { useCall } from '../../../common/hooks/useCall';
 import { announce } from '../../../common/ui';
 import type { DocumentKind } from '../../../services/files';
-import { useCheckedUpload, type CheckedUpload } from './useCheckedUpload';
+import { useCheckedUpload, type CheckedUpload } from '../../../common/hooks/useCheckedUpload';
 
 /** Uploads a font or a profile, and saves the kit with it once the server has accepted it. */
 export function useKitUpload(

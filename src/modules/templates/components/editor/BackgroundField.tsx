@@ -5,7 +5,7 @@ import { acceptPdfCall } from '../../../../../domain/templates/contracts';
 import { formatTrim } from '../../../../../domain/templates/trimWords';
 import { callServer } from '../../../../common/api/callServer';
 import { Column, Field, IconButton, Row } from '../../../../common/ui';
-import { useCheckedUpload } from '../../hooks/useCheckedUpload';
+import { useCheckedUpload } from '../../../../common/hooks/useCheckedUpload';
 import { useDesignImage } from '../../hooks/useDesignImage';
 import type { Editor } from '../../hooks/useEditor';
 import { changePage, type DesignPage } from '../../services/designEdits';

@@ -3,7 +3,7 @@ import type { TemplateDesign } from '../../../../../domain/templates/template';
 import { optionsOf, RecordPicker, Txt } from '../../../../common/ui';
 import type { Editor } from '../../hooks/useEditor';
 import { useSourceList, useSourceLists } from '../../hooks/useTemplates';
-import { Segments } from '../Segments';
+import { Segments } from '../../../../common/ui/Segments';
 import { Section } from './Section';
 
 const SOURCES = optionsOf({ none: 'None', locations: 'Locations', users: 'Users', list: 'A list' });

@@ -10,7 +10,7 @@ import type { Editor } from '../../hooks/useEditor';
 import { removeElement, toggleLock } from '../../services/designEdits';
 import { ELEMENT_KINDS, kindOf } from '../../services/elementWords';
 import { copyOf } from '../../services/newElements';
-import { ToggleButton } from '../Segments';
+import { ToggleButton } from '../../../../common/ui/Segments';
 import { ELEMENT_ICONS } from './elementIcons';
 import { FrameSection } from './FrameSection';
 import { ImageSection, LogoSection } from './PictureSections';

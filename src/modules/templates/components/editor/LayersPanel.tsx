@@ -12,7 +12,7 @@ import { corner, makeStyles, space } from '../../../../theme';
 import type { Editor } from '../../hooks/useEditor';
 import { restack, toggleLock } from '../../services/designEdits';
 import { elementName, kindOf } from '../../services/elementWords';
-import { ToggleButton } from '../Segments';
+import { ToggleButton } from '../../../../common/ui/Segments';
 import { ELEMENT_ICONS } from './elementIcons';
 
 interface LayerProps {

@@ -4,7 +4,7 @@ import type { TemplateField } from '../../../../../domain/templates/field';
 import type { Bound } from '../../../../common/hooks/useFields';
 import type { Option } from '../../../../common/ui';
 import { useStoreAttributes } from '../../../locations/hooks/useLocations';
-import { ListPicker } from '../ListPicker';
+import { ListPicker } from '../../../../common/ui/fields/ListPicker';
 
 type Prefill = TemplateField['prefill'];
 

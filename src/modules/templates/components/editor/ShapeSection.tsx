@@ -4,7 +4,7 @@ import { optionsOf, Row } from '../../../../common/ui';
 import type { ElementOf } from '../../services/designEdits';
 import { ELEMENT_LIMITS } from '../../services/limitsOf';
 import { MeasureField } from '../MeasureField';
-import { Segments } from '../Segments';
+import { Segments } from '../../../../common/ui/Segments';
 import { property, type Inspected } from './property';
 import { Section } from './Section';
 import { SwatchField } from './SwatchField';

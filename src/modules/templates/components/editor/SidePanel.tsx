@@ -4,7 +4,7 @@ import { optionsOf, Panel } from '../../../../common/ui';
 import { space } from '../../../../theme';
 import type { Editor, EditorTab } from '../../hooks/useEditor';
 import { useEditorLayout } from '../../hooks/useEditorLayout';
-import { Segments } from '../Segments';
+import { Segments } from '../../../../common/ui/Segments';
 import { ElementPanel } from './ElementPanel';
 import { FieldsPanel } from './FieldsPanel';
 import { LayersPanel } from './LayersPanel';

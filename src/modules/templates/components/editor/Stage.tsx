@@ -15,7 +15,7 @@ import type { DraftArtwork, Review } from '../../hooks/useDraftArtwork';
 import type { Editor } from '../../hooks/useEditor';
 import { useEditorLayout } from '../../hooks/useEditorLayout';
 import { MOST_ZOOM } from '../../hooks/useViewport';
-import { Segments, ToggleButton } from '../Segments';
+import { Segments, ToggleButton } from '../../../../common/ui/Segments';
 import { Canvas } from './Canvas';
 import { ChecksButton } from './Checks';
 import { Legend } from './Legend';

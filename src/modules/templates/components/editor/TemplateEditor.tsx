@@ -8,7 +8,7 @@ import { makeStyles, space } from '../../../../theme';
 import { useDraftArtwork, useReview } from '../../hooks/useDraftArtwork';
 import { useEditor } from '../../hooks/useEditor';
 import { useEditorLayout } from '../../hooks/useEditorLayout';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../../../common/hooks/useLeaveGuard';
 import { useSaving } from '../../hooks/useSaving';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';

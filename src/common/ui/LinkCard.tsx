@@ -1,8 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TapCard, Txt, type IconType } from '../../../common/ui';
-import { corner, space, useTheme } from '../../../theme';
+import type { IconType } from './IconTile';
+import { TapCard } from './Tap';
+import { Txt } from './Txt';
+import { corner, space, useTheme } from '../../theme';
 
 interface Props {
   icon: IconType;

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Bound } from '../../../common/hooks/useFields';
-import { Row, Tap, Txt, type IconType, type Option } from '../../../common/ui';
-import { corner, makeStyles, SMALLEST_TARGET, useTheme } from '../../../theme';
+import type { Bound } from '../hooks/useFields';
+import type { Option } from './Chips';
+import type { IconType } from './IconTile';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+import { Row } from './layout';
+import { corner, makeStyles, SMALLEST_TARGET, useTheme } from '../../theme';
 
 interface Props<Value> extends Bound<Value> {
   label: string;

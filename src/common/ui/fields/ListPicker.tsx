@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { ChoiceRow, PickerField, type Option, type PickerProps } from '../../../common/ui';
+import type { Option } from '../Chips';
+import { ChoiceRow, PickerField, type PickerProps } from './PickerField';
 
 interface Props<Value> extends Omit<PickerProps, 'shown'> {
   options: (Option<Value> & { detail?: string })[];

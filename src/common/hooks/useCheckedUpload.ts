@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { uploadFile } from '../../../common/api/fileTransfer';
-import { appServices } from '../../../services/appServices';
-import type { DocumentKind, PickedFile } from '../../../services/files';
+import { uploadFile } from '../api/fileTransfer';
+import { appServices } from '../../services/appServices';
+import type { DocumentKind, PickedFile } from '../../services/files';
 
 export interface CheckedUpload {
   pick: () => void;
