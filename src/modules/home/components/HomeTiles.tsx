@@ -82,7 +82,7 @@ export function HomeTiles(): ReactElement {
         <HomeTile
           icon={Settings}
           title="Admin"
-          caption="People, items and settings"
+          caption="People and items"
           onPress={() => open('Admin')}
         />
       )}
