@@ -14,10 +14,12 @@ const WITH_EMULATORS = {
 };
 const WITHOUT_EMULATORS = ['typecheck', 'lint', 'test:unit', 'test:bundles'];
 
+/** As it was before building the app, which sets NODE_ENV to production in this process. */
+const env = { ...process.env };
 const failed: string[] = [];
 
 async function run(name: string, [program, ...args]: string[], priority?: number) {
-  const child = spawn(program, args, { stdio: 'inherit' });
+  const child = spawn(program, args, { stdio: 'inherit', env });
   if (priority && child.pid) setPriority(child.pid, priority);
   const [code] = await once(child, 'exit');
   if (code !== 0) failed.push(name);
