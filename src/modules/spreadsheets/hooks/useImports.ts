@@ -49,6 +49,11 @@ export function loadImportPreview(request: ImportRequest): Promise<ImportPreview
   return queryCache.fetchQuery(previewQuery(request));
 }
 
+/** What an earlier preview of the same file said no longer holds once anything is imported. */
+export function forgetImportPreviews(): void {
+  queryCache.removeQueries({ queryKey: ['importPreview'] });
+}
+
 export function useImportPreview(request: ImportRequest): UseQueryResult<ImportPreview> {
   return useQuery({ ...previewQuery(request), placeholderData: keepPreviousData });
 }
