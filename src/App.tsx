@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StatusBar, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { watchConnection } from './common/api/connection';
 import { queryCache } from './common/api/queryCache';
 import { ToastHost } from './common/ui';
+import { AboveKeyboard } from './common/ui/AboveKeyboard';
 import { ConnectionBanner } from './common/ui/ConnectionBanner';
 import { Recovery } from './common/ui/Recovery';
 import { watchSession } from './modules/auth/services/session';
@@ -25,12 +26,24 @@ function ConnectedApp({ services }: Props): ReactElement {
   useLayoutEffect(() => watchSession(), []);
   return (
     <QueryClientProvider client={queryCache}>
-      <SafeAreaView edges={['top']} style={useStyles().app}>
-        <ConnectionBanner />
-        <AppNavigator />
-      </SafeAreaView>
+      <ConnectionBanner />
+      <AppNavigator />
       <ToastHost />
     </QueryClientProvider>
+  );
+}
+
+/** Keeps every screen clear of the status bar and the keyboard. */
+function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.page}>
+      <AboveKeyboard>
+        <SafeAreaView edges={['top']} style={styles.page}>
+          {children}
+        </SafeAreaView>
+      </AboveKeyboard>
+    </View>
   );
 }
 
@@ -40,13 +53,15 @@ export function App({ services }: Props): ReactElement {
       <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
       <BrandTheme brand={useBrandingStore()}>
         <ControlsTheme>
-          <Recovery>
-            <ConnectedApp services={services} />
-          </Recovery>
+          <AppFrame>
+            <Recovery>
+              <ConnectedApp services={services} />
+            </Recovery>
+          </AppFrame>
         </ControlsTheme>
       </BrandTheme>
     </SafeAreaProvider>
   );
 }
 
-const useStyles = makeStyles(theme => ({ app: { flex: 1, backgroundColor: theme.page } }));
+const useStyles = makeStyles(theme => ({ page: { flex: 1, backgroundColor: theme.page } }));

@@ -3,6 +3,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '../common/hooks/useLayout';
+import { useSoftKeyboard } from '../common/hooks/useSoftKeyboard';
 import { useApprovalsDuty } from '../modules/approvals/hooks/useApprovals';
 import { OrganisationMark } from '../modules/organisation/components/OrganisationMark';
 import { useCartEntries } from '../stores/cartStore';
@@ -15,9 +16,10 @@ import { TABS, type TabSpec } from './tabs';
 /** On a phone the bar has no room for these, and Home's tiles lead to them. */
 const LEFT_TO_HOME: Tab[] = ['invoices', 'reports', 'admin'];
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
   const { wide, narrow } = useLayout();
+  const typing = useSoftKeyboard();
   const { user, organisation } = useMembership();
   const duty = useApprovalsDuty();
   const cartCount = useCartEntries().length;
@@ -58,6 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 
   if (!wide) {
+    if (typing) return null;
     return (
       <View role="navigation" style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>
         {buttons}

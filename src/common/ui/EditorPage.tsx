@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useLayout } from '../hooks/useLayout';
 import type { Paged } from '../hooks/usePaged';
 import { useSettled } from '../hooks/useSettled';
-import { Button, IconsOnly } from './Button';
+import { Button } from './Button';
 import { SearchBox } from './fields/TextField';
 import type { IconType } from './IconTile';
 import { Panel, Row } from './layout';
@@ -29,7 +28,6 @@ interface Props<T> {
 /** An admin's searchable, paged list of records, with an editor that opens over it. */
 export function EditorPage<T extends { id: string }>(props: Props<T>): ReactElement {
   const { title, searchLabel, useRows, row, editor, addLabel, empty, actions, filters } = props;
-  const { narrow } = useLayout();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed);
   const list = useRows(search);
@@ -39,20 +37,18 @@ export function EditorPage<T extends { id: string }>(props: Props<T>): ReactElem
       back
       title={title}
       actions={
-        <IconsOnly value={narrow}>
-          <Row gap="sm">
-            {actions}
-            {addLabel !== undefined && (
-              <Button
-                label={addLabel}
-                icon={Plus}
-                small
-                online
-                onPress={() => setEditing({ record: null })}
-              />
-            )}
-          </Row>
-        </IconsOnly>
+        <Row gap="sm">
+          {actions}
+          {addLabel !== undefined && (
+            <Button
+              label={addLabel}
+              icon={Plus}
+              small
+              online
+              onPress={() => setEditing({ record: null })}
+            />
+          )}
+        </Row>
       }
     >
       {filters}

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconsOnly } from './Button';
 
 interface Props {
@@ -13,6 +14,10 @@ interface Props {
 /** Dims the app and keeps its children clear of the keyboard. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
   const styles = useStyles();
+  // It would never learn of a keyboard that was already up for a field behind it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent
@@ -27,14 +32,11 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <AboveKeyboard>
         <IconsOnly value={false}>{children}</IconsOnly>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }
 
-const useStyles = makeStyles(theme => ({
-  scrim: { backgroundColor: theme.scrim },
-  content: { flex: 1, pointerEvents: 'box-none' },
-}));
+const useStyles = makeStyles(theme => ({ scrim: { backgroundColor: theme.scrim } }));

@@ -1,11 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, makeStyles, space } from '../../theme';
 import { useLayout } from '../hooks/useLayout';
 import { useScreens } from '../hooks/useScreens';
-import { IconButton } from './Button';
+import { IconButton, IconsOnly } from './Button';
 import { Column, Row } from './layout';
 import { Txt } from './Txt';
 
@@ -16,7 +16,7 @@ interface Props {
   badge?: ReactNode;
   /** For a screen that is pushed onto its tab. */
   back?: boolean;
-  /** Stands opposite the title, or under it where there is no room. */
+  /** Stands opposite the title, or under it where there is no room. A phone shows buttons as icons. */
   actions?: ReactNode;
   /** The whole page scrolls. Otherwise its content fills the screen and scrolls by itself. */
   scrolls?: boolean;
@@ -65,19 +65,14 @@ export function Page(props: Props): ReactElement {
             ) : null}
           </Column>
         </Row>
-        {actions}
+        <IconsOnly value={narrow}>{actions}</IconsOnly>
       </Row>
       {children}
     </>
   );
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      keyboardVerticalOffset={insets.top}
-      style={styles.page}
-    >
+    <View role="main" style={styles.page}>
       {scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -88,7 +83,7 @@ export function Page(props: Props): ReactElement {
       ) : (
         <View style={[styles.page, padding]}>{content}</View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,35 +1,80 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { fold } from '../../../../domain/records';
 import type { Option } from '../Chips';
+import { Column } from '../layout';
+import { NoMatches } from '../StateMessage';
 import { ChoiceRow, PickerField, type PickerProps } from './PickerField';
+import { SearchBox } from './TextField';
 
-interface Props<Value> extends Omit<PickerProps, 'shown'> {
-  options: (Option<Value> & { detail?: string })[];
-  isChosen: (value: Value) => boolean;
-  onChoose: (value: Value) => void;
+const MOST_WITHOUT_SEARCH = 12;
+
+type Choice<Value> = Option<Value> & { detail?: string };
+
+interface SearchedProps<Value> {
+  options: Choice<Value>[];
+  row: (option: Choice<Value>) => ReactElement;
 }
 
-/** Picks from a list that is too long for chips and too short to search. */
-export function ListPicker<Value>(props: Props<Value>): ReactElement {
-  const { options, isChosen, onChoose, ...field } = props;
+function SearchedChoices<Value>({ options, row }: SearchedProps<Value>): ReactElement {
+  const [search, setSearch] = useState('');
+  const wanted = fold(search);
   return (
-    <PickerField {...field} shown={options.find(option => isChosen(option.value))?.label}>
-      {close => (
-        <ScrollView>
-          {options.map(({ label, detail, value }, index) => (
-            <ChoiceRow
-              key={index}
-              title={label}
-              subtitle={detail}
-              chosen={isChosen(value)}
-              onPress={() => {
-                close();
-                onChoose(value);
-              }}
-            />
-          ))}
-        </ScrollView>
-      )}
+    <>
+      <SearchBox label="Search" value={search} onChange={setSearch} />
+      <Column grow>
+        <FlashList
+          data={options.filter(({ label }) => fold(label).includes(wanted))}
+          renderItem={({ item }) => row(item)}
+          ListEmptyComponent={<NoMatches onClear={() => setSearch('')} />}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </Column>
+    </>
+  );
+}
+
+interface Props<Value> extends Omit<PickerProps, 'shown'> {
+  options: Choice<Value>[];
+  isChosen: (value: Value) => boolean;
+  onChoose: (value: Value) => void;
+  /** For details that are costly to work out: it is asked only for the rows in view. */
+  detailOf?: (value: Value) => string;
+  /** For a value that may be none of the options. */
+  shown?: string;
+}
+
+/** Picks from a fixed list that is too long for chips. A long one can be searched. */
+export function ListPicker<Value>(props: Props<Value>): ReactElement {
+  const { options, isChosen, onChoose, detailOf, shown, ...field } = props;
+  const searched = options.length > MOST_WITHOUT_SEARCH;
+
+  const choices = (close: () => void): ReactElement => {
+    const row = ({ label, detail, value }: Choice<Value>, key?: number): ReactElement => (
+      <ChoiceRow
+        key={key}
+        title={label}
+        subtitle={detail ?? detailOf?.(value)}
+        chosen={isChosen(value)}
+        onPress={() => {
+          close();
+          onChoose(value);
+        }}
+      />
+    );
+    if (searched) return <SearchedChoices options={options} row={row} />;
+    return <View>{options.map(row)}</View>;
+  };
+
+  return (
+    <PickerField
+      {...field}
+      shown={shown ?? options.find(option => isChosen(option.value))?.label}
+      holdsList={searched}
+    >
+      {choices}
     </PickerField>
   );
 }

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { space, useTheme } from '../../../theme';
-import { Dialog } from '../Dialog';
+import { Dialog, type DialogProps } from '../Dialog';
 import type { IconType } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { Tap } from '../Tap';
@@ -16,11 +16,13 @@ export interface PickerProps extends FieldProps {
   icon?: IconType;
 }
 
+interface Props extends PickerProps, Pick<DialogProps, 'holdsList'> {
+  children: (close: () => void) => ReactNode;
+}
+
 /** A field that opens a dialog of choices. */
-export function PickerField(
-  props: PickerProps & { children: (close: () => void) => ReactNode },
-): ReactElement {
-  const { shown, placeholder = 'Choose', icon: Icon, children, ...field } = props;
+export function PickerField(props: Props): ReactElement {
+  const { shown, placeholder = 'Choose', icon: Icon, holdsList = true, children, ...field } = props;
   const theme = useTheme();
   const frame = useFieldFrame(field);
   const [open, setOpen] = useState(false);
@@ -39,7 +41,7 @@ export function PickerField(
         <ChevronDown size={20} color={theme.text} />
       </Tap>
       {open && (
-        <Dialog title={field.label} onClose={close} holdsList>
+        <Dialog title={field.label} onClose={close} holdsList={holdsList}>
           {children(close)}
         </Dialog>
       )}

@@ -32,7 +32,7 @@ interface BoxProps extends Typing, Bound<string> {
 }
 
 /** A text box whose label only screen readers get. */
-export function TextBox(props: BoxProps): ReactElement {
+function TextBox(props: BoxProps): ReactElement {
   const { label, error, onChange, onEnter, onFocusChange, before, after, frameStyle, ...typing } =
     props;
   const theme = useTheme();
