@@ -3,7 +3,7 @@ import { defineContract, returns } from '../calls/contract';
 import { idField } from '../fields';
 import { ADMINS } from '../users/user';
 
-export const IMAGE_USES = ['logo', 'item'] as const;
+const IMAGE_USES = ['logo', 'item'] as const;
 export type ImageUse = (typeof IMAGE_USES)[number];
 
 export const IMAGE_FORMATS_IN_WORDS = 'PNG, JPEG, WebP, HEIC or SVG';

@@ -3,7 +3,7 @@ import { idField, nameField } from '../fields';
 
 const ink = z.number().min(0, 'Enter 0 to 100').max(100, 'Enter 0 to 100');
 
-export const swatchSchema = z.object({
+const swatchSchema = z.object({
   id: idField,
   name: nameField,
   /** Percentages. For a spot colour, what a press without that ink prints. */

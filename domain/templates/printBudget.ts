@@ -7,7 +7,7 @@ const MB = 2 ** 20;
  * Shares of a print file for what cannot be made smaller. They are checked on the way in, and
  * images are compressed to fit what is left.
  */
-export const PRINT_BUDGET_MB = { backgrounds: 15, profile: 7 } as const;
+const PRINT_BUDGET_MB = { backgrounds: 15, profile: 7 } as const;
 
 export function requireBackgroundsFit(fileSizes: number[]): void {
   const { backgrounds } = PRINT_BUDGET_MB;

@@ -1,86 +1,30 @@
 import sortBy from 'lodash/sortBy';
-import Download from 'lucide-react-native/icons/download';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { needsRetry, retryJobCall } from '../../../../domain/jobs/job';
 import type { Order } from '../../../../domain/orders/order';
 import type { OrderLine } from '../../../../domain/orders/orderLine';
 import { SPENDING_STATUSES } from '../../../../domain/orders/status';
-import type { PrintFile, PrintPart } from '../../../../domain/personalisation/printFile';
+import type { PrintFile } from '../../../../domain/personalisation/printFile';
 import { describePart, printInstruction } from '../../../../domain/personalisation/printWords';
 import { dotted, formatCount } from '../../../../domain/words';
-import { useCall } from '../../../common/hooks/useCall';
-import { useNow } from '../../../common/hooks/useNow';
-import { Button, Column, FieldError, Loaded, ProgressBar, Row, Txt } from '../../../common/ui';
+import { Column, Loaded, ProgressBar, Txt } from '../../../common/ui';
+import { FileRow } from '../../../common/ui/FileRow';
 import { useMembership } from '../../../stores/membership';
 import { corner, makeStyles, space } from '../../../theme';
-import { useDownload, usePrintFiles, usePrintJob } from '../hooks/usePrintFiles';
-
-interface PartProps {
-  line: OrderLine;
-  file: PrintFile;
-  part: PrintPart;
-}
-
-function Part({ line, file, part }: PartProps): ReactElement {
-  const { start, progress, problem } = useDownload(() => part.fileId);
-  return (
-    <Column gap="xs">
-      <Row>
-        <Column gap="none" grow>
-          <Txt kind="control" numberOfLines={2}>
-            {part.name}
-          </Txt>
-          <Txt kind="small">{dotted(printInstruction(file, line), describePart(file, part))}</Txt>
-        </Column>
-        <Button
-          label="Download"
-          icon={Download}
-          look="soft"
-          small
-          online
-          pending={progress !== null}
-          onPress={start}
-        />
-      </Row>
-      {progress ? <ProgressBar label="Downloading" share={progress} /> : null}
-      <FieldError message={problem} />
-    </Column>
-  );
-}
+import { UnlessStopped } from '../../jobs/components/UnlessStopped';
+import { usePrintFiles, usePrintJob } from '../hooks/usePrintFiles';
 
 function Unfinished({ file }: { file: PrintFile }): ReactElement {
   const job = usePrintJob(file).data;
-  const now = useNow();
-  const retry = useCall(retryJobCall);
   const what = file.sheet ? `the print file for ${file.sheet}` : 'the print file';
   const done = file.parts.at(-1)?.lastPiece ?? 0;
-
-  if (job && needsRetry(job, now)) {
-    const reason = retry.refusal?.message ?? job.error ?? 'It stopped without finishing';
-    return (
-      <Row>
-        <Column grow>
-          <FieldError message={`Could not make ${what}. ${reason}`} />
-        </Column>
-        <Button
-          label="Retry"
-          icon={RefreshCw}
-          look="soft"
-          small
-          online
-          pending={retry.pending}
-          onPress={() => retry.send({ jobId: job.id })}
-        />
-      </Row>
-    );
-  }
   const count = file.pieces > 1 && `${formatCount(done)} of ${formatCount(file.pieces)}`;
   return (
-    <Column gap="xs">
-      <Txt kind="small">{dotted(`Making ${what}`, count)}</Txt>
-      <ProgressBar label={`Making ${what}`} share={done / file.pieces} />
-    </Column>
+    <UnlessStopped job={job} outcome={`Could not make ${what}`}>
+      <Column gap="xs">
+        <Txt kind="small">{dotted(`Making ${what}`, count)}</Txt>
+        <ProgressBar label={`Making ${what}`} share={done / file.pieces} />
+      </Column>
+    </UnlessStopped>
   );
 }
 
@@ -104,7 +48,11 @@ function FilesOfLine({ order, line }: Props): ReactElement {
           if (files.length === 0) return <Txt kind="small">Starting the print file</Txt>;
           return sortBy(files, file => file.createdAt).flatMap(file => [
             ...file.parts.map(part => (
-              <Part key={part.fileId} line={line} file={file} part={part} />
+              <FileRow
+                key={part.fileId}
+                file={part}
+                detail={dotted(printInstruction(file, line), describePart(file, part))}
+              />
             )),
             !file.complete && <Unfinished key={file.id} file={file} />,
           ]);

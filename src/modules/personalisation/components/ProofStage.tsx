@@ -11,10 +11,10 @@ import {
 import { fieldKeysOf } from '../../../../domain/templates/template';
 import { formatCount } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
+import { useSoftKeyboard } from '../../../common/hooks/useSoftKeyboard';
 import { Chips, Column, Loaded, Pill, Row, Txt, type Loadable } from '../../../common/ui';
 import { corner, makeStyles, space } from '../../../theme';
 import type { Artwork } from '../../templates/hooks/useArtwork';
-import { useSoftKeyboard } from '../../templates/hooks/useSoftKeyboard';
 import { MOST_ZOOM } from '../../templates/hooks/useViewport';
 import { ProofSheet } from './ProofSheet';
 import { ZoomButtons } from './ZoomButtons';

@@ -1,17 +1,15 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { InputOf } from '../../../../domain/calls/contract';
 import { proofPdfCall } from '../../../../domain/personalisation/contracts';
 import { callServer } from '../../../common/api/callServer';
+import { useDownload } from '../../../common/hooks/useDownload';
 import { Button, Dialog, Notice } from '../../../common/ui';
-import { useDownload } from '../hooks/usePrintFiles';
 
 export function ShareProof({ of }: { of: () => InputOf<typeof proofPdfCall> }): ReactElement {
-  const [dismissed, setDismissed] = useState(false);
-  const { start, progress, problem } = useDownload(async () => {
-    setDismissed(false);
-    return (await callServer(proofPdfCall, of())).fileId;
-  });
+  const { start, progress, problem, clearProblem } = useDownload(
+    async () => (await callServer(proofPdfCall, of())).fileId,
+  );
   return (
     <>
       <Button
@@ -23,8 +21,8 @@ export function ShareProof({ of }: { of: () => InputOf<typeof proofPdfCall> }): 
         pending={progress !== null}
         onPress={start}
       />
-      {problem !== undefined && !dismissed && (
-        <Dialog title="The proof was not shared" width={420} onClose={() => setDismissed(true)}>
+      {problem !== undefined && (
+        <Dialog title="The proof was not shared" width={420} onClose={clearProblem}>
           <Notice mood="danger" message={problem} />
         </Dialog>
       )}

@@ -6,7 +6,7 @@ import { useTheme } from '../../../theme';
 import { GUIDE_LINES } from './sheetColours';
 
 /** How far the crop marks reach beyond the sheet, on screen. */
-export const MARK_REACH = 20;
+const MARK_REACH = 20;
 const MARK_GAP = 6;
 
 interface Props {

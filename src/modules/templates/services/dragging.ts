@@ -35,7 +35,7 @@ export function handlePoint(box: Box, grip: Grip): Point {
   return { x: box.x + (box.width * (grip.x + 1)) / 2, y: box.y + (box.height * (grip.y + 1)) / 2 };
 }
 
-export function covers(box: Box, { x, y }: Point, slack = 0): boolean {
+function covers(box: Box, { x, y }: Point, slack = 0): boolean {
   const within = (at: number, start: number, length: number): boolean =>
     at >= start - slack && at <= start + length + slack;
   return within(x, box.x, box.width) && within(y, box.y, box.height);
