@@ -15,6 +15,13 @@ interface Resource {
   ref: string;
 }
 
+interface Picture {
+  name: string;
+  /** How much of its mark's box it fills, in shares. */
+  part: Box;
+}
+
+const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
 const PATH_OPERATORS = { M: 'm', L: 'l', C: 'c', Z: 'h' };
 /** Below this size, black made of four inks blurs when the plates are out of register. */
 const SMALL_TEXT = 24;
@@ -34,6 +41,7 @@ export class PageWriter {
   private readonly fonts = new Map<Typeface, EmbeddedFont>();
   private readonly resources = new Map<string, Resource>();
   private readonly sharedContents = new Map<string, string>();
+  private readonly images = new Map<string, Picture>();
   private readonly imports = new Map<string, ImportedPdf>();
 
   constructor(
@@ -41,12 +49,13 @@ export class PageWriter {
     private readonly imageQuality: ImageQuality,
   ) {}
 
-  async paint(marks: Mark[]): Promise<string> {
+  /** Artwork that the caller will scale down gives its `scale`, and so gets smaller images. */
+  async paint(marks: Mark[], scale = 1): Promise<string> {
     let operators = '';
     for (const mark of marks) {
       if (mark.kind === 'text') operators += `${this.text(mark)}\n`;
       else if (mark.kind === 'path') operators += `${this.path(mark)}\n`;
-      else operators += `${await this.picture(mark)}\n`;
+      else operators += `${await this.picture(mark, scale)}\n`;
     }
     return operators;
   }
@@ -155,30 +164,46 @@ export class PageWriter {
     return `${fill} ${stroke} ${path} ${fill && stroke ? 'B' : fill ? 'f' : 'S'}`;
   }
 
-  private async picture(mark: MarkOf<'image' | 'pdf'>): Promise<string> {
-    const { name } = await (mark.kind === 'pdf' ? this.importedPage(mark) : this.image(mark));
-    const { x, y, width, height } = mark.box;
-    return `q ${clipTo(mark.clip)} ${numbers(width, 0, 0, -height, x, y + height)} cm${name} Do Q`;
+  private async picture(mark: MarkOf<'image' | 'pdf'>, scale: number): Promise<string> {
+    const { name, part } =
+      mark.kind === 'pdf'
+        ? { name: (await this.importedPage(mark)).name, part: WHOLE }
+        : await this.image(mark, scale);
+    const { box, clip } = mark;
+    const [width, height] = [box.width * part.width, box.height * part.height];
+    const [x, y] = [box.x + box.width * part.x, box.y + box.height * part.y];
+    return `q ${clipTo(clip)} ${numbers(width, 0, 0, -height, x, y + height)} cm${name} Do Q`;
   }
 
-  private async image({ fileId, box }: MarkOf<'image'>): Promise<Resource> {
-    const key = `image:${fileId}:${Math.ceil(box.width)}`;
-    const known = this.resources.get(key);
+  private async image({ fileId, box, clip }: MarkOf<'image'>, scale: number): Promise<Picture> {
+    const printedWidth = box.width * scale;
+    const shown = {
+      x: (clip.x - box.x) / box.width,
+      y: (clip.y - box.y) / box.height,
+      width: clip.width / box.width,
+      height: clip.height / box.height,
+    };
+    const key = [fileId, printedWidth, shown.x, shown.y, shown.width, shown.height].join();
+    const known = this.images.get(key);
     if (known) return known;
-    const rgb =
-      this.resources.get('rgb') ??
-      this.keep(
-        'rgb',
-        'ColorSpace',
-        this.file.object(`[/ICCBased ${this.file.packed('/N 3', await builtInProfile('srgb'))}]`),
-      );
-    const image = await embedImage(await this.readFile(fileId), box.width, this.imageQuality);
+
+    const bytes = await this.readFile(fileId);
+    const image = await embedImage(bytes, { printedWidth, shown }, this.imageQuality);
     // Placed at another size, the same pixels are still stored once.
-    const pixelsKey = `pixels:${fileId}:${image.width}`;
-    const { ref } =
+    const pixelsKey = `pixels:${fileId}:${image.key}`;
+    const { name } =
       this.resources.get(pixelsKey) ??
-      this.keep(pixelsKey, 'XObject', await image.writeTo(this.file, rgb.ref));
-    return this.keep(key, 'XObject', ref);
+      this.keep(pixelsKey, 'XObject', await image.writeTo(this.file, await this.rgb()));
+    const picture = { name, part: image.part };
+    this.images.set(key, picture);
+    return picture;
+  }
+
+  private async rgb(): Promise<string> {
+    const known = this.resources.get('rgb');
+    if (known) return known.ref;
+    const profile = this.file.packed('/N 3', await builtInProfile('srgb'));
+    return this.keep('rgb', 'ColorSpace', this.file.object(`[/ICCBased ${profile}]`)).ref;
   }
 
   private async importedPage({ fileId, pageIndex }: MarkOf<'pdf'>): Promise<Resource> {

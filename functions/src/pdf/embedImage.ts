@@ -1,4 +1,6 @@
+import clamp from 'lodash/clamp';
 import sharp from 'sharp';
+import type { Box } from '../../../artwork/types';
 import { LIMITS } from '../../../domain/limits';
 import type { PdfFile } from './PdfFile';
 
@@ -10,35 +12,68 @@ export interface ImageQuality {
 }
 
 export const BEST_IMAGES: ImageQuality = { dpi: 1_200, jpegQuality: null };
+export const FAIR_IMAGES: ImageQuality = { dpi: 200, jpegQuality: 75 };
 
 /** Tried in turn until a file is within its limit. */
 export const IMAGE_QUALITIES: ImageQuality[] = [
   BEST_IMAGES,
   { dpi: 400, jpegQuality: 92 },
   { dpi: 300, jpegQuality: 85 },
-  { dpi: 200, jpegQuality: 75 },
+  FAIR_IMAGES,
   { dpi: 150, jpegQuality: 60 },
   { dpi: 150, jpegQuality: 35 },
 ];
 
+interface Placement {
+  /** Of the whole image, in points. */
+  printedWidth: number;
+  /** What shows, in shares of the image's width and height. It may reach outside the image. */
+  shown: Box;
+}
+
 interface EmbeddableImage {
-  /** In pixels. */
-  width: number;
+  /** The same for the same pixels of one image. */
+  key: string;
+  /** What is stored: `shown`, widened to whole pixels. */
+  part: Box;
   writeTo(file: PdfFile, colourSpace: string): Promise<string>;
 }
 
-/** Images stay RGB under a profile: the press separates them better than we could. */
+/** Keeps a rounding error from adding a row of pixels. */
+const SLIVER = 0.001;
+
+function pixelsOf(from: number, share: number, side: number): [first: number, count: number] {
+  const first = clamp(Math.floor(from * side + SLIVER), 0, side - 1);
+  return [first, clamp(Math.ceil((from + share) * side - SLIVER), first + 1, side) - first];
+}
+
+/**
+ * What is cropped off is left out, so that nobody can recover it from the file.
+ * Images stay RGB under a profile: the press separates them better than we could.
+ */
 export async function embedImage(
   bytes: Uint8Array,
-  printedWidth: number,
+  { printedWidth, shown }: Placement,
   { dpi, jpegQuality }: ImageQuality,
 ): Promise<EmbeddableImage> {
   const image = sharp(bytes, { limitInputPixels: LIMITS.imagePixels, autoOrient: true });
   const { hasAlpha, format, space, icc, orientation, autoOrient: full } = await image.metadata();
-  const width = Math.min(full.width, Math.ceil((printedWidth * dpi) / 72));
-  const height = Math.ceil((full.height * width) / full.width);
-  const isReady = width === full.width && space === 'srgb' && !icc && !orientation;
-  image.resize(width, height, { fit: 'fill' }).toColourspace('srgb');
+  const [left, across] = pixelsOf(shown.x, shown.width, full.width);
+  const [top, down] = pixelsOf(shown.y, shown.height, full.height);
+  const part = {
+    x: left / full.width,
+    y: top / full.height,
+    width: across / full.width,
+    height: down / full.height,
+  };
+  const width = Math.min(across, Math.ceil((printedWidth * part.width * dpi) / 72));
+  const height = Math.ceil((down * width) / across);
+  const isWhole = width === full.width && height === full.height;
+  const isReady = isWhole && space === 'srgb' && !icc && !orientation;
+  image
+    .extract({ left, top, width: across, height: down })
+    .resize(width, height, { fit: 'fill' })
+    .toColourspace('srgb');
 
   async function writeTo(file: PdfFile, colourSpace: string): Promise<string> {
     const shared = `/Type/XObject/Subtype/Image/Width ${width}/Height ${height}/BitsPerComponent 8`;
@@ -56,5 +91,5 @@ export async function embedImage(
     const jpeg = jpegQuality === null && isReady ? bytes : await image.jpeg(options).toBuffer();
     return file.stream(`${entries}/Filter/DCTDecode`, jpeg);
   }
-  return { width, writeTo };
+  return { key: [left, top, across, down, width].join(), part, writeTo };
 }

@@ -3,9 +3,8 @@ import type { ArtworkInputs, Layout, Mark, Values } from '../../../artwork/types
 import { Refusal } from '../../../domain/calls/refusal';
 import { LIMITS } from '../../../domain/limits';
 import type { PressSheet } from '../../../domain/templates/pressSheets';
-import { IMAGE_QUALITIES, type ImageQuality } from './embedImage';
+import { FAIR_IMAGES, IMAGE_QUALITIES, type ImageQuality } from './embedImage';
 import { PageWriter, type ReadFile } from './PageWriter';
-import { numbers } from './PdfFile';
 import { writePressMetadata, type PressDetails } from './pressMetadata';
 import { addImposed, addOneUp, requireGrid, type PaintedRow } from './sheets';
 
@@ -28,10 +27,19 @@ export interface PrintRun extends PressDetails {
   outOfTime?: (nextRow: number) => boolean;
 }
 
-export interface PrintFile {
+export interface WrittenRows {
   bytes: Buffer;
   /** `rows.length` once all are done. */
   nextRow: number;
+}
+
+interface Attempt {
+  images: ImageQuality;
+  maxBytes: number;
+}
+
+interface Outcome {
+  fits: boolean;
 }
 
 /** Each stretch of artwork that no field changes is stored once for the whole file. */
@@ -47,12 +55,27 @@ async function paintPage(writer: PageWriter, marks: Mark[]): Promise<string> {
   return contents.join(' ');
 }
 
+/** Null as soon as the file passes `maxBytes`, since large images take seconds each. */
+async function paintRow(
+  writer: PageWriter,
+  { pages }: Layout,
+  maxBytes: number,
+): Promise<PaintedRow | null> {
+  // Every row is kept, and an array that is pushed to reserves room for many more.
+  const row: PaintedRow = new Array<string>(pages.length);
+  for (const [index, { marks }] of pages.entries()) {
+    row[index] = await paintPage(writer, marks);
+    if (writer.file.size > maxBytes) return null;
+  }
+  return row;
+}
+
 async function writeRows(
   run: PrintRun,
   toRow: number,
-  images: ImageQuality,
-): Promise<PrintFile & { isCrowded: boolean }> {
-  const { rows, sheet, fromRow = 0, maxBytes = LIMITS.uploadBytes } = run;
+  { images, maxBytes }: Attempt,
+): Promise<WrittenRows & Outcome> {
+  const { rows, sheet, fromRow = 0 } = run;
   const { trim, bleed } = run.inputs.template;
   const piece = { ...trim, bleed };
   if (sheet) requireGrid(piece, sheet);
@@ -63,18 +86,17 @@ async function writeRows(
   let pageBytes = 0;
   let firstRowBytes = 0;
   for (const values of rows.slice(fromRow, toRow)) {
-    const { pages, problems } = layOut(run.inputs, values);
-    if (problems[0])
-      throw new Refusal('invalid', `Row ${fromRow + painted.length + 1}: ${problems[0].message}`);
+    const layout = layOut(run.inputs, values);
+    const [problem] = layout.problems;
+    if (problem)
+      throw new Refusal('invalid', `Row ${fromRow + painted.length + 1}: ${problem.message}`);
     const rewind = writer.checkpoint();
-    // Every row is kept, and an array that is pushed to reserves room for many more.
-    const row: PaintedRow = new Array<string>(pages.length);
-    for (const [index, { marks }] of pages.entries()) row[index] = await paintPage(writer, marks);
-    for (const contents of row) pageBytes += PAGE_BYTES + contents.length;
+    const row = await paintRow(writer, layout, maxBytes);
+    for (const contents of row ?? []) pageBytes += PAGE_BYTES + contents.length;
     // Font subsets are written last, and nearly always fit in the fiftieth that is left for them.
     const size = writer.file.size + writer.file.objectCount * INDEX_BYTES + pageBytes;
     firstRowBytes ||= size;
-    if (painted.length > 0 && size > maxBytes * 0.98) {
+    if (!row || (painted.length > 0 && size > maxBytes * 0.98)) {
       rewind();
       break;
     }
@@ -84,37 +106,45 @@ async function writeRows(
 
   if (sheet) addImposed(writer, piece, painted, { name: sheet, repeat: rows.length === 1 });
   else addOneUp(writer, piece, painted);
+  const bytes = writer.finish(metadata);
+  if (bytes.length > maxBytes && painted.length > 1) {
+    return writeRows(run, fromRow + Math.floor(painted.length / 2), { images, maxBytes });
+  }
   const nextRow = fromRow + painted.length;
   const isCrowded = nextRow < rows.length && firstRowBytes > CROWDED;
-  return { bytes: writer.finish(metadata), nextRow, isCrowded };
+  return { bytes, nextRow, fits: painted.length > 0 && bytes.length <= maxBytes && !isCrowded };
 }
 
 /**
- * Writes rows until the file is full or time is up. Images lose quality only when one row alone
- * would all but fill it.
+ * Images lose quality only as far as it takes to fit the limit. A piece that no loss would fit
+ * has still passed preflight and must print, so it gets a larger file.
  */
-export async function writePrintFile(run: PrintRun): Promise<PrintFile> {
+async function bestThatFits<Written extends Outcome>(
+  maxBytes: number,
+  write: (attempt: Attempt) => Promise<Written>,
+): Promise<Written> {
+  for (const images of IMAGE_QUALITIES) {
+    const written = await write({ images, maxBytes });
+    if (written.fits) return written;
+  }
+  return write({ images: FAIR_IMAGES, maxBytes: Infinity });
+}
+
+/** Writes rows until the file is full or time is up. */
+export async function writePrintFile(run: PrintRun): Promise<WrittenRows> {
   const { rows, fromRow = 0, maxBytes = LIMITS.uploadBytes } = run;
   if (fromRow >= rows.length) throw new Refusal('invalid', 'There are no rows to print');
-  for (const images of IMAGE_QUALITIES) {
-    for (let toRow = rows.length; toRow > fromRow;) {
-      const { isCrowded, ...file } = await writeRows(run, toRow, images);
-      if (isCrowded && images !== IMAGE_QUALITIES.at(-1)) break;
-      if (file.bytes.length <= maxBytes) return file;
-      toRow = (fromRow + file.nextRow) >> 1;
-    }
-  }
-  const limit = `${numbers(maxBytes / 2 ** 20)} MB`;
-  throw new Refusal('overLimit', `Row ${fromRow + 1} alone passes the limit of ${limit}`);
+  return bestThatFits(maxBytes, attempt => writeRows(run, rows.length, attempt));
 }
 
 /** The piece as it will be once trimmed. */
 export async function writeProof(layout: Layout, readFile: ReadFile): Promise<Buffer> {
-  for (const images of IMAGE_QUALITIES) {
+  const { bytes } = await bestThatFits(LIMITS.uploadBytes, async ({ images, maxBytes }) => {
     const writer = new PageWriter(readFile, images);
-    for (const { marks } of layout.pages) writer.addPage(layout, [await paintPage(writer, marks)]);
-    const bytes = writer.finish();
-    if (bytes.length <= LIMITS.uploadBytes) return bytes;
-  }
-  throw new Refusal('overLimit', `A proof can be at most ${LIMITS.uploadBytes / 2 ** 20} MB`);
+    const pages = await paintRow(writer, layout, maxBytes);
+    for (const page of pages ?? []) writer.addPage(layout, [page]);
+    const proof = writer.finish();
+    return { bytes: proof, fits: pages !== null && proof.length <= maxBytes };
+  });
+  return bytes;
 }

@@ -8,7 +8,8 @@ import { layOut } from '../../../artwork/layOut';
 import { faceFor } from '../../../functions/src/fonts/fallbackFonts';
 import { writeProof } from '../../../functions/src/pdf/printFile';
 import { cardWith, differingPixels, print, readLogo, textElement } from '../../support/pdfArtwork';
-import { darkIn, pdfRaster } from '../../support/pdfReader';
+import { darkIn, pdfRaster, pdfText } from '../../support/pdfReader';
+import { phonePhoto } from '../../support/pictures';
 
 const frame = { id: 'part', x: 0, y: 0, width: 144, height: 144 };
 const photoFrame = { ...frame, type: 'image', source: { kind: 'field', key: 'photo' } };
@@ -54,7 +55,25 @@ test('a photo prints as it was cropped, and cannot be zoomed until it is coarse'
   expect(layOut(inputs, { photo: 'p:0:0:3' }).problems[0].message).toMatch('100 dpi');
 });
 
-test('a photo is untouched unless it would overfill the file', async () => {
+test('what is cropped off a photo is not in the file, and the rest stays in place', async () => {
+  // Upright it is 600 wide and 1200 high: blue on the left, red on the right.
+  const photo = await phonePhoto(1200, 600);
+  const inputs = cardWith([photoFrame], { images: new Map([['p', { width: 600, height: 1200 }]]) });
+  const proofOf = crop => writeProof(layOut(inputs, { photo: crop }), async () => photo);
+
+  const redSide = await proofOf('p:1:0.5:2');
+  const stored = sharp(redSide.subarray(redSide.indexOf('\xff\xd8\xff', 0, 'latin1')));
+  expect(await stored.metadata()).toMatchObject({ width: 300, height: 300 });
+  expect((await stored.stats()).channels[2].mean).toBeLessThan(2);
+
+  // The colours meet a quarter of the way across the frame, which is 36 points.
+  const raster = await pdfRaster(await proofOf('p:0.75:0.3:2'), 0, 1);
+  const line = await raster.extract({ left: 0, top: 72, width: 144, height: 1 }).raw().toBuffer();
+  const isRed = x => line[4 * x] > line[4 * x + 2];
+  expect([0, 35, 36, 143].map(isRed)).toEqual([false, false, true, true]);
+});
+
+test('a photo is untouched unless it would overfill the file, and prints even if it must', async () => {
   const size = { width: 1600, height: 1600 };
   const noise = { type: 'gaussian', mean: 128, sigma: 60 };
   const grain = sharp({ create: { ...size, channels: 3, noise } });
@@ -67,6 +86,11 @@ test('a photo is untouched unless it would overfill the file', async () => {
   const squeezed = await printed({ maxBytes: photo.length });
   expect(squeezed.length).toBeLessThanOrEqual(photo.length);
   expect(squeezed.includes('/Width 800/')).toBe(true);
+
+  const rows = Array(3).fill({ photo: 'p:0:0:1' });
+  const overfull = await print(inputs, rows, { readFile: async () => photo, maxBytes: 1_000 });
+  expect(await pdfText(overfull)).toHaveLength(3);
+  expect(overfull.toString('latin1').match(/\/Width \d+/g)).toEqual(['/Width 400']);
 });
 
 test('a spot colour is one named ink, and small rich black is black alone', async () => {

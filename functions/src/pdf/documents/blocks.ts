@@ -93,6 +93,7 @@ async function proof(pen: Pen, { width, height, pages }: Layout): Promise<Group[
     const box = { x, y: 0, width: width * scale, height: height * scale };
     const artwork = await pen.writer.paint(
       marks.map(mark => (mark.kind === 'pdf' ? previewOf(mark) : mark)),
+      scale,
     );
     const zoom = `${scale.toFixed(6)} 0 0 ${scale.toFixed(6)} 0 0 cm`;
     const operators = `q ${clipTo(box)} ${moveTo(x, 0)} ${zoom} ${artwork} Q ${framed(box, COLOURS.rule)}`;
