@@ -158,7 +158,7 @@ test.describe('head office', { tag: '@admin' }, () => {
     await photograph(page, 'audit-entry');
   });
 
-  test('a failed email is resent, and a stalled job retried', async ({ page, company }) => {
+  test('a failed email is resent, and stopped jobs are retried', async ({ page, company }) => {
     const { rep, org } = company;
     const received = () => inboxOf(rep);
     const finished = () =>
@@ -202,5 +202,20 @@ test.describe('head office', { tag: '@admin' }, () => {
     await button(page, 'Retry').click();
     await expect(page.getByText('Everything has finished')).toBeVisible();
     expect(await received()).toHaveLength(3);
+
+    const [log, job] = await Promise.all([org.emailLogs.doc(id).get(), org.jobs.doc(id).get()]);
+    for (const name of ['Ana', 'Sam']) {
+      const failed = { id: name, status: 'failed' } as const;
+      await org.emailLogs.doc(name).set({ ...log.data()!, ...failed });
+      await org.jobs.doc(name).set({ ...job.data()!, ...failed, title: `Email to ${name}` });
+    }
+    await expect(screen(page)).toContainText('Email to Ana');
+    await searchBox(page).fill('sam');
+    await expect(screen(page).getByText(/^Email to/)).toHaveText(['Email to Sam']);
+    await button(page, 'Retry all').click();
+    await photograph(page, 'jobs-retry-all');
+    await button(dialog(page), 'Retry').click();
+    await expect(dialog(page)).toContainText('2 of 2');
+    await expect.poll(received).toHaveLength(5);
   });
 });

@@ -1,24 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
-import { needsRetry, retryJobCall } from '../../../../domain/jobs/job';
 import type { ImportRun } from '../../../../domain/spreadsheets/imports';
 import { countOf, dotted, formatCount } from '../../../../domain/words';
-import { useCall } from '../../../common/hooks/useCall';
-import { useNow } from '../../../common/hooks/useNow';
 import { useScreens } from '../../../common/hooks/useScreens';
-import {
-  Button,
-  Column,
-  IconTile,
-  Loaded,
-  Notice,
-  Panel,
-  ProgressBar,
-  Row,
-  Txt,
-} from '../../../common/ui';
-import { useImportJob, useImportRun, useRefusedRows } from '../hooks/useImports';
+import { Button, Column, IconTile, Loaded, Panel, ProgressBar, Row, Txt } from '../../../common/ui';
+import { UnlessStopped } from '../../jobs/components/UnlessStopped';
+import { useJob } from '../../jobs/hooks/useJob';
+import { useImportRun, useRefusedRows } from '../hooks/useImports';
 import { importParamsOf } from '../services/importParams';
 import { describeCounts } from './outcomeWords';
 import { PostponedImports } from './PostponedImports';
@@ -26,33 +15,19 @@ import { RefusedRowsButton } from './RefusedRowsButton';
 import { RowReportList } from './RowReportList';
 
 function UnderWay({ run: { id, done, total } }: { run: ImportRun }): ReactElement {
-  const job = useImportJob(id).data;
-  const now = useNow();
-  const retry = useCall(retryJobCall);
   return (
     <Column gap="sm">
       <ProgressBar label="Import" share={done / total} />
       <Txt kind="small">
         {formatCount(done)} of {countOf(total, 'row')} done
       </Txt>
-      {job && needsRetry(job, now) ? (
-        <Notice
-          mood="danger"
-          message={dotted('The import stopped, and the rows done so far are saved', job.error)}
-          action={
-            <Button
-              label="Carry on"
-              small
-              online
-              pending={retry.pending}
-              onPress={() => retry.send({ jobId: id })}
-            />
-          }
-        />
-      ) : (
+      <UnlessStopped
+        job={useJob(id).data}
+        outcome="The import stopped, and the rows done so far are saved"
+        retryLabel="Carry on"
+      >
         <Txt ink="quiet">You can leave this screen. The import carries on.</Txt>
-      )}
-      <Notice mood="danger" message={retry.refusal?.message} />
+      </UnlessStopped>
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { useNow } from '../../../common/hooks/useNow';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, Notice } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
-import { forgetImportPreviews, useRecentImports } from '../hooks/useImports';
+import { useRecentImports } from '../hooks/useImports';
 import { importParamsOf } from '../services/importParams';
 
 /** Well within the life of an upload. */
@@ -35,10 +35,7 @@ export function PostponedImports(): ReactNode {
             look="outline"
             small
             online
-            onPress={() => {
-              forgetImportPreviews();
-              open('Import', importParamsOf(request));
-            }}
+            onPress={() => open('Import', importParamsOf(request))}
           />
         }
       />

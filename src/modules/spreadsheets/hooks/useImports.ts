@@ -1,5 +1,5 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Job } from '../../../../domain/jobs/job';
+import { useEffect } from 'react';
 import {
   listImportColumnsCall,
   listImportKindsCall,
@@ -19,7 +19,7 @@ import { callServer } from '../../../common/api/callServer';
 import { queryCache } from '../../../common/api/queryCache';
 import { useLive, type Live } from '../../../common/hooks/useLive';
 import { useMembership } from '../../../stores/membership';
-import { watchImport, watchImportJob, watchRecentImports } from '../services/importQueries';
+import { watchImport, watchRecentImports } from '../services/importQueries';
 
 /** No listener keeps these current, so they are asked for again each time that they are shown. */
 const SHORT_LIVED = { staleTime: 2 * SECOND, gcTime: MINUTE, refetchOnWindowFocus: false };
@@ -49,12 +49,13 @@ export function loadImportPreview(request: ImportRequest): Promise<ImportPreview
   return queryCache.fetchQuery(previewQuery(request));
 }
 
-/** What an earlier preview of the same file said no longer holds once anything is imported. */
-export function forgetImportPreviews(): void {
-  queryCache.removeQueries({ queryKey: ['importPreview'] });
-}
-
+/** A preview ends with its screen: any import or edit that follows would put it out of date. */
 export function useImportPreview(request: ImportRequest): UseQueryResult<ImportPreview> {
+  const { fileId } = request;
+  useEffect(
+    () => () => queryCache.removeQueries({ queryKey: ['importPreview', { fileId }] }),
+    [fileId],
+  );
   return useQuery({ ...previewQuery(request), placeholderData: keepPreviousData });
 }
 
@@ -64,10 +65,6 @@ export function useRecentImports(): Live<ImportRun[]> {
 
 export function useImportRun(importId: string): Live<ImportRun | null> {
   return useLive(['import', importId], watchImport(useMembership().user.orgId, importId));
-}
-
-export function useImportJob(importId: string): Live<Job | null> {
-  return useLive(['importJob', importId], watchImportJob(useMembership().user.orgId, importId));
 }
 
 export function useRefusedRows({ id, done, total }: ImportRun): UseQueryResult<RowReport[]> {

@@ -1,5 +1,4 @@
 import { limit, orderBy, query } from 'firebase/firestore';
-import type { Job } from '../../../../domain/jobs/job';
 import type { ImportRun } from '../../../../domain/spreadsheets/imports';
 import { orgCollection, watchDoc, watchList } from '../../../common/api/firestore';
 import type { Source } from '../../../common/api/source';
@@ -13,8 +12,4 @@ export function watchRecentImports(orgId: string): Source<ImportRun[]> {
 
 export function watchImport(orgId: string, importId: string): Source<ImportRun | null> {
   return watchDoc(orgCollection<ImportRun>(orgId, 'imports'), importId);
-}
-
-export function watchImportJob(orgId: string, importId: string): Source<Job | null> {
-  return watchDoc(orgCollection<Job>(orgId, 'jobs'), importId);
 }
