@@ -152,7 +152,8 @@ test.describe('reports', { tag: '@reports' }, () => {
     await expect(region(page, 'Orders')).toContainText('North region3 orders · 1 late');
     await expect(lateRow).toHaveAccessibleName(/Status: Approved.*days late.*Approved 6/);
     await company.advance(late.orderId, 'shipped');
-    await expect(lateRow).toHaveAccessibleName(/Status: Shipped.*UPS · 1Z999AA10123451001/);
+    await expect(lateRow).toHaveAccessibleName(/Status: Shipped/);
+    await expect(page.getByRole('link', { name: /UPS.+1Z999AA10123451001/ })).toBeVisible();
     for (const [group, heading] of [
       ['By location', '0042 · Harbour Street'],
       ['By department', 'North region'],

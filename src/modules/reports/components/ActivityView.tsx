@@ -11,7 +11,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Activity } from '../../../../domain/activity/activity';
 import { activitySheet } from '../../../../domain/reports/exports';
-import { formatInstant } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
@@ -25,8 +24,9 @@ import {
   Txt,
   type IconType,
 } from '../../../common/ui';
-import { useMembership, useToday } from '../../../stores/membership';
+import { useMembership } from '../../../stores/membership';
 import { space, type Mood } from '../../../theme';
+import { useInstantWords } from '../../organisation/hooks/useInstantWords';
 import { ExportButton } from '../../spreadsheets/components/ExportButton';
 import { useFeed } from '../hooks/useReports';
 import { readForExport } from '../services/readForExport';
@@ -61,19 +61,18 @@ function typesIn(feed: Feed): string[] {
 }
 
 function FeedRow({ record }: { record: Activity }): ReactElement {
-  const { timeZone } = useMembership().organisation;
   const { open } = useScreens();
   const { narrow } = useLayout();
   const { type, subject, title, detail, actorId, actorName, orderId, at } = record;
   const { icon = ActivityIcon, mood } = EVENTS[type] ?? {};
-  const when = formatInstant(at, timeZone, useToday());
+  const when = useInstantWords()(at);
   return (
     <ListRow
       title={dotted(subject.name, title)}
       subtitle={dotted(narrow && when, actorId && actorName, detail)}
       before={<IconTile icon={icon} mood={mood} size={38} />}
       after={!narrow && <Txt kind="small">{when}</Txt>}
-      onPress={orderId ? () => open('Order', { orderId }) : undefined}
+      onPress={() => (orderId ? open('Order', { orderId }) : open('Stock', { itemId: subject.id }))}
     />
   );
 }

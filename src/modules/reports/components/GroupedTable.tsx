@@ -12,6 +12,8 @@ interface Props<T> {
   /** Already in order of group. */
   list: Paged<T>;
   columns: TableColumn<T>[];
+  /** A last column that holds a control. */
+  aside?: { title: string; control: (row: T) => ReactElement | null };
   groupOf: (row: T) => string;
   /** "12 orders · 2 late". */
   summarise: (rows: T[]) => string;
@@ -20,7 +22,7 @@ interface Props<T> {
 }
 
 export function GroupedTable<T extends { id: string }>(props: Props<T>): ReactElement {
-  const { label, list, columns, groupOf, summarise, onPress, empty } = props;
+  const { label, list, columns, aside, groupOf, summarise, onPress, empty } = props;
   const styles = useStyles();
   const { rows = [], hasMore } = list.pages.data ?? {};
   const byFirstRow = new Map(Object.values(groupBy(rows, groupOf)).map(group => [group[0], group]));
@@ -43,12 +45,17 @@ export function GroupedTable<T extends { id: string }>(props: Props<T>): ReactEl
 
   return (
     <TablePanel label={label}>
-      {rows.length > 0 && <TableHeadings columns={columns} />}
+      {rows.length > 0 && <TableHeadings columns={columns} aside={aside?.title} />}
       <PagedList list={list} empty={empty}>
         {row => (
           <View>
             {heading(row)}
-            <TableRow row={row} columns={columns} onPress={() => onPress(row)} />
+            <TableRow
+              row={row}
+              columns={columns}
+              aside={aside?.control(row)}
+              onPress={() => onPress(row)}
+            />
           </View>
         )}
       </PagedList>

@@ -34,11 +34,11 @@ function boxOf<T>({ weight, figures }: TableColumn<T>): ViewStyle {
 }
 
 /** On a phone each cell has its own label instead. */
-export function TableHeadings<T>({ columns }: { columns: TableColumn<T>[] }): ReactElement | null {
+export function TableHeadings<T>(props: { columns: TableColumn<T>[]; aside?: string }): ReactNode {
   const styles = useStyles();
   const { wide, narrow } = useLayout();
   if (narrow) return null;
-  const inLine = columns.filter(column => wide || !column.broad);
+  const inLine = props.columns.filter(column => wide || !column.broad);
   return (
     <Row aria-hidden align="flex-end" style={styles.headings}>
       {inLine.map(column => (
@@ -48,7 +48,56 @@ export function TableHeadings<T>({ columns }: { columns: TableColumn<T>[] }): Re
           </Txt>
         </View>
       ))}
+      {props.aside !== undefined && (
+        <Txt kind="tiny" ink="quiet" style={styles.aside}>
+          {props.aside}
+        </Txt>
+      )}
     </Row>
+  );
+}
+
+interface CellProps<T> {
+  column: TableColumn<T>;
+  cell: Cell | null;
+  namesRow: boolean;
+}
+
+function TableCell<T>({ column, cell, namesRow }: CellProps<T>): ReactNode {
+  const styles = useStyles();
+  const { wide, narrow } = useLayout();
+  if (narrow && !cell) return null;
+  const { text, shown, mood, note, warning }: Cell = cell ?? { text: NO_VALUE };
+  const stacked = narrow || (column.broad && !wide);
+  const place = namesRow || column.broad ? styles.whole : styles.half;
+  const words = [styles.words, column.figures && !narrow && styles.right];
+  return (
+    <View style={stacked ? place : boxOf(column)}>
+      {stacked && !namesRow && <Txt kind="small">{column.title}</Txt>}
+      {shown ??
+        (mood ? (
+          <Pill label={text} mood={mood} />
+        ) : (
+          <Txt
+            kind={namesRow ? 'strong' : 'control'}
+            ink={cell ? 'text' : 'quiet'}
+            numberOfLines={2}
+            style={words}
+          >
+            {text}
+          </Txt>
+        ))}
+      {note ? (
+        <Txt kind="small" numberOfLines={2} style={words}>
+          {note}
+        </Txt>
+      ) : null}
+      {warning ? (
+        <Txt kind="label" ink="danger" style={words}>
+          {warning}
+        </Txt>
+      ) : null}
+    </View>
   );
 }
 
@@ -56,11 +105,13 @@ interface Props<T> {
   row: T;
   columns: TableColumn<T>[];
   onPress: () => void;
+  /** A control, which cannot stand inside the row's own button. Null leaves its place empty. */
+  aside?: ReactNode;
   /** Runs under the cells. */
   children?: ReactNode;
 }
 
-export function TableRow<T>({ row, columns, onPress, children }: Props<T>): ReactElement {
+export function TableRow<T>({ row, columns, onPress, aside, children }: Props<T>): ReactElement {
   const styles = useStyles();
   const { wide, narrow } = useLayout();
   const cells = columns.map(column => ({ column, cell: column.cell(row) }));
@@ -71,59 +122,34 @@ export function TableRow<T>({ row, columns, onPress, children }: Props<T>): Reac
   );
 
   return (
-    <Tap aria-label={spoken.join(', ')} onPress={onPress} style={styles.row}>
-      <Row wrap={!wide} align={narrow ? 'flex-start' : 'center'} style={styles.cells}>
-        {cells.map(({ column, cell }, index) => {
-          if (narrow && !cell) return null;
-          const { text, shown, mood, note, warning }: Cell = cell ?? { text: NO_VALUE };
-          const stacked = narrow || (column.broad && !wide);
-          const place = index === 0 || column.broad ? styles.whole : styles.half;
-          const words = [styles.words, column.figures && !narrow && styles.right];
-          return (
-            <View key={column.title} style={stacked ? place : boxOf(column)}>
-              {stacked && index > 0 && <Txt kind="small">{column.title}</Txt>}
-              {shown ??
-                (mood ? (
-                  <Pill label={text} mood={mood} />
-                ) : (
-                  <Txt
-                    kind={index === 0 ? 'strong' : 'control'}
-                    ink={cell ? 'text' : 'quiet'}
-                    numberOfLines={2}
-                    style={words}
-                  >
-                    {text}
-                  </Txt>
-                ))}
-              {note ? (
-                <Txt kind="small" numberOfLines={2} style={words}>
-                  {note}
-                </Txt>
-              ) : null}
-              {warning ? (
-                <Txt kind="label" ink="danger" style={words}>
-                  {warning}
-                </Txt>
-              ) : null}
-            </View>
-          );
-        })}
-      </Row>
-      {children}
-    </Tap>
+    <View style={[styles.row, !narrow && styles.across]}>
+      <Tap
+        aria-label={spoken.join(', ')}
+        onPress={onPress}
+        style={[styles.button, !narrow && styles.filling]}
+      >
+        <Row wrap={!wide} align={narrow ? 'flex-start' : 'center'} style={styles.cells}>
+          {cells.map((each, index) => (
+            <TableCell key={each.column.title} {...each} namesRow={index === 0} />
+          ))}
+        </Row>
+        {children}
+      </Tap>
+      {(narrow ? aside : aside !== undefined) && (
+        <View style={narrow ? styles.under : styles.aside}>{aside}</View>
+      )}
+    </View>
   );
 }
 
 const useStyles = makeStyles(theme => ({
   headings: { paddingTop: space.xs, paddingBottom: space.sm },
-  row: {
-    minHeight: 56,
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: theme.border,
-  },
+  row: { borderTopWidth: 1, borderTopColor: theme.border },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  button: { minHeight: 56, justifyContent: 'center', gap: space.sm, paddingVertical: 10 },
+  filling: { flex: 1 },
+  aside: { width: 204 },
+  under: { paddingVertical: space.ms },
   cells: { rowGap: space.sm },
   whole: { width: '100%' },
   half: { width: '47%', alignItems: 'flex-start' },

@@ -1,6 +1,7 @@
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Tracking } from '../../../../domain/orders/order';
 import { orderSheet, shipmentSheet, sortableRange } from '../../../../domain/reports/exports';
 import { daysLate } from '../../../../domain/reports/tracking';
 import type { Table } from '../../../../domain/spreadsheets/table';
@@ -10,6 +11,7 @@ import { useNow } from '../../../common/hooks/useNow';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Chips, Column, optionsOf, StateMessage } from '../../../common/ui';
 import { useMembership, useToday } from '../../../stores/membership';
+import { TrackingLink } from '../../shipments/components/TrackingLink';
 import { ExportButton } from '../../spreadsheets/components/ExportButton';
 import { useTrackedOrders, useTrackedShipments } from '../hooks/useReports';
 import { readForExport } from '../services/readForExport';
@@ -28,6 +30,13 @@ const EMPTY_WORDS: Record<ViewProps['tracked'], { title: string; advice: string 
   },
 };
 
+/** The key stops a recycled row from showing another link's failure. */
+function linkTo(tracking: Tracking | null): ReactElement | null {
+  return (
+    tracking && <TrackingLink key={tracking.trackingNumber} tracking={tracking} kind="small" />
+  );
+}
+
 function OrdersTracked(props: ViewProps): ReactElement {
   const { group, tracked } = props;
   const { timeZone } = useMembership().organisation;
@@ -38,6 +47,7 @@ function OrdersTracked(props: ViewProps): ReactElement {
       label="Orders"
       list={useTrackedOrders(props)}
       columns={orderColumns({ group, now, timeZone })}
+      aside={{ title: 'Latest shipment', control: order => linkTo(order.latestTracking) }}
       groupOf={order => order[`${group}Name`]}
       summarise={orders => {
         const late = orders.filter(order => daysLate(order, now, timeZone) > 0).length;
@@ -58,6 +68,7 @@ function ShipmentsTracked(props: ViewProps): ReactElement {
       label="Shipments"
       list={useTrackedShipments(props)}
       columns={shipmentColumns({ group, now: useNow(), timeZone })}
+      aside={{ title: 'Tracking', control: linkTo }}
       groupOf={shipment => shipment[`${group}Name`]}
       summarise={shipments => countOf(shipments.length, 'shipment')}
       onPress={({ orderId }) => open('Order', { orderId })}

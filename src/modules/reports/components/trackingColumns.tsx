@@ -46,7 +46,7 @@ export function orderColumns({ group, now, timeZone }: Setting): TableColumn<Ord
   return [
     {
       title: 'Order',
-      weight: 4.2,
+      weight: 3.8,
       cell: order => ({
         text: `Order ${order.number}`,
         note: order[OTHER_NAME[group]],
@@ -54,7 +54,7 @@ export function orderColumns({ group, now, timeZone }: Setting): TableColumn<Ord
     },
     {
       title: 'Status',
-      weight: 3.2,
+      weight: 3.4,
       cell: order => ({ ...statusCell(order), note: `Placed ${formatShortDay(order.day, today)}` }),
     },
     {
@@ -67,13 +67,7 @@ export function orderColumns({ group, now, timeZone }: Setting): TableColumn<Ord
         return { text: formatShortDay(order.neededBy, today), warning };
       },
     },
-    {
-      title: 'Latest shipment',
-      weight: 3.9,
-      cell: ({ latestTracking: latest }) =>
-        latest && { text: latest.carrier, note: latest.trackingNumber },
-    },
-    { title: 'Days in each state', weight: 6.4, broad: true, cell: order => staysCell(order, now) },
+    { title: 'Days in each state', weight: 6.6, broad: true, cell: order => staysCell(order, now) },
   ];
 }
 
@@ -95,17 +89,11 @@ export function shipmentColumns({ group, now, timeZone }: Setting): TableColumn<
           ? { text: 'On its way', mood: 'info' }
           : { text: 'Delivered', mood: 'good' },
     },
-    {
-      title: 'Carrier',
-      weight: 4,
-      cell: each => ({ text: each.carrier, note: each.trackingNumber }),
-    },
     { title: 'Sent', weight: 2.2, cell: each => day(each.shippedAt) },
     { title: 'Arrived', weight: 2.2, cell: each => day(each.deliveredAt) },
     {
       title: 'Days',
-      weight: 1,
-      figures: true,
+      weight: 1.2,
       cell: each => ({ text: formatCount(daysElapsed(each.shippedAt, each.deliveredAt ?? now)) }),
     },
   ];

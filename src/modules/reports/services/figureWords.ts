@@ -14,7 +14,7 @@ const roundMoney = memoize(
     new Intl.NumberFormat(undefined, { style: 'currency', currency, minimumFractionDigits: 0 }),
 );
 
-export function isMoney(measure: Measure): boolean {
+function isMoney(measure: Measure): boolean {
   return measure === 'spend' || measure === 'average';
 }
 
