@@ -4,6 +4,10 @@ import { unreadable } from './numbers';
 
 export const withoutZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
 
+/** A tablet's keyboard curls the apostrophes that a spreadsheet leaves straight. */
+const plainName = (text: string): string =>
+  fold(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, '-');
+
 /** Finds records by what people call them in a spreadsheet. */
 export class RecordIndex<T extends { id: string }> {
   private readonly byId = new Map<string, T>();
@@ -15,15 +19,15 @@ export class RecordIndex<T extends { id: string }> {
   constructor(
     records: T[],
     private readonly codeOf: (record: T) => string,
-    nameOf?: (record: T) => string,
+    nameOf = codeOf,
   ) {
     for (const record of records) {
       const code = fold(codeOf(record));
       this.byId.set(record.id, record);
       this.byCode.set(code, record);
       this.byBareCode.set(withoutZeros(code), record);
-      const name = nameOf && fold(nameOf(record));
-      if (name) this.byName.set(name, this.byName.has(name) ? null : record);
+      const name = plainName(nameOf(record));
+      this.byName.set(name, this.byName.has(name) ? null : record);
     }
   }
 
@@ -33,8 +37,11 @@ export class RecordIndex<T extends { id: string }> {
 
   /** By its code, or by a name that only it has. */
   find(text: string): T | undefined {
-    const key = fold(text);
-    return this.byCode.get(key) ?? this.byName.get(key) ?? undefined;
+    return this.byCode.get(fold(text)) ?? this.byName.get(plainName(text)) ?? undefined;
+  }
+
+  isShared(name: string): boolean {
+    return this.byName.get(plainName(name)) === null;
   }
 
   /** A code that differs only in leading zeros, which spreadsheets drop unasked. */
@@ -54,7 +61,7 @@ export class RecordIndex<T extends { id: string }> {
       read: cell => {
         const record = this.find(cell.text);
         if (record) return record.id;
-        if (this.byName.has(fold(cell.text))) throw unreadable(cell, `names several ${what}s`);
+        if (this.isShared(cell.text)) throw unreadable(cell, `names several ${what}s`);
         const like = this.codeLike(cell.text);
         const advice = like ? `Did you mean “${like}”?` : `Add the ${what} first`;
         throw unreadable(cell, `matches no ${what}. ${advice}`);

@@ -4,20 +4,23 @@ import { idField } from '../fields';
 
 /** What Excel's plain "CSV" is saved in, by region. Nothing in such a file says which. */
 export const CODE_PAGES = [
-  'windows-1252',
-  'macintosh',
-  'windows-1250',
-  'windows-1251',
-  'windows-1253',
-  'windows-1254',
-  'windows-1257',
-  'shift_jis',
+  { value: 'windows-1252', label: 'Western European' },
+  { value: 'macintosh', label: 'Western, from a Mac' },
+  { value: 'windows-1250', label: 'Central European' },
+  { value: 'windows-1251', label: 'Cyrillic' },
+  { value: 'windows-1253', label: 'Greek' },
+  { value: 'windows-1254', label: 'Turkish' },
+  { value: 'windows-1257', label: 'Baltic' },
+  { value: 'shift_jis', label: 'Japanese' },
 ] as const;
 
 /** An uploaded file, with the user's answers to any questions about it. */
 export const sheetSourceSchema = z.object({
   fileId: idField,
-  encoding: z.enum(CODE_PAGES).nullable().default(null),
+  encoding: z
+    .enum(CODE_PAGES.map(page => page.value))
+    .nullable()
+    .default(null),
   worksheet: z.string().max(255).nullable().default(null),
 });
 export type SheetSource = z.input<typeof sheetSourceSchema>;
@@ -61,7 +64,7 @@ export function isFormulaError(text: string): boolean {
 
 export interface SheetQuestion {
   about: keyof SheetAnswers;
-  choices: { value: string; label: string }[];
+  choices: readonly { value: string; label: string }[];
 }
 
 /** A refusal that the same call overcomes once its source carries one of the choices. */

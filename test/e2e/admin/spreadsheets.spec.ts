@@ -52,9 +52,9 @@ test('an untidy file is matched, previewed, imported and exported @admin', async
     'BN-1;Banner;Signs;ask us;Raj',
   ];
   await chooseFile(page, 'prices.csv', Buffer.from(lines.join('\r\n'), 'latin1'));
-  await expect(button(page, 'Café')).toBeVisible();
+  await expect(button(page, 'Western European')).toBeVisible();
   await photograph(page, 'import-alphabet');
-  await button(page, 'Café').click();
+  await button(page, 'Western European').click();
 
   await expect(dialog(page)).toContainText('Choose a column for: SKU');
   await photograph(page, 'import-match');

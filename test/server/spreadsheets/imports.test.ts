@@ -106,6 +106,29 @@ describe.concurrent('imports', () => {
     );
   });
 
+  test('a name matches however its apostrophes were typed, and a shared one is refused', async () => {
+    const company = await inProcessCompany();
+    await company.addDepartment({ name: 'Men’s wear' });
+    await company.addPerson('twin', 'Priya Brand', 'approver');
+    const rows = ["Men's wear,75,", 'East,10,Priya Brand'];
+    expect(await reportOn(company, 'departments', 'Name,Budget,Approvers', ...rows)).toEqual([
+      'changed',
+      'Approvers: “Priya Brand” names several users',
+    ]);
+  });
+
+  test('the preview says who could not order, and what could not be ordered', async () => {
+    const company = await inProcessCompany();
+    const users = `Email,Name,Department\na@${company.id}.test,A,\nb@${company.id}.test,B,North region`;
+    expect((await previewFile(company, 'users', users)).consequence).toBe(
+      '2 people will be emailed an invitation. 1 orderer cannot order until given a department.',
+    );
+    const items = 'SKU,Name,Category,Price,Stocked,Stock\nA,A,X,1,,\nB,B,X,1,No,\nC,C,X,1,,5';
+    expect((await previewFile(company, 'items', items)).consequence).toMatch(
+      /^1 new item will be out of stock/,
+    );
+  });
+
   test('the preview gives each refusal its reason, and writes nothing', async () => {
     const [company, rival] = await Promise.all([inProcessCompany(), inProcessCompany()]);
     const { admin, rep } = company;

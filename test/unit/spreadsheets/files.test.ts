@@ -51,13 +51,13 @@ describe('CSV', () => {
     });
   });
 
-  test('a code page is asked about, with the file’s own words', async () => {
+  test('a code page is asked about, never guessed', async () => {
     const bytes = Buffer.from(
       'Store code;Name;Price\n0042;Caf\xe9 \x93Nord\x94;1,50 \x80',
       'latin1',
     );
     const question = sheetQuestionIn(await read(bytes).catch(refusal => refusal));
-    expect(question?.choices[0]).toEqual({ value: 'windows-1252', label: 'Café, “Nord”, €' });
+    expect(question?.choices[0]).toEqual({ value: 'windows-1252', label: 'Western European' });
     expect(await cellsOf(bytes, { encoding: 'windows-1252' })).toEqual([ROW]);
   });
 

@@ -53,11 +53,11 @@ function approversColumn(
     write: ({ approvalChain }) => approvalChain.map(id => users.withId(id)?.email).join('; '),
     read(cell, { draft, postpone }) {
       const entries = entriesOf(cell);
-      const unknown = entries.find(({ text }) => !users.find(text));
+      const unknown = entries.find(({ text }) => !users.find(text) && !users.isShared(text));
       // Users name their department, so a new company's approvers cannot exist yet. Half a chain
       // would skip a step, whereas an empty one sends orders to the admins.
       if (unknown && draft.approvalChain?.length === 0) {
-        postpone(`Approvers left out: no user has the address “${unknown.text.slice(0, 60)}” yet`);
+        postpone(`Approvers left out: “${unknown.text.slice(0, 60)}” is not a user yet`);
         return {};
       }
       return { approvalChain: entries.flatMap(entry => user.read(entry) ?? []) };

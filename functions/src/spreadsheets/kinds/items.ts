@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import type * as z from 'zod';
@@ -178,10 +179,14 @@ export const itemsKind = recordKind<Item, ItemRow>({
 
   consequence(changes) {
     const counted = changes.filter(({ target, set }) => target && 'shelf' in set).length;
-    const advice = 'If the file’s figures are out of date, ignore that column.';
-    return counted
-      ? `This replaces the stock count of ${countOf(counted, 'item')}. ${advice}`
-      : null;
+    const empty = changes.filter(({ target, set }) => !target && set.stocked && !set.shelf).length;
+    const warnings = [
+      counted > 0 &&
+        `This replaces the stock count of ${countOf(counted, 'item')}. If the file’s figures are out of date, ignore that column.`,
+      empty > 0 &&
+        `${countOf(empty, 'new item')} will be out of stock, and each emails the admins an alert. Fill in “Stock on the shelf”, or put No under “Stocked” for what is made to order.`,
+    ];
+    return compact(warnings).join('\n') || null;
   },
 
   async writer(work, edits) {

@@ -115,10 +115,12 @@ export const usersKind = recordKind<User, UserFields>({
   },
 
   consequence(changes) {
-    const invited = changes.filter(({ target, set }) => !target && set.active).length;
-    return invited
-      ? `${countOf(invited, 'person', 'people')} will be emailed an invitation.`
-      : null;
+    const invited = changes.filter(({ target, set }) => !target && set.active);
+    if (invited.length === 0) return null;
+    const emailed = `${countOf(invited.length, 'person', 'people')} will be emailed an invitation.`;
+    const unplaced = invited.filter(({ set }) => set.role === 'orderer' && !set.departmentId);
+    if (unplaced.length === 0) return emailed;
+    return `${emailed} ${countOf(unplaced.length, 'orderer')} cannot order until given a department.`;
   },
 
   rowsPerTransaction: 1,

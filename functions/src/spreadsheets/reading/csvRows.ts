@@ -5,11 +5,13 @@ import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
 import { tidy, unguard } from '../../../../domain/spreadsheets/cellText';
 import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
+import { askAboutSheet, CODE_PAGES } from '../../../../domain/spreadsheets/sheet';
 import { findHeader, OPENING_ROWS, tooManyRows, type GridRow } from './grid';
-import { UNREADABLE, whichCodePage } from './whichCodePage';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64_000;
+/** What a decoder puts in place of bytes that it cannot read. */
+const UNREADABLE = '\ufffd';
 
 function gridRow(cells: string[], number: number): GridRow {
   return { number, cells: cells.map(cell => unguard(tidy(cell)).trim()), numeric: [] };
@@ -45,7 +47,11 @@ export function csvRows(
     const advice = 'Save it as .xlsx or CSV, without a password';
     throw new Refusal('invalid', `This is not a spreadsheet that can be read. ${advice}`);
   }
-  if (text.includes(UNREADABLE) && !bytes.includes(UNREADABLE)) throw whichCodePage(bytes);
+  if (text.includes(UNREADABLE) && !bytes.includes(UNREADABLE)) {
+    const advice = 'Choose one, or save the file as .xlsx or “CSV UTF-8”';
+    const question = { about: 'encoding', choices: CODE_PAGES } as const;
+    throw askAboutSheet(`This file does not say which alphabet it uses. ${advice}`, question);
+  }
 
   const delimiter = delimiterOf(text, expected);
   const rows: GridRow[] = [];

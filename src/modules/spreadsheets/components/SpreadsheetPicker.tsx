@@ -1,7 +1,7 @@
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import type { SheetSource } from '../../../../domain/spreadsheets/sheet';
-import { Button, Column, Notice, ProgressBar, Txt, type ButtonLook } from '../../../common/ui';
+import { Button, Column, Notice, ProgressBar, Row, Txt, type ButtonLook } from '../../../common/ui';
 import { useSheetUpload } from '../hooks/useSheetUpload';
 
 interface Props {
@@ -27,15 +27,20 @@ export function SpreadsheetPicker({ read, label = 'Choose a file', look }: Props
         </Column>
       )}
       <Notice mood={question ? 'caution' : 'danger'} message={refusal?.message} />
-      {question?.choices.map(choice => (
-        <Button
-          key={choice.value}
-          label={choice.label}
-          look="outline"
-          online
-          onPress={() => answer(choice.value)}
-        />
-      ))}
+      {question && (
+        <Row wrap gap="sm">
+          {question.choices.map(({ value, label }) => (
+            <Button
+              key={value}
+              label={label}
+              look="outline"
+              small
+              online
+              onPress={() => answer(value)}
+            />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

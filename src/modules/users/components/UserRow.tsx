@@ -36,7 +36,13 @@ export function UserRow({ user, onPress }: { user: User; onPress: () => void }):
           {!narrow && <Pill label={role} mood={user.role === 'orderer' ? 'neutral' : 'info'} />}
         </Row>
       }
-    />
+    >
+      {user.active && user.role === 'orderer' && user.departmentId === null && (
+        <Txt kind="small" ink="caution">
+          Needs a department to order
+        </Txt>
+      )}
+    </ListRow>
   );
 }
 
