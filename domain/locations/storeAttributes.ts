@@ -7,7 +7,7 @@ import { formatCount } from '../words';
 export const MOST_ATTRIBUTES = 50;
 const MOST_CHOICES = 100;
 
-export const ATTRIBUTE_TYPES = ['number', 'choice', 'yesNo', 'text'] as const;
+const ATTRIBUTE_TYPES = ['number', 'choice', 'yesNo', 'text'] as const;
 export type AttributeType = (typeof ATTRIBUTE_TYPES)[number];
 
 export const ATTRIBUTE_TYPE_NAMES: Record<AttributeType, string> = {

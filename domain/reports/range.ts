@@ -43,7 +43,7 @@ export function monthOfDay(day: Day): Month {
   return day.slice(0, 7);
 }
 
-export function addMonths(day: Day, months: number): Day {
+function addMonths(day: Day, months: number): Day {
   return moment.utc(day).add(months, 'months').format(DAY_FORMAT);
 }
 

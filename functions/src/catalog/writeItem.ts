@@ -54,7 +54,7 @@ export async function readItemFacts(work: Work, edits: ItemEdit[]): Promise<Item
   };
 }
 
-export function describeItem(item: ItemFields, { currency, templates }: ItemFacts): Described {
+function describeItem(item: ItemFields, { currency, templates }: ItemFacts): Described {
   const price = (unitPrice: number): string => formatUnitPrice(unitPrice, currency);
   return {
     Name: item.name,

@@ -43,7 +43,7 @@ export async function readDepartmentFacts(
   };
 }
 
-export function describeDepartment(department: Department, currency: string): Described {
+function describeDepartment(department: Department, currency: string): Described {
   const { budgetAmount } = department;
   return {
     Name: department.name,

@@ -34,7 +34,7 @@ export async function readLocationFacts(
   return { departments: new Map(departments.map(each => [each.id, each])), attributes };
 }
 
-export function describeLocation(location: LocationFields, facts: LocationFacts): Described {
+function describeLocation(location: LocationFields, facts: LocationFacts): Described {
   const profile = facts.attributes.map(
     ({ id, name }) => [`Profile: ${name}`, formatAttributeValue(location.attributes[id])] as const,
   );

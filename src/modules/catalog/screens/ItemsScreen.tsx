@@ -1,6 +1,6 @@
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
-import { ArchivableEditorPage } from '../../../common/ui/ArchivableEditorPage';
+import { ArchivableEditorPage } from '../../../common/ui';
 import { SpreadsheetActions } from '../../spreadsheets/components/SpreadsheetActions';
 import { ItemEditor } from '../components/editor/ItemEditor';
 import { ItemListRow } from '../components/editor/ItemListRow';

@@ -1,6 +1,6 @@
 import Network from 'lucide-react-native/icons/network';
 import type { ReactElement } from 'react';
-import { ArchivableEditorPage } from '../../../common/ui/ArchivableEditorPage';
+import { ArchivableEditorPage } from '../../../common/ui';
 import { SpreadsheetActions } from '../../spreadsheets/components/SpreadsheetActions';
 import { DepartmentEditor } from '../components/DepartmentEditor';
 import { DepartmentRow } from '../components/DepartmentRow';

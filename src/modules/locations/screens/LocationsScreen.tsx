@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { ArchivableEditorPage } from '../../../common/ui/ArchivableEditorPage';
+import { ArchivableEditorPage } from '../../../common/ui';
 import { SpreadsheetActions } from '../../spreadsheets/components/SpreadsheetActions';
 import { LocationEditor } from '../components/LocationEditor';
 import { LocationRow } from '../components/LocationRow';

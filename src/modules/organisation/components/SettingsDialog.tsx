@@ -12,6 +12,7 @@ import { useNow } from '../../../common/hooks/useNow';
 import {
   announce,
   FormDialog,
+  ListPicker,
   MoneyField,
   Notice,
   OptionalMoneyField,
@@ -22,7 +23,6 @@ import { withFirstError } from '../../../common/utils/withFirstError';
 import { useMembership } from '../../../stores/membership';
 import { AllowedPaymentsField } from '../../payments/components/AllowedPaymentsField';
 import { useHasRecords } from '../hooks/useHasRecords';
-import { OptionPicker } from './OptionPicker';
 
 const LABELS = {
   currency: 'Currency',
@@ -31,6 +31,12 @@ const LABELS = {
   freeShippingOver: 'Free shipping from',
   allowedPayments: 'Allowed payments',
 };
+
+const CURRENCIES = [...CURRENCY_NAMES.keys()].map(value => ({
+  value,
+  label: currencyLabel(value),
+}));
+const TIME_ZONES = placeTimeZones().map(value => ({ value, label: timeZoneLabel(value) }));
 
 export function SettingsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { organisation } = useMembership();
@@ -47,6 +53,7 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactEleme
     },
   );
   const chosen = form.bind('currency');
+  const zone = form.bind('timeZone');
   const fee = form.bind('shippingFee');
   const freeOver = form.bind('freeShippingOver');
 
@@ -71,24 +78,26 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactEleme
             value={currencyLabel(currency)}
           />
         ) : (
-          <OptionPicker
+          <ListPicker
             label={LABELS.currency}
             hint="Can be changed until the first order."
             grow
-            values={() => [...CURRENCY_NAMES.keys()]}
-            nameOf={currencyLabel}
-            {...chosen}
-            onChange={chooseCurrency}
+            options={CURRENCIES}
+            error={chosen.error}
+            isChosen={each => each === chosen.value}
+            onChoose={chooseCurrency}
           />
         )}
-        <OptionPicker
+        <ListPicker
           label={LABELS.timeZone}
           hint="Sets when days and budget periods start."
           grow
-          values={placeTimeZones}
-          nameOf={timeZoneLabel}
-          detailOf={zone => utcOffsetLabel(zone, now)}
-          {...form.bind('timeZone')}
+          options={TIME_ZONES}
+          shown={timeZoneLabel(zone.value)}
+          detailOf={each => utcOffsetLabel(each, now)}
+          error={zone.error}
+          isChosen={each => each === zone.value}
+          onChoose={zone.onChange}
         />
       </Row>
       {chosen.value !== currency && (

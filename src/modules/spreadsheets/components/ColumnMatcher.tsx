@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import {
   missingTargets,
   rematch,
@@ -7,7 +6,7 @@ import {
   type ColumnTarget,
 } from '../../../../domain/spreadsheets/matchColumns';
 import type { SheetColumn } from '../../../../domain/spreadsheets/sheet';
-import { ChoiceRow, Column, Notice, PickerField, Row } from '../../../common/ui';
+import { Column, ListPicker, Notice, Row } from '../../../common/ui';
 
 interface Props {
   columns: SheetColumn[];
@@ -32,31 +31,20 @@ export function ColumnMatcher({ columns, targets, value, onChange }: Props): Rea
       )}
       <Row wrap align="flex-start">
         {columns.map(({ heading, example }, column) => (
-          <PickerField
+          <ListPicker
             key={column}
             label={heading}
             hint={example ? `Such as “${example.replace(/\s+/g, ' ')}”` : 'Empty'}
-            shown={targets.find(target => target.key === value[column])?.label}
             placeholder="Ignored"
             grow
-          >
-            {close => (
-              <ScrollView>
-                {choices.map(({ key, label }) => (
-                  <ChoiceRow
-                    key={key ?? ''}
-                    title={label}
-                    subtitle={holderOf(key, column)}
-                    chosen={key === value[column]}
-                    onPress={() => {
-                      onChange(rematch(value, column, key));
-                      close();
-                    }}
-                  />
-                ))}
-              </ScrollView>
-            )}
-          </PickerField>
+            options={choices.map(({ key, label }) => ({
+              value: key,
+              label,
+              detail: holderOf(key, column),
+            }))}
+            isChosen={key => key !== null && key === value[column]}
+            onChoose={key => onChange(rematch(value, column, key))}
+          />
         ))}
       </Row>
     </Column>

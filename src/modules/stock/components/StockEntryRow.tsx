@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeStockChange } from '../../../../domain/stock/adjustment';
 import type { StockEntry } from '../../../../domain/stock/stockLevel';
-import { formatInstant } from '../../../../domain/time/format';
 import { dotted, formatCount } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Column, IconTile, ListRow, Txt } from '../../../common/ui';
-import { useMembership, useToday } from '../../../stores/membership';
+import { useInstantWords } from '../../organisation/hooks/useInstantWords';
 import { CHANGE_ICONS } from './stockChangeLooks';
 
 export function StockEntryRow({ entry }: { entry: StockEntry }): ReactElement {
   const { open } = useScreens();
-  const { timeZone } = useMembership().organisation;
-  const today = useToday();
+  const when = useInstantWords();
   const { kind, change, level, orderId, orderNumber } = entry;
   return (
     <ListRow
@@ -34,7 +32,7 @@ export function StockEntryRow({ entry }: { entry: StockEntry }): ReactElement {
       <Txt kind="small" ink="text">
         {dotted(orderNumber && `Order ${orderNumber}`, entry.reason)}
       </Txt>
-      <Txt kind="small">{dotted(entry.actorName, formatInstant(entry.at, timeZone, today))}</Txt>
+      <Txt kind="small">{dotted(entry.actorName, when(entry.at))}</Txt>
     </ListRow>
   );
 }
