@@ -2,13 +2,13 @@ import { Refusal } from '../domain/calls/refusal';
 import type { Swatch } from '../domain/templates/brandKit';
 import type { TemplateElement } from '../domain/templates/element';
 import { parsePhotoValue, type PhotoValue } from '../domain/templates/photoValue';
+import { LEAST_DPI } from '../domain/templates/printBudget';
 import { fieldKeysOf } from '../domain/templates/template';
 import { outlineOf, qrCode, qrText } from './paths';
 import { setText } from './setText';
 import type { ArtworkInputs, Mark, Problem } from './types';
 import { fillWording, type PrintedValues } from './values';
 
-const LEAST_DPI = 150;
 /** A quarter of a millimetre, in points. */
 const LEAST_QR_MODULE = 0.7;
 

@@ -45,10 +45,8 @@ export function qrText(
 ): string {
   if (content.kind === 'link') {
     // A field that opens the link is the address itself; elsewhere it is one part of it.
-    return fillWording(
-      content.url,
-      values,
-      content.url.startsWith('{{') ? undefined : encodeURIComponent,
+    return fillWording(content.url, values, (value, offset) =>
+      offset === 0 ? value : encodeURIComponent(value),
     );
   }
   const { name, organisation, title, phone, email, url } = content;

@@ -1,9 +1,12 @@
 import { elementsOf } from '../domain/templates/artworkSource';
 import type { TemplateElement } from '../domain/templates/element';
+import { LEAST_DPI, LONGEST_IMAGE_SIDE } from '../domain/templates/printBudget';
 import { fieldKeysOf, type TemplateDesign } from '../domain/templates/template';
 import { trialValues, type Trial } from '../domain/templates/trialValues';
+import { fromPoints } from '../domain/templates/trim';
 import { backgroundCautions, layOutBackground } from './background';
 import { layOutElement } from './layOutElement';
+import { qrText } from './paths';
 import type { ArtworkInputs } from './types';
 import { readValues } from './values';
 
@@ -59,6 +62,17 @@ function tryOut(inputs: ArtworkInputs, trial: Trial): Finding[] {
   return [...ofFields, ...ofElements];
 }
 
+/** Frames of required photos, or of optional ones, that even the largest photo is too coarse for. */
+function oversizeFrames(design: TemplateDesign, required: boolean): Finding[] {
+  const message = `No photo is fine enough for a frame over ${LONGEST_IMAGE_SIDE / LEAST_DPI} in`;
+  return onEachElement(design, element => {
+    const field = design.fields.find(({ key }) => key === fieldKeysOf(element)[0]);
+    if (field?.type !== 'image' || field.required !== required) return [];
+    const inches = fromPoints(Math.max(element.width, element.height), 'in');
+    return Math.round(LONGEST_IMAGE_SIDE / inches) < LEAST_DPI ? [message] : [];
+  });
+}
+
 /** What no orderer could get past, however little they typed. These stop a design being published. */
 export function faultsIn(inputs: ArtworkInputs): Finding[] {
   const { template } = inputs;
@@ -68,7 +82,7 @@ export function faultsIn(inputs: ArtworkInputs): Finding[] {
   const ofBackgrounds = onEachBackground(template, background =>
     layOutBackground(background, inputs).problems.map(problem => problem.message),
   );
-  return [...ofBackgrounds, ...tryOut(inputs, 'shortest')];
+  return [...ofBackgrounds, ...tryOut(inputs, 'shortest'), ...oversizeFrames(template, true)];
 }
 
 function trimmingRisks(element: TemplateElement, design: TemplateDesign): string[] {
@@ -82,6 +96,14 @@ function trimmingRisks(element: TemplateElement, design: TemplateDesign): string
   return short ? ['It stops short of the bleed, so trimming may leave a white edge'] : [];
 }
 
+/** The editor draws a stand-in for an empty QR code, so it is easily taken for a real one. */
+function emptyCodes(design: TemplateDesign): Finding[] {
+  const filled = new Map(design.fields.map(({ key, label }) => [key, label]));
+  return onEachElement(design, element =>
+    element.type === 'qr' && !qrText(element, filled) ? ['It is empty, so nothing prints'] : [],
+  );
+}
+
 /** What a designer should know, but may have meant. */
 export function cautionsFor(inputs: ArtworkInputs, faults: Finding[]): Finding[] {
   const { template } = inputs;
@@ -93,6 +115,8 @@ export function cautionsFor(inputs: ArtworkInputs, faults: Finding[]): Finding[]
       .map(finding => ({ ...finding, message: `${finding.message} with the longest values` })),
     ...onEachBackground(template, background => backgroundCautions(template, background)),
     ...onEachElement(template, element => trimmingRisks(element, template)),
+    ...oversizeFrames(template, false),
+    ...emptyCodes(template),
     ...template.fields
       .filter(field => !placed.has(field.key))
       .map(({ label }) => ({ place: label, elementId: null, message: 'It is not on any page' })),

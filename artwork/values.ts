@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { FIELD_TOKENS, type TemplateField } from '../domain/templates/field';
 import { formatPhone } from '../domain/templates/phone';
 import { parsePhotoValue } from '../domain/templates/photoValue';
@@ -11,7 +12,7 @@ function faultIn(field: TemplateField, value: string): string | null {
   if (field.type === 'choice')
     return field.choices.some(choice => choice.normalize() === value)
       ? null
-      : 'Choose one from the list';
+      : `"${truncate(value)}" is not one of the choices`;
   return [...value].length > field.maxLength ? `Use at most ${field.maxLength} characters` : null;
 }
 
@@ -41,16 +42,16 @@ export function readValues(
 export function fillWording(
   wording: string,
   values: PrintedValues,
-  escape = (value: string): string => value,
+  escape: (value: string, offset: number) => string = value => value,
 ): string {
   const lines: string[] = [];
   for (const line of wording.split('\n')) {
     let [fields, filled] = [0, 0];
-    const text = line.replace(FIELD_TOKENS, token => {
+    const text = line.replace(FIELD_TOKENS, (token, offset: number) => {
       const value = values.get(token.slice(2, -2)) ?? '';
       fields += 1;
       if (value) filled += 1;
-      return escape(value);
+      return escape(value, offset);
     });
     if (fields === 0 || filled > 0) lines.push(text.trim());
   }

@@ -28,3 +28,7 @@ export interface PrintFile extends PrintOptions {
   complete: boolean;
   createdAt: Instant;
 }
+
+export function piecesMade({ parts }: Pick<PrintFile, 'parts'>): number {
+  return parts.at(-1)?.lastPiece ?? 0;
+}

@@ -1,4 +1,4 @@
-import type { TemplateField } from '../templates/field';
+import { wordedFields, type TemplateField } from '../templates/field';
 import { parsePhotoValue } from '../templates/photoValue';
 import { dotted } from '../words';
 
@@ -26,8 +26,9 @@ export function photoIdsIn(fields: TemplateField[], rows: readonly Personalisati
 
 /** The words that tell one line of an item from another. */
 export function describeValues(fields: TemplateField[], values: Personalisation): string {
-  const worded = fields.filter(field => field.type !== 'image');
-  return dotted(...worded.map(({ key }) => valueOf(values, key).replace(/\s+/g, ' ')));
+  return dotted(
+    ...wordedFields(fields).map(({ key }) => valueOf(values, key).replace(/\s+/g, ' ')),
+  );
 }
 
 interface Finding {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idField, nameField } from '../fields';
 import { LIMITS } from '../limits';
+import { fold } from '../records';
 
 const prefillSchema = z.discriminatedUnion('from', [
   z.object({ from: z.literal('user'), property: z.enum(['displayName', 'email']) }),
@@ -26,6 +27,17 @@ export const templateFieldSchema = z
     message: 'Add at least one choice',
   });
 export type TemplateField = z.infer<typeof templateFieldSchema>;
+
+/** All but the photos. */
+export function wordedFields(fields: TemplateField[]): TemplateField[] {
+  return fields.filter(field => field.type !== 'image');
+}
+
+/** Finds the choice that a text from elsewhere means, whatever its case, accents or spacing. */
+export function choiceFinder({ choices }: TemplateField): (text: string) => string | undefined {
+  const folded = new Map(choices.map(choice => [fold(choice), choice]));
+  return text => (choices.includes(text) ? text : folded.get(fold(text)));
+}
 
 export const FIELD_TOKENS = /\{\{[\w-]+\}\}/g;
 

@@ -1,7 +1,7 @@
 import type { Location } from '../locations/location';
-import { fold } from '../records';
+import { formatAttributeValue } from '../locations/storeAttributes';
 import type { User } from '../users/user';
-import type { TemplateField } from './field';
+import { choiceFinder, type TemplateField } from './field';
 
 export interface PrefillSources {
   user?: Pick<User, 'displayName' | 'email'> | null;
@@ -12,10 +12,8 @@ function lookUp({ prefill }: TemplateField, { user, location }: PrefillSources):
   if (prefill?.from === 'user') return user?.[prefill.property] ?? '';
   if (!prefill || !location) return '';
   if (prefill.from === 'location') return [location[prefill.property]].flat().join('\n');
-
-  const value = new Map(Object.entries(location.attributes)).get(prefill.attributeId) ?? '';
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  return String(value);
+  const attributes = new Map(Object.entries(location.attributes));
+  return formatAttributeValue(attributes.get(prefill.attributeId));
 }
 
 /** A value that is too long comes whole, so that preflight shows it and no name is cut short. */
@@ -25,8 +23,7 @@ export function prefilledValues(
 ): Record<string, string> {
   const entries = fields.flatMap(field => {
     const found = field.type === 'image' ? '' : lookUp(field, sources);
-    const value =
-      field.type === 'choice' ? field.choices.find(choice => fold(choice) === fold(found)) : found;
+    const value = field.type === 'choice' ? choiceFinder(field)(found) : found;
     return value ? [[field.key, value] as const] : [];
   });
   return Object.fromEntries(entries);

@@ -3,6 +3,10 @@ import { Refusal } from '../calls/refusal';
 
 const MB = 2 ** 20;
 
+export const LEAST_DPI = 150;
+/** In pixels. A larger image is scaled down to it. */
+export const LONGEST_IMAGE_SIDE = 7_200;
+
 /**
  * Shares of a print file for what cannot be made smaller. They are checked on the way in, and
  * images are compressed to fit what is left.

@@ -2,7 +2,7 @@ import { getExampleNumber, isSupportedCountry } from 'libphonenumber-js';
 import examples from 'libphonenumber-js/mobile/examples';
 import sortBy from 'lodash/sortBy';
 import type { BrandKit } from './brandKit';
-import type { TemplateField } from './field';
+import { wordedFields, type TemplateField } from './field';
 
 export type Trial = 'sample' | 'shortest' | 'longest';
 
@@ -45,6 +45,6 @@ export function trialValues(
   trial: Trial,
   { country }: BrandKit['phoneFormat'],
 ): Record<string, string> {
-  const worded = fields.filter(field => field.type !== 'image');
+  const worded = wordedFields(fields);
   return Object.fromEntries(worded.map(field => [field.key, trialValue(field, trial, country)]));
 }

@@ -3,6 +3,7 @@ import type { CollectionReference, DocumentReference } from 'firebase-admin/fire
 import range from 'lodash/range';
 import { Refusal } from '../../../domain/calls/refusal';
 import { CHUNK_BYTES, chunkCountOf, type StoredFile } from '../../../domain/files/storedFile';
+import { HOUR } from '../../../domain/time/durations';
 import { found, readAll } from '../common/documents';
 import type { OrgStore } from '../common/orgStore';
 import type { OrgContext, Work } from '../common/work';
@@ -88,6 +89,11 @@ export async function readFile(
 /** Stops a file from expiring, once a record refers to it. */
 export function keepFile({ tx, org }: Work, file: FileRecord): void {
   if (file.expiresAt !== null) tx.update(fileRef(org, file.id), { expiresAt: null });
+}
+
+/** Lets a file expire, once no record refers to it. Whoever is reading it has time to finish. */
+export function releaseFile({ tx, org, now }: Work, fileId: string): void {
+  tx.update(fileRef(org, fileId), { expiresAt: new Date(now + HOUR) });
 }
 
 /** Deletes the chunks of a file that does not exist. */

@@ -12,7 +12,7 @@ import { found } from '../common/documents';
 import { readForEdit, requireUnique, writeEdit, type Described } from '../common/edits';
 import type { Call, Handler } from '../common/feature';
 import type { OrgStore } from '../common/orgStore';
-import { fileRef, keepFile } from '../files/fileStore';
+import { fileRef, keepFile, releaseFile } from '../files/fileStore';
 import { UNUSED_FILE_LIFE } from '../files/upload';
 import { readSheet } from '../spreadsheets/readSheet';
 import { storeTable } from '../spreadsheets/storeTable';
@@ -69,6 +69,7 @@ export const saveDataList: Handler<typeof saveDataListCall> = async (call, input
       throw invalidField('storeCodeColumn', 'Choose one of the list’s columns');
     }
     if (rows) keepFile(work, found(await work.tx.get(fileRef(work.org, rows.fileId)), 'file'));
+    if (rows && before) releaseFile(work, before.fileId);
     const fields = { ...settings, ...rows };
     const edit = { kind: 'dataList', before, fields, describe };
     return { id: writeEdit(work, lists, { ...edit, labels: [settings.name] }).id };

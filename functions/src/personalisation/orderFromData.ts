@@ -10,6 +10,7 @@ import type {
 import type { DataRow } from '../../../domain/personalisation/dataRun';
 import { matchColumns, rematch } from '../../../domain/spreadsheets/matchColumns';
 import { columnsOf, isFormulaError, type SheetSource } from '../../../domain/spreadsheets/sheet';
+import { choiceFinder, wordedFields } from '../../../domain/templates/field';
 import type { TemplateDesign } from '../../../domain/templates/template';
 import type { Call, Handler } from '../common/feature';
 import { readSheet } from '../spreadsheets/readSheet';
@@ -51,9 +52,7 @@ export const outlineData: Handler<typeof outlineDataCall> = async (call, { itemI
   const data = await readData(call, design, sheet);
   let match = matchColumns(data.headings, columnTargetsOf(design.fields));
   for (const [column, prefill] of data.prefills?.entries() ?? []) {
-    const field = design.fields.find(
-      each => each.type !== 'image' && isEqual(each.prefill, prefill),
-    );
+    const field = wordedFields(design.fields).find(each => isEqual(each.prefill, prefill));
     if (field) match = rematch(match, column, field.key);
   }
   return { name: data.fileName, columns: columnsOf(data), rowCount: data.rows.length, match };
@@ -66,13 +65,20 @@ export const startDataRun: Handler<typeof startDataRunCall> = async (call, input
   if (input.match.length !== data.headings.length) {
     throw new Refusal('stale', `The columns of ${data.fileName} have changed. Choose it again`);
   }
-  const matched = columnTargetsOf(design.fields)
-    .map(target => ({ ...target, column: input.match.indexOf(target.key) }))
+  const matched = wordedFields(design.fields)
+    .map(field => ({
+      ...field,
+      column: input.match.indexOf(field.key),
+      findChoice: field.type === 'choice' ? choiceFinder(field) : null,
+    }))
     .filter(({ column }) => column >= 0);
   if (matched.length === 0) throw invalidField('match', 'Match at least one column to a field');
 
   const rows = data.rows.map(({ number, cells, problem }, index): DataRow => {
-    const taken = matched.map(({ key, column }) => [key, cells[column] ?? ''] as const);
+    const taken = matched.map(({ key, column, findChoice }) => {
+      const cell = cells[column] ?? '';
+      return [key, findChoice?.(cell) ?? cell] as const;
+    });
     const broken = matched.find(({ column }) => isFormulaError(cells[column] ?? ''));
     return {
       label: data.labels?.[index] ?? `Row ${number}`,

@@ -1,30 +1,47 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Activity } from '../../../domain/activity/activity';
 import { isPersonalised } from '../../../domain/orders/orderLine';
 import { SPENDING_STATUSES } from '../../../domain/orders/status';
-import type { PrintFile, PrintOptions } from '../../../domain/personalisation/printFile';
+import {
+  piecesMade,
+  type PrintFile,
+  type PrintOptions,
+} from '../../../domain/personalisation/printFile';
 import { derivedId, found } from '../common/documents';
 import { onDemand, type JobKind } from '../common/feature';
 import { transact, type OrgContext } from '../common/work';
+import { fileRef, keepFile } from '../files/fileStore';
 import { startJob } from '../jobs/queue';
 import { personalisedLineOf, type OrderedLine } from './frozenArtwork';
 
 const writeNextPart = onDemand(async () => (await import('./printPart')).writeNextPart);
 
-function printFileRef({ org }: OrgContext, id: string) {
+function printFileRef({ org }: OrgContext, id: string): DocumentReference<PrintFile> {
   return org.collection<PrintFile>('printFiles').doc(id);
 }
 
+async function addPart(context: OrgContext, before: PrintFile): Promise<PrintFile> {
+  const { org } = context;
+  const order = found(await org.orders.doc(before.orderId).get(), 'order');
+  const part = await writeNextPart(context, personalisedLineOf(order, before.lineId), before);
+  const complete = part.lastPiece === before.pieces;
+  const after = { ...before, parts: [...before.parts, part], complete };
+  await transact(context, null, async work => {
+    keepFile(work, found(await work.tx.get(fileRef(org, part.fileId)), 'file'));
+    work.tx.set(printFileRef(context, after.id), after);
+  });
+  return after;
+}
+
 /** Each step adds one part, so a retry carries on after the last that was finished. */
-export const printJob: JobKind<PrintFile> = {
+export const printJob: JobKind<Pick<PrintFile, 'id'>> = {
   name: 'printFile',
   lane: 'heavy',
-  async step(context, { state: before }) {
-    const order = found(await context.org.orders.doc(before.orderId).get(), 'order');
-    const part = await writeNextPart(context, personalisedLineOf(order, before.lineId), before);
-    const complete = part.lastPiece === before.pieces;
-    const state = { ...before, parts: [...before.parts, part], complete };
-    await printFileRef(context, state.id).set(state);
-    return { state, progress: { done: part.lastPiece, total: state.pieces }, finished: complete };
+  async step(context, { state }) {
+    const stored = found(await printFileRef(context, state.id).get(), 'print file');
+    const file = stored.complete ? stored : await addPart(context, stored);
+    const progress = { done: piecesMade(file), total: file.pieces };
+    return { state, progress, finished: file.complete };
   },
 };
 
@@ -38,7 +55,7 @@ export async function startPrintJob(
   await transact(context, null, async work => {
     const ref = printFileRef(context, id);
     if ((await work.tx.get(ref)).exists) return;
-    const state: PrintFile = {
+    const file: PrintFile = {
       id,
       orderId: order.id,
       lineId: line.id,
@@ -48,9 +65,9 @@ export async function startPrintJob(
       complete: false,
       createdAt: work.now,
     };
-    work.tx.create(ref, state);
+    work.tx.create(ref, file);
     const title = `Print file for order ${order.number}: ${line.itemName}`;
-    startJob(work, printJob, { id, title, state, total: state.pieces });
+    startJob(work, printJob, { id, title, state: { id }, total: file.pieces });
   });
   return id;
 }

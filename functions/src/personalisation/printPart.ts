@@ -1,6 +1,10 @@
 import { piecesOfSet } from '../../../domain/personalisation/dataRun';
-import type { PrintFile, PrintPart } from '../../../domain/personalisation/printFile';
-import { MINUTE } from '../../../domain/time/durations';
+import {
+  piecesMade,
+  type PrintFile,
+  type PrintPart,
+} from '../../../domain/personalisation/printFile';
+import { DAY, MINUTE } from '../../../domain/time/durations';
 import type { OrgContext } from '../common/work';
 import { storeFile } from '../files/fileStore';
 import { writePrintFile } from '../pdf/printFile';
@@ -11,6 +15,7 @@ import { fileReaderOf, openLine } from './openLine';
 const PIECES_IN_A_PART = 2_500;
 const TIME_FOR_A_PART = 3 * MINUTE;
 
+/** The part's file expires unless it is kept, so a step that is cut short leaves nothing behind. */
 export async function writeNextPart(
   context: OrgContext,
   ordered: OrderedLine,
@@ -18,7 +23,7 @@ export async function writeNextPart(
 ): Promise<PrintPart> {
   const { inputs, rows, iccProfile, name: title } = await openLine(context, ordered);
   const readFile = fileReaderOf(context);
-  const fromRow = parts.at(-1)?.lastPiece ?? 0;
+  const fromRow = piecesMade({ parts });
   const stopAt = performance.now() + TIME_FOR_A_PART;
   const { bytes, nextRow } = await writePrintFile({
     inputs,
@@ -36,6 +41,6 @@ export async function writeNextPart(
   const words = [title, sheet && `on ${sheet}`, !isWhole && `part ${parts.length + 1}`];
   const name = `${words.filter(Boolean).join(' ')}.pdf`;
   const file = { name, contentType: 'application/pdf', access: 'admins' } as const;
-  const { id: fileId, size } = await storeFile(context, file, bytes);
+  const { id: fileId, size } = await storeFile(context, { ...file, lifeMs: DAY }, bytes);
   return { fileId, name, size, firstPiece: fromRow + 1, lastPiece: nextRow };
 }

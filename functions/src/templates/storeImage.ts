@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../domain/calls/refusal';
 import { thumbnailOf } from '../../../domain/files/storedFile';
+import { LONGEST_IMAGE_SIDE } from '../../../domain/templates/printBudget';
 import type { ImageAsset } from '../../../domain/templates/stored';
 import type { OrgContext } from '../common/work';
 import { decodeImage } from '../files/decodeImage';
 import type { NewFile } from '../files/fileStore';
 import { storeAsset } from './assets';
 
-/** 150 dpi across 48 inches. */
-const PRINT_SIDE = 7_200;
 const SCREEN_SIDE = 1_400;
 const MB = 2 ** 20;
 /** Leaves room for the rest of the artwork in one print file. */
@@ -24,7 +23,10 @@ export async function storeImage(
   uploaded: Buffer,
 ): Promise<ImageAsset> {
   const { name } = file;
-  const { pixels, width, height } = await decodeImage(uploaded, { name, longestSide: PRINT_SIDE });
+  const { pixels, width, height } = await decodeImage(uploaded, {
+    name,
+    longestSide: LONGEST_IMAGE_SIDE,
+  });
   const isPhotograph =
     LOSSY_SIGNATURE.test(uploaded.toString('latin1', 0, 8)) || uploaded.length > LARGEST_LOSSLESS;
   const isOpaque = async (): Promise<boolean> =>

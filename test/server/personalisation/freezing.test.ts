@@ -114,7 +114,15 @@ test.concurrent(
     await fileRef(company.org, fileId).set(file);
     await company.call(admin, retryJobCall, { jobId: job.id });
     await company.settle();
-    expect(await company.printFilesOf(orderId)).toMatchObject([{ id: job.id, complete: true }]);
+    const made = await company.printFilesOf(orderId);
+    expect(made).toMatchObject([{ id: job.id, complete: true }]);
+    expect((await fileRef(company.org, made[0].parts[0].fileId).get()).get('expiresAt')).toBeNull();
+
+    // As when a worker dies between recording its part and finishing its job.
+    await company.org.jobs.doc(job.id).update({ status: 'failed' });
+    await company.call(admin, retryJobCall, { jobId: job.id });
+    await company.settle();
+    expect(await company.printFilesOf(orderId)).toEqual(made);
   },
 );
 

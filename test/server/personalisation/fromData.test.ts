@@ -7,6 +7,7 @@ import {
   saveDataListCall,
   startDataRunCall,
 } from '../../../domain/personalisation/contracts';
+import { fileRef } from '../../../functions/src/files/fileStore';
 import { makeDataRun, readRows } from '../../../functions/src/personalisation/dataRuns';
 import { personalisedLineOf } from '../../../functions/src/personalisation/frozenArtwork';
 import { startPrintJob } from '../../../functions/src/personalisation/printJob';
@@ -93,7 +94,41 @@ test.concurrent('a dataset gives only the rows that the orderer may read', async
   ]);
   const [stored] = await company.all('dataLists');
   expect(await company.canDownload(rep, stored.fileId)).toBe(false);
+
+  const expiryOf = async ({ fileId }) =>
+    (await fileRef(company.org, fileId).get()).data()!.expiresAt;
+  await company.call(admin, saveDataListCall, {
+    ...list,
+    target: stored,
+    name: 'Team',
+    sheet: null,
+  });
+  const [renamed] = await company.all('dataLists');
+  expect(await expiryOf(stored)).toBeNull();
+  await company.call(admin, saveDataListCall, { ...list, target: renamed });
+  const [replaced] = await company.all('dataLists');
+  expect(await expiryOf(replaced)).toBeNull();
+  expect(await expiryOf(stored)).not.toBeNull();
 });
+
+test.concurrent(
+  'a cell picks its choice in any case, and one that is no choice is named',
+  async () => {
+    const company = await companyWithCard();
+    const { rep, card } = company;
+    await republishCard(company, design =>
+      Object.assign(design.fields[0], { type: 'choice', choices: ['Café', 'Deli'] }),
+    );
+    const sheet = await uploadAs(company, rep, 'counters.csv', 'Name\nCAFE\nDeli\nBar');
+    const run = await runOf(company, rep, sheet);
+    const rows = await readRows(company.context, run);
+    expect(rows.map(row => row.values.name)).toEqual(['Café', 'Deli', 'Bar']);
+    const check = { itemId: card.id, dataRunId: run.id, fromRow: 0 };
+    expect((await company.call(rep, checkDataRunCall, check)).failing).toEqual([
+      { index: 2, label: 'Row 4', reasons: ['Name: "Bar" is not one of the choices'] },
+    ]);
+  },
+);
 
 test.concurrent('rows with their own copies print in proportion, one-up or imposed', async () => {
   const company = await companyWithCard({}, ANY_NUMBER);

@@ -22,6 +22,7 @@ async function rasterOf(inputs, values, readFile = readLogo) {
 
 test.each([
   [{ kind: 'link', url: 'https://alder.example/?who={{words}}' }, '/?who=Zo%C3%AB%3B%20A%26B'],
+  [{ kind: 'link', url: '{{words}}/?who={{words}}' }, 'Zoë; A&B/?who=Zo%C3%AB%3B%20A%26B'],
   [
     {
       kind: 'contact',

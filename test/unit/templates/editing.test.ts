@@ -18,7 +18,7 @@ import {
   undone,
   withStep,
 } from '../../../src/modules/templates/services/history';
-import { starterInputs } from '../../support/pdfArtwork';
+import { cardWith, starterInputs } from '../../support/pdfArtwork';
 
 const [inputs] = starterInputs();
 const design = inputs.template;
@@ -131,4 +131,21 @@ test('starters pass every check, and risky placing is pointed out', () => {
     { elementId: 'name', message: expect.stringContaining('outside the safe margin') },
     { place: 'Job title', message: 'It is not on any page' },
   ]);
+});
+
+test('a frame that no photo can fill, and a QR code with nothing in it, are found', () => {
+  const frame = { x: 20, y: 20, width: 100, height: 100 };
+  const checked = (inches: number, required: boolean, url = '{{words}}') => {
+    const source = { kind: 'field', key: 'photo' };
+    const card = cardWith([
+      { ...frame, id: 'photo', type: 'image', source, width: inches * 72 },
+      { ...frame, id: 'code', type: 'qr', content: { kind: 'link', url }, swatchId: 'black' },
+    ]);
+    card.template.fields[1].required = required;
+    const idsOf = findings => findings.flatMap(({ elementId }) => elementId ?? []);
+    return { faults: idsOf(faultsIn(card)), cautions: idsOf(cautionsFor(card, [])) };
+  };
+  expect(checked(48, true)).toEqual({ faults: [], cautions: [] });
+  expect(checked(49, true)).toEqual({ faults: ['photo'], cautions: [] });
+  expect(checked(49, false, '')).toEqual({ faults: [], cautions: ['photo', 'code'] });
 });

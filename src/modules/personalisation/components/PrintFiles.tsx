@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Order } from '../../../../domain/orders/order';
 import type { OrderLine } from '../../../../domain/orders/orderLine';
 import { SPENDING_STATUSES } from '../../../../domain/orders/status';
-import type { PrintFile } from '../../../../domain/personalisation/printFile';
+import { piecesMade, type PrintFile } from '../../../../domain/personalisation/printFile';
 import { describePart, printInstruction } from '../../../../domain/personalisation/printWords';
 import { dotted, formatCount } from '../../../../domain/words';
 import { Column, Loaded, ProgressBar, Txt } from '../../../common/ui';
@@ -16,7 +16,7 @@ import { usePrintFiles, usePrintJob } from '../hooks/usePrintFiles';
 function Unfinished({ file }: { file: PrintFile }): ReactElement {
   const job = usePrintJob(file).data;
   const what = file.sheet ? `the print file for ${file.sheet}` : 'the print file';
-  const done = file.parts.at(-1)?.lastPiece ?? 0;
+  const done = piecesMade(file);
   const count = file.pieces > 1 && `${formatCount(done)} of ${formatCount(file.pieces)}`;
   return (
     <UnlessStopped job={job} outcome={`Could not make ${what}`}>

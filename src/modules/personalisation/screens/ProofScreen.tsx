@@ -3,6 +3,7 @@ import type { Order } from '../../../../domain/orders/order';
 import { isPersonalised, type PersonalisedLine } from '../../../../domain/orders/orderLine';
 import { describeRun } from '../../../../domain/personalisation/dataRun';
 import { valueOf } from '../../../../domain/personalisation/values';
+import { wordedFields } from '../../../../domain/templates/field';
 import { formatTrim } from '../../../../domain/templates/trimWords';
 import { countOf, dotted } from '../../../../domain/words';
 import { Column, Loaded, Page, Rule, Txt } from '../../../common/ui';
@@ -53,11 +54,9 @@ function OrderedProof({ order, line }: { order: Order; line: PersonalisedLine })
       <Txt kind="heading" role="heading" aria-level={2}>
         {label}
       </Txt>
-      {design?.fields
-        .filter(field => field.type !== 'image')
-        .map(field => (
-          <Fact key={field.key} label={field.label} value={valueOf(values, field.key)} />
-        ))}
+      {wordedFields(design?.fields ?? []).map(field => (
+        <Fact key={field.key} label={field.label} value={valueOf(values, field.key)} />
+      ))}
       <Rule />
       <Fact
         label="Quantity"

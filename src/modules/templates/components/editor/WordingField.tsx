@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { textField } from '../../../../../domain/fields';
-import { keysIn, type TemplateField } from '../../../../../domain/templates/field';
+import { keysIn, wordedFields, type TemplateField } from '../../../../../domain/templates/field';
 import type { Bound } from '../../../../common/hooks/useFields';
 import { Button, Column, Row, TextField, type TextFieldProps } from '../../../../common/ui';
 import type { Editor } from '../../hooks/useEditor';
@@ -18,7 +18,7 @@ interface Props extends Bound<string>, Omit<TextFieldProps, keyof Bound<string>>
 export function WordingField({ editor, plain, ...box }: Props): ReactElement {
   const [creating, setCreating] = useState(false);
   const { value, onChange } = box;
-  const fields = editor.design.fields.filter(field => field.type !== 'image');
+  const fields = wordedFields(editor.design.fields);
   const unknown = keysIn(value).find(key => !fields.some(field => field.key === key));
   const error = unknown
     ? `There is no field "${unknown}"`
