@@ -3,6 +3,7 @@ import { defineContract, returns } from '../calls/contract';
 import { dayField, idField, optionalNameField } from '../fields';
 import type { Instant } from '../records';
 import type { Day } from '../time/calendar';
+import { BACKWARDS_PERIOD } from '../time/period';
 import { DECIDERS } from '../users/user';
 
 /** Who decides for an approver while they are away. Its id is the approver's. */
@@ -47,10 +48,7 @@ export const delegateCall = defineContract({
   roles: DECIDERS,
   input: z
     .object({ delegateId: idField, from: dayField, to: dayField })
-    .refine(({ from, to }) => from <= to, {
-      path: ['to'],
-      message: 'This is before the first day',
-    }),
+    .refine(({ from, to }) => from <= to, { path: ['to'], message: BACKWARDS_PERIOD }),
   result: returns<null>(),
 });
 

@@ -4,6 +4,7 @@ import { dayField, idField, optionalNameField } from '../fields';
 import { LIMITS } from '../limits';
 import { TAX_RATE_DECIMALS } from '../money/amounts';
 import { sheetFormatField } from '../spreadsheets/table';
+import { BACKWARDS_PERIOD } from '../time/period';
 import { ADMINS, ROLES } from '../users/user';
 import { billingFieldsSchema } from './billing';
 
@@ -45,7 +46,6 @@ export const recordSettlementCall = defineContract({
 });
 
 export const EXPORT_GROUPING_NAMES = { department: 'Department', costCentre: 'Cost centre' };
-export const BACKWARDS_PERIOD = 'This is before the first day';
 
 export const exportInvoicesCall = defineContract({
   name: 'exportInvoices',

@@ -9,8 +9,8 @@ import {
 import { invalidField } from '../../../domain/calls/refusal';
 import { canReadOrder, type Order } from '../../../domain/orders/order';
 import { searchKeyOf } from '../../../domain/records';
-import { addDays, startOfDay } from '../../../domain/time/calendar';
 import { formatDay } from '../../../domain/time/format';
+import { instantsOf } from '../../../domain/time/period';
 import { canDecide, DECIDERS, type User } from '../../../domain/users/user';
 import { found, readAll, rowsOf } from '../common/documents';
 import type { Call, Handler } from '../common/feature';
@@ -59,7 +59,7 @@ export const delegate: Handler<typeof delegateCall> = (
     if (!deputy || !canDecide(deputy) || deputy.id === user.id) {
       throw invalidField('delegateId', 'Choose another approver or administrator');
     }
-    const endsAt = startOfDay(addDays(to, 1), timeZone);
+    const { start: startsAt, end: endsAt } = instantsOf({ from, to }, timeZone);
     if (!(endsAt > now)) throw invalidField('to', 'Choose today or a later date');
 
     tx.set(delegationsOf(org).doc(user.id), {
@@ -69,7 +69,7 @@ export const delegate: Handler<typeof delegateCall> = (
       delegateName: deputy.displayName,
       from,
       to,
-      startsAt: startOfDay(from, timeZone),
+      startsAt,
       endsAt,
     });
     record({

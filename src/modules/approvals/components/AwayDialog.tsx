@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { delegateCall, type Delegation } from '../../../../domain/approvals/delegation';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import type { Bound } from '../../../common/hooks/useFields';
-import { announce, DayField, FormDialog, Row, Txt } from '../../../common/ui';
+import { announce, FormDialog, Txt } from '../../../common/ui';
+import { PeriodFields } from '../../../common/ui/fields/PeriodFields';
 import { useToday } from '../../../stores/membership';
 import { DeciderPicker } from './DeciderPicker';
 
@@ -34,10 +35,10 @@ export function AwayDialog({
         initialName={current?.delegateName}
         {...form.bind('delegateId')}
       />
-      <Row wrap align="flex-start">
-        <DayField label="First day" grow {...bindDay('from')} />
-        <DayField label="Last day" grow earliest={today} {...bindDay('to')} />
-      </Row>
+      <PeriodFields
+        from={{ label: 'First day', ...bindDay('from') }}
+        to={{ label: 'Last day', ...bindDay('to') }}
+      />
     </FormDialog>
   );
 }

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import type { TopUp } from '../../../../domain/budgets/topUp';
 import type { Department } from '../../../../domain/departments/department';
 import { formatAmount } from '../../../../domain/money/format';
-import { formatInstant } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import {
   Button,
@@ -17,15 +16,16 @@ import {
   Row,
   Txt,
 } from '../../../common/ui';
-import { useMembership, useToday } from '../../../stores/membership';
+import { useMembership } from '../../../stores/membership';
+import { useInstantWords } from '../../organisation/hooks/useInstantWords';
 import { useBudget } from '../hooks/useBudget';
 import { useTopUps } from '../hooks/useTopUps';
 import { BudgetMeter } from './BudgetMeter';
 import { TakeBackDialog, TopUpDialog } from './TopUpDialogs';
 
 function TopUpList({ department }: { department: Department }): ReactElement {
-  const { currency, timeZone } = useMembership().organisation;
-  const today = useToday();
+  const { currency } = useMembership().organisation;
+  const when = useInstantWords();
   const [takingBack, setTakingBack] = useState<TopUp | null>(null);
 
   const row = (topUp: TopUp): ReactElement => {
@@ -35,7 +35,7 @@ function TopUpList({ department }: { department: Department }): ReactElement {
       <ListRow
         key={topUp.id}
         title={`${amount} top-up`}
-        subtitle={dotted(topUp.actorName, formatInstant(topUp.at, timeZone, today))}
+        subtitle={dotted(topUp.actorName, when(topUp.at))}
         after={
           topUp.takenBack ? (
             <Pill label="Taken back" />

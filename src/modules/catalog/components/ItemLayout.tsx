@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../common/hooks/useLayout';
+import { useSoftKeyboard } from '../../../common/hooks/useSoftKeyboard';
 import { Column, Panel, Rule } from '../../../common/ui';
 import { space } from '../../../theme';
-import { useSoftKeyboard } from '../../templates/hooks/useSoftKeyboard';
 
 export const ITEM_SKELETON = { rows: 1, columns: 2, height: 480 };
 

@@ -7,13 +7,14 @@ import { Loaded, Page, Row } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { ApprovalsOnHome } from '../../approvals/components/ApprovalsOnHome';
 import { BudgetBanner } from '../../budgets/components/BudgetBanner';
-import { ComingToStore } from '../../rollout/components/ComingToStore';
 import { OpenProblems } from '../../deliveries/components/OpenProblems';
 import { useDepartment } from '../../departments/hooks/useDepartments';
+import { StoppedJobsNotice } from '../../jobs/components/StoppedJobsNotice';
 import { useLocation } from '../../locations/hooks/useLocations';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
 import { OrganisationMark } from '../../organisation/components/OrganisationMark';
 import { SetupChecklist } from '../../organisation/components/SetupChecklist';
+import { ComingToStore } from '../../rollout/components/ComingToStore';
 import { OpenStockAlerts } from '../../stock/components/OpenStockAlerts';
 import { HomeTiles } from '../components/HomeTiles';
 import { OrderAgain } from '../components/OrderAgain';
@@ -26,6 +27,7 @@ function greetingAt(hour: number): string {
 
 export function HomeScreen(): ReactElement {
   const { user, organisation } = useMembership();
+  const isAdmin = user.role === 'admin';
   const { wide, narrow } = useLayout();
   const department = useDepartment(user.departmentId).data;
   const location = useLocation(user.locationId).data;
@@ -47,12 +49,13 @@ export function HomeScreen(): ReactElement {
       }
     >
       {user.departmentId !== null && <BudgetBanner departmentId={user.departmentId} />}
-      {user.role === 'admin' && <SetupChecklist />}
+      {isAdmin && <StoppedJobsNotice />}
+      {isAdmin && <SetupChecklist />}
       <HomeTiles />
       <ApprovalsOnHome />
-      {user.role === 'admin' && <OpenProblems />}
+      {isAdmin && <OpenProblems />}
       <ComingToStore />
-      {user.role === 'admin' && <OpenStockAlerts />}
+      {isAdmin && <OpenStockAlerts />}
       <Loaded from={useLatestOrders(5)} skeleton={{ rows: 1, columns: 2, height: 400 }}>
         {orders => (
           <Row wrap gap="md" align="stretch">

@@ -7,9 +7,9 @@ import {
 import type { Day } from '../../../../domain/time/calendar';
 import { callServer } from '../../../common/api/callServer';
 import { ChoiceField, Dialog, optionsOf } from '../../../common/ui';
+import { PeriodFields } from '../../../common/ui/fields/PeriodFields';
 import { useToday } from '../../../stores/membership';
 import { ExportButton } from '../../spreadsheets/components/ExportButton';
-import { PeriodFields } from './PeriodFields';
 
 const LAYOUTS = [
   { value: false, label: 'Each invoice and credit note' },
@@ -35,9 +35,8 @@ export function ExportInvoicesDialog({ onClose }: { onClose: () => void }): Reac
       }
     >
       <PeriodFields
-        event="Issued"
-        from={{ value: from, onChange: setFrom }}
-        to={{ value: to, onChange: setTo }}
+        from={{ label: 'Issued from', value: from, onChange: setFrom }}
+        to={{ label: 'Issued up to', value: to, onChange: setTo }}
       />
       <ChoiceField
         label="Group by"

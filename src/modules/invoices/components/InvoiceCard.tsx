@@ -15,7 +15,7 @@ interface Props {
   invoice: Invoice;
   chosen: boolean;
   /** The card is a tick box, for choosing unpaid invoices. */
-  tickable: boolean;
+  tickable?: boolean;
   onPress: () => void;
 }
 
@@ -24,6 +24,8 @@ export function InvoiceCard({ invoice, chosen, tickable, onPress }: Props): Reac
   const today = useToday();
   const theme = useTheme();
   const unpaid = invoice.status === 'unpaid';
+  const { amount, balance, currency } = invoice;
+  const due = balance === amount ? 'Due' : `${formatAmount(balance, currency)} due`;
   const Tick = chosen ? CircleCheck : Circle;
   return (
     <TapCard
@@ -40,7 +42,7 @@ export function InvoiceCard({ invoice, chosen, tickable, onPress }: Props): Reac
           <Txt kind="strong" grow>
             {invoice.number}
           </Txt>
-          <Txt kind="strong">{formatAmount(invoice.amount, invoice.currency)}</Txt>
+          <Txt kind="strong">{formatAmount(amount, currency)}</Txt>
         </Row>
         <Txt kind="small" numberOfLines={1}>
           {dotted(
@@ -51,7 +53,11 @@ export function InvoiceCard({ invoice, chosen, tickable, onPress }: Props): Reac
         </Txt>
         <Row gap="sm" wrap>
           <InvoicePill invoice={invoice} />
-          {unpaid && <Txt kind="small">Due {formatShortDay(invoice.dueDay, today)}</Txt>}
+          {unpaid && (
+            <Txt kind="small">
+              {due} {formatShortDay(invoice.dueDay, today)}
+            </Txt>
+          )}
         </Row>
       </Column>
     </TapCard>

@@ -1,38 +1,19 @@
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Invoice } from '../../../../domain/invoices/invoice';
 import { formatAmount, formatUnitPrice } from '../../../../domain/money/format';
 import { formatDay } from '../../../../domain/time/format';
 import { dotted, formatCount } from '../../../../domain/words';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Column, ListRow, Loaded, Panel, Row, Rule, Txt } from '../../../common/ui';
-import { space } from '../../../theme';
+import { LinkCard, ListRow, Loaded, Panel, Rule, Txt } from '../../../common/ui';
+import { DetailPane } from '../../../common/ui/DetailPane';
 import { TotalsTable } from '../../orders/components/TotalsTable';
 import { useInvoice } from '../hooks/useInvoices';
 import { InvoiceActions } from './InvoiceActions';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoicePill } from './InvoicePill';
 import { InvoiceStatement } from './InvoiceStatement';
-import { LinkCard } from '../../../common/ui/LinkCard';
-
-function InvoiceHeading({ invoice }: { invoice: Invoice }): ReactElement {
-  return (
-    <Column gap="xs">
-      <Row>
-        <Txt kind="title" role="heading" aria-level={2} grow>
-          Invoice {invoice.number}
-        </Txt>
-        <View role="status" aria-label="Invoice status">
-          <InvoicePill invoice={invoice} />
-        </View>
-      </Row>
-      <Txt kind="small">
-        {dotted(`Issued ${formatDay(invoice.issuedDay)}`, `Due ${formatDay(invoice.dueDay)}`)}
-      </Txt>
-    </Column>
-  );
-}
 
 function InvoiceLines({ invoice: { lines, currency } }: { invoice: Invoice }): ReactElement {
   return (
@@ -56,33 +37,34 @@ export function InvoiceDetail({ invoiceId }: { invoiceId: string }): ReactElemen
   return (
     <Loaded from={useInvoice(invoiceId)} skeleton={{ rows: 5, height: 72 }}>
       {invoice => (
-        <Column key={invoice.id} role="region" aria-label="Invoice detail" grow>
-          <InvoiceHeading invoice={invoice} />
-          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
-            <InvoiceLines invoice={invoice} />
-            <TotalsTable
-              totals={{ ...invoice, total: invoice.amount }}
-              currency={invoice.currency}
-            />
-            <InvoiceStatement invoice={invoice} />
-            {invoice.status === 'unpaid' && invoice.paymentInstructions !== '' && (
-              <Panel inset gap="xs">
-                <Txt kind="label">How to pay</Txt>
-                <Txt selectable>{invoice.paymentInstructions}</Txt>
-              </Panel>
-            )}
-            <InvoiceFacts invoice={invoice} />
-            <LinkCard
-              icon={Package}
-              title={`Order ${invoice.orderNumber}`}
-              onPress={() => screens.open('Order', { orderId: invoice.orderId })}
-            />
-          </ScrollView>
-          <InvoiceActions invoice={invoice} />
-        </Column>
+        <DetailPane
+          key={invoice.id}
+          noun="Invoice"
+          number={invoice.number}
+          status={<InvoicePill invoice={invoice} />}
+          caption={dotted(
+            `Issued ${formatDay(invoice.issuedDay)}`,
+            `Due ${formatDay(invoice.dueDay)}`,
+          )}
+          actions={<InvoiceActions invoice={invoice} />}
+        >
+          <InvoiceLines invoice={invoice} />
+          <TotalsTable totals={{ ...invoice, total: invoice.amount }} currency={invoice.currency} />
+          <InvoiceStatement invoice={invoice} />
+          {invoice.status === 'unpaid' && invoice.paymentInstructions !== '' && (
+            <Panel inset gap="xs">
+              <Txt kind="label">How to pay</Txt>
+              <Txt selectable>{invoice.paymentInstructions}</Txt>
+            </Panel>
+          )}
+          <InvoiceFacts invoice={invoice} />
+          <LinkCard
+            icon={Package}
+            title={`Order ${invoice.orderNumber}`}
+            onPress={() => screens.open('Order', { orderId: invoice.orderId })}
+          />
+        </DetailPane>
       )}
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({ body: { gap: space.md } });

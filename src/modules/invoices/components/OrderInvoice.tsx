@@ -1,9 +1,9 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useScreens } from '../../../common/hooks/useScreens';
+import { LinkCard } from '../../../common/ui';
 import { useInvoiceOfOrder } from '../hooks/useInvoices';
 import { InvoicePill } from './InvoicePill';
-import { LinkCard } from '../../../common/ui/LinkCard';
 
 export function OrderInvoice({ orderId }: { orderId: string }): ReactElement | null {
   const screens = useScreens();

@@ -13,7 +13,3 @@ export const invoiceFiltersSchema = z.object({
 });
 
 export type InvoiceFilters = z.infer<typeof invoiceFiltersSchema>;
-
-export const ALL_INVOICES: InvoiceFilters = Object.fromEntries(
-  invoiceFiltersSchema.keyof().options.map(name => [name, undefined]),
-);

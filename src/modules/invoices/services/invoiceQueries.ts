@@ -16,21 +16,18 @@ import {
   type BillingSettings,
 } from '../../../../domain/invoices/billing';
 import type { CreditNote, Invoice } from '../../../../domain/invoices/invoice';
-import { addDays, startOfDay, type Day } from '../../../../domain/time/calendar';
+import { addDays, type Day } from '../../../../domain/time/calendar';
+import { instantsOf } from '../../../../domain/time/period';
 import type { User } from '../../../../domain/users/user';
 import { orgCollection, watchDoc, watchList } from '../../../common/api/firestore';
 import type { Listing } from '../../../common/api/pages';
 import { mapSource, type Source } from '../../../common/api/source';
 import type { Membership } from '../../../stores/membership';
+import { ownUnlessAdmin } from '../../orders/services/orderQueries';
 import type { InvoiceFilters } from './invoiceFilters';
 
 export function invoicesOf(orgId: string): CollectionReference<Invoice> {
   return orgCollection(orgId, 'invoices');
-}
-
-/** The user's own, or everyone's for an admin. */
-function readableBy<T>(user: User, records: CollectionReference<T>): Query<T> {
-  return user.role === 'admin' ? records : query(records, where('userId', '==', user.id));
 }
 
 /** The fields that an invoice must have to pass these filters. */
@@ -52,14 +49,13 @@ export function listedInvoices(
   const overdue = filters.status === 'overdue';
   const by = overdue ? 'dueAt' : 'issuedAt';
   const wanted = wantedValues(filters);
-  const endDay = min(compact([filters.to && addDays(filters.to, 1), overdue && today]));
-  const start = filters.from ? startOfDay(filters.from, timeZone) : 0;
-  const end = endDay ? startOfDay(endDay, timeZone) : Number.MAX_SAFE_INTEGER;
+  const to = min(compact([filters.to, overdue && addDays(today, -1)]));
+  const { start, end } = instantsOf({ from: filters.from, to }, timeZone);
   return {
     by,
     direction: overdue ? 'asc' : 'desc',
     records: query(
-      readableBy(user, invoicesOf(user.orgId)),
+      ownUnlessAdmin(user, invoicesOf(user.orgId)),
       ...wanted.map(([path, value]) => where(path, '==', value)),
       where(by, '>=', start),
       where(by, '<', end),
@@ -72,14 +68,14 @@ export function listedInvoices(
 }
 
 export function watchSoonestDue(user: User, count: number): Source<Invoice[]> {
-  const invoices = readableBy(user, invoicesOf(user.orgId));
+  const invoices = ownUnlessAdmin(user, invoicesOf(user.orgId));
   return watchList(
     query(invoices, where('status', '==', 'unpaid'), orderBy('dueAt'), limit(count)),
   );
 }
 
 function watchOfOrder<T>(user: User, records: CollectionReference<T>, id: string): Source<T[]> {
-  return watchList(query(readableBy(user, records), where('orderId', '==', id)));
+  return watchList(query(ownUnlessAdmin(user, records), where('orderId', '==', id)));
 }
 
 /** A query, because the rules refuse an orderer a document that does not exist yet. */

@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/order';
-import { Column, Loaded } from '../../../common/ui';
-import { space } from '../../../theme';
+import { paymentLabel } from '../../../../domain/payments/paymentChoice';
+import type { Day } from '../../../../domain/time/calendar';
+import { formatShortDay } from '../../../../domain/time/format';
+import { dotted } from '../../../../domain/words';
+import { Loaded } from '../../../common/ui';
+import { DetailPane } from '../../../common/ui/DetailPane';
+import { useToday } from '../../../stores/membership';
 import { useOrder } from '../hooks/useOrders';
 import { OrderContents } from './OrderContents';
-import { OrderHeading } from './OrderHeading';
 import { OrderTimeline } from './OrderTimeline';
+import { StatusPill } from './StatusPill';
 
 interface Props {
   orderId: string;
@@ -16,27 +20,33 @@ interface Props {
   actions: (order: Order) => ReactNode;
 }
 
+function captionOf(order: Order, today: Day): string {
+  const { userName, departmentName, locationName, neededBy } = order;
+  return [
+    dotted(userName, departmentName, paymentLabel(order)),
+    dotted(`To ${locationName}`, neededBy && `Needed by ${formatShortDay(neededBy, today)}`),
+  ].join('\n');
+}
+
 /** One order, live. */
 export function OrderPane({ orderId, lead, actions }: Props): ReactElement {
+  const today = useToday();
   return (
     <Loaded from={useOrder(orderId)} skeleton={{ rows: 5, height: 72 }}>
       {order => (
-        <Column key={order.id} role="region" aria-label="Order detail" grow>
-          <OrderHeading order={order} />
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {lead(order)}
-            <OrderContents order={order} />
-            <OrderTimeline order={order} />
-          </ScrollView>
-          {actions(order)}
-        </Column>
+        <DetailPane
+          key={order.id}
+          noun="Order"
+          number={order.number}
+          status={<StatusPill status={order.status} />}
+          caption={captionOf(order, today)}
+          actions={actions(order)}
+        >
+          {lead(order)}
+          <OrderContents order={order} />
+          <OrderTimeline order={order} />
+        </DetailPane>
       )}
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({ body: { gap: space.md } });

@@ -12,8 +12,7 @@ import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import type { Activity } from '../../../../domain/activity/activity';
 import type { Order } from '../../../../domain/orders/order';
-import type { Instant } from '../../../../domain/records';
-import { addDays, startOfDay } from '../../../../domain/time/calendar';
+import { instantsOf } from '../../../../domain/time/period';
 import type { User } from '../../../../domain/users/user';
 import { orgCollection, watchList } from '../../../common/api/firestore';
 import { mapSource, type Source } from '../../../common/api/source';
@@ -24,32 +23,25 @@ export function ordersOf(orgId: string): CollectionReference<Order> {
   return orgCollection(orgId, 'orders');
 }
 
-function ownOrders({ id, orgId }: User): Query<Order> {
-  return query(ordersOf(orgId), where('userId', '==', id));
+/** The user's own orders, invoices or credit notes, or everyone's for an admin. */
+export function ownUnlessAdmin<T>(user: User, records: Query<T>): Query<T> {
+  return user.role === 'admin' ? records : query(records, where('userId', '==', user.id));
 }
 
-function instantsOf({ from, to }: OrderFilters, zone: string): { start?: Instant; end?: Instant } {
-  return {
-    start: from ? startOfDay(from, zone) : undefined,
-    end: to ? startOfDay(addDays(to, 1), zone) : undefined,
-  };
-}
-
-/** The user's own orders, or everyone's for an admin. */
 export function listedOrders(
   { user, organisation }: Membership,
   filters: OrderFilters,
 ): Query<Order> {
-  const { status, departmentId, locationId } = filters;
+  const { status, departmentId, locationId, from, to } = filters;
   const { start, end } = instantsOf(filters, organisation.timeZone);
   return query(
-    user.role === 'admin' ? ordersOf(user.orgId) : ownOrders(user),
+    ownUnlessAdmin(user, ordersOf(user.orgId)),
     ...compact([
       status && where('status', '==', status),
       departmentId && where('departmentId', '==', departmentId),
       locationId && where('locationIds', 'array-contains', locationId),
-      start !== undefined && where('createdAt', '>=', start),
-      end !== undefined && where('createdAt', '<', end),
+      from && where('createdAt', '>=', start),
+      to && where('createdAt', '<', end),
     ]),
   );
 }
@@ -57,7 +49,7 @@ export function listedOrders(
 /** The same filters, for the orders on the device. */
 export function orderMatcher(filters: OrderFilters, timeZone: string): (order: Order) => boolean {
   const { status, departmentId, locationId } = filters;
-  const { start = -Infinity, end = Infinity } = instantsOf(filters, timeZone);
+  const { start, end } = instantsOf(filters, timeZone);
   const wanted = pickBy({ status, departmentId, locationIds: locationId && [locationId] });
   return order => isMatch(order, wanted) && order.createdAt >= start && order.createdAt < end;
 }
@@ -67,7 +59,13 @@ export function watchLatest(orders: Query<Order>, count: number): Source<Order[]
 }
 
 export function watchOrdersOfRequest(user: User, requestId: string): Source<Order[]> {
-  return watchList(query(ownOrders(user), where('requestId', '==', requestId)));
+  return watchList(
+    query(
+      ordersOf(user.orgId),
+      where('userId', '==', user.id),
+      where('requestId', '==', requestId),
+    ),
+  );
 }
 
 export function watchTimeline({ id, orgId }: Order): Source<Activity[]> {

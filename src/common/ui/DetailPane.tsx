@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Column, Row, Rule } from './layout';
+import { Txt } from './Txt';
+
+interface Props {
+  /** "Order". */
+  noun: string;
+  number: string;
+  status: ReactNode;
+  caption: string;
+  /** Pinned at the foot. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** One numbered record, which scrolls between its heading and its buttons. */
+export function DetailPane({
+  noun,
+  number,
+  status,
+  caption,
+  actions,
+  children,
+}: Props): ReactElement {
+  return (
+    <Column role="region" aria-label={`${noun} detail`} grow>
+      <Column gap="xs">
+        <Row>
+          <Txt kind="title" role="heading" aria-level={2} grow>
+            {noun} {number}
+          </Txt>
+          <View role="status" aria-label={`${noun} status`}>
+            {status}
+          </View>
+        </Row>
+        <Txt kind="small">{caption}</Txt>
+      </Column>
+      <Column gap="none" grow>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        <Rule />
+      </Column>
+      {actions}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: space.md, paddingBottom: space.md } });
