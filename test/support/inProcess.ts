@@ -1,3 +1,4 @@
+import type { SampleOrg } from '../../dev/samples/SampleOrg';
 import { connectToEmulators } from '../../dev/stack/connect';
 import { Refusal } from '../../domain/calls/refusal';
 import type { Email } from '../../functions/src/common/mailer';
@@ -8,14 +9,14 @@ import { ports } from './ports';
 /** The Functions emulator does not watch this project, so a test decides when triggers run. */
 export const QUIET_PROJECT = 'demo-cropmark-quiet';
 
-/** A company whose server runs in this process, against the Auth and Firestore emulators. */
-export async function inProcessCompany(
-  options: CompanyOptions & { services?: Partial<ServerServices> } = {},
-) {
-  const sent: Email[] = [];
+/** Services for a server in this process, against the Auth and Firestore emulators. */
+export function inProcessServices(sent: Email[] = []): ServerServices {
   const mailer = { send: async (email: Email) => void sent.push(email) };
-  const services = { ...connectToEmulators(ports, QUIET_PROJECT), mailer, ...options.services };
-  const company = await createCompany(services, options);
+  return { ...connectToEmulators(ports, QUIET_PROJECT), mailer };
+}
+
+/** Gives `settle`, which runs triggers and jobs, each `times` over, until none is left. */
+export function settlerOf({ org, server }: SampleOrg) {
   const delivered = new Set<string>();
 
   async function deliverNew(
@@ -23,26 +24,30 @@ export async function inProcessCompany(
     deliver: (orgId: string, created: any) => Promise<void>,
     times: number,
   ) {
-    const { docs } = await company.org.collection(path).get();
+    const { docs } = await org.collection(path).get();
     const fresh = docs.filter(doc => !delivered.has(doc.ref.path));
     for (const doc of fresh) {
       delivered.add(doc.ref.path);
-      for (let time = 0; time < times; time++) await deliver(company.id, doc.data());
+      for (let time = 0; time < times; time++) await deliver(org.id, doc.data());
     }
     return fresh.length;
   }
 
-  /** Runs triggers and jobs, in no particular order and each `times` over, until none is left. */
-  async function settle({ times = 1 } = {}) {
-    const { react, takeTurn } = company.server;
+  return async function settle({ times = 1 } = {}) {
     for (let ran = 1; ran > 0;) {
-      ran = await deliverNew('activity', react, times);
-      ran += await deliverNew('lightTurns', takeTurn, times);
-      ran += await deliverNew('heavyTurns', takeTurn, times);
+      ran = await deliverNew('activity', server.react, times);
+      ran += await deliverNew('lightTurns', server.takeTurn, times);
+      ran += await deliverNew('heavyTurns', server.takeTurn, times);
     }
-  }
+  };
+}
 
-  return Object.assign(company, { sent, settle });
+export async function inProcessCompany(
+  options: CompanyOptions & { services?: Partial<ServerServices> } = {},
+) {
+  const sent: Email[] = [];
+  const company = await createCompany({ ...inProcessServices(sent), ...options.services }, options);
+  return Object.assign(company, { sent, settle: settlerOf(company) });
 }
 
 /** The refusal that a call ends in. Anything else fails the test. */

@@ -1,63 +1,23 @@
-import { writeFileSync } from 'node:fs';
-import { byCard } from '../../../dev/payments/testCards';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { exitWith } from '../../../dev/stack/settings';
-import { delegateCall } from '../../../domain/approvals/delegation';
-import { requestTopUpCall } from '../../../domain/budgets/topUpRequest';
-import { answerProblemCall, reportProblemCall } from '../../../domain/deliveries/problem';
 import { FORMAT_VERSION } from '../../../domain/organisation/organisation';
-import { placeCampaign } from '../../support/campaign';
-import { inProcessCompany, refusalOf } from '../../support/inProcess';
-import { enterOpeningStock } from '../../support/ledgeredStock';
 import { withTestStack } from '../../support/testStack';
+import { artworkCompany } from './artworkCompany';
+import { orderingCompany } from './orderingCompany';
 import { exportDocuments, fixturePath } from './storedCompany';
 
+const COMPANIES = { ordering: orderingCompany, artwork: artworkCompany };
+
 /** Run once for each format version, when it is released. It never overwrites a fixture. */
-async function writeFixture() {
-  const company = await inProcessCompany({
-    settings: { allowedPayments: ['budget', 'card'], shippingFee: 5_00, taxRate: 5_0000 },
-    department: { budgetAmount: 5_000_00 },
-  });
-  const { rep, manager, brand, admin, poster } = company;
-  const campaign = await placeCampaign(company);
-  await enterOpeningStock(company);
-  await company.advance(campaign.orderId, 'approved');
-
-  for (const status of [
-    'pendingApproval',
-    'rejected',
-    'cancelled',
-    'inProduction',
-    'shipped',
-  ] as const) {
-    await company.advance((await company.submit(rep, [[poster, 12]])).orderId, status);
+async function writeFixtures() {
+  for (const [name, makeCompany] of Object.entries(COMPANIES)) {
+    const file = fixturePath(FORMAT_VERSION, name);
+    if (existsSync(file)) continue;
+    const { org } = await makeCompany();
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, await exportDocuments(org));
   }
-  await company.submit(rep, [[poster, 2]], byCard('success'));
-  await refusalOf(company.submit(rep, [[poster, 2]], byCard('decline')));
-
-  const [shipment] = await company.all('shipments');
-  const quantities = { [Object.keys(shipment.quantities)[0]]: 1 };
-  const problem = await company.call(rep, reportProblemCall, {
-    shipmentId: shipment.id,
-    kind: 'missing',
-    quantities,
-    comment: '',
-    photoId: '',
-  });
-  await company.call(admin, answerProblemCall, {
-    ...problem,
-    remedy: 'credit',
-    carrier: '',
-    trackingNumber: '',
-    comment: '',
-  });
-  await company.call(manager, delegateCall, {
-    delegateId: brand.id,
-    from: '2099-01-01',
-    to: '2099-01-02',
-  });
-  await company.call(rep, requestTopUpCall, { amount: 50_00, reason: 'Opening' });
-  await company.settle();
-  writeFileSync(fixturePath(FORMAT_VERSION), await exportDocuments(company.org), { flag: 'wx' });
 }
 
-withTestStack('none', writeFixture).then(() => process.exit(0), exitWith);
+withTestStack('none', writeFixtures).then(() => process.exit(0), exitWith);

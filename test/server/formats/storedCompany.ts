@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { DEFAULT_FONT_IDS } from '../../../domain/templates/swatches';
 import type { OrgStore } from '../../../functions/src/common/orgStore';
+import { defaultFontBytes } from '../../../functions/src/fonts/defaultFonts';
 
 const ANY_ORG = 'ORGANISATION';
 
-export const fixturePath = (version: number) => `test/server/formats/version${version}.jsonl`;
+export const fixturePath = (version: number, name: string) =>
+  `test/server/formats/version${version}/${name}.jsonl`;
 
 async function documentsUnder(ref: DocumentReference): Promise<unknown[]> {
   const data = (await ref.get()).data();
@@ -17,19 +20,29 @@ async function documentsUnder(ref: DocumentReference): Promise<unknown[]> {
   ];
 }
 
-/** One line for each of an organisation's documents. */
-export async function exportDocuments(org: OrgStore) {
-  const lines = (await documentsUnder(org.ref)).map(document => `${JSON.stringify(document)}\n`);
-  return lines.join('').replaceAll(org.id, ANY_ORG);
+/** A company's copies of the default fonts are megabytes, so a fixture only names them. */
+function shrinkBytes(_key: string, value: any) {
+  if (value?.type !== 'Buffer') return value;
+  const bytes = Buffer.from(value.data);
+  const _font = DEFAULT_FONT_IDS.find(id => defaultFontBytes(id).equals(bytes));
+  return _font ? { _font } : { _base64: bytes.toString('base64') };
 }
 
 function revive(_key: string, value: any) {
-  if (value?._seconds !== undefined) return new Timestamp(value._seconds, value._nanoseconds);
-  return value?.type === 'Buffer' ? Buffer.from(value.data) : value;
+  if (value?._font) return defaultFontBytes(value._font);
+  if (value?._base64) return Buffer.from(value._base64, 'base64');
+  return value?._seconds === undefined ? value : new Timestamp(value._seconds, value._nanoseconds);
 }
 
-export async function importFixture(org: OrgStore, version: number) {
-  const lines = readFileSync(fixturePath(version), 'utf8')
+/** One line for each of an organisation's documents. */
+export async function exportDocuments(org: OrgStore) {
+  const documents = await documentsUnder(org.ref);
+  const lines = documents.map(document => `${JSON.stringify(document, shrinkBytes)}\n`);
+  return lines.join('').replaceAll(org.id, ANY_ORG);
+}
+
+export async function importFixture(org: OrgStore, version: number, name: string) {
+  const lines = readFileSync(fixturePath(version, name), 'utf8')
     .replaceAll(ANY_ORG, org.id)
     .trim()
     .split('\n');
