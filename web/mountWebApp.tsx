@@ -1,6 +1,6 @@
 import '@fontsource-variable/inter/wght.css';
 import './page.css';
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { preloadMemberArea } from '../src/navigation/AppNavigator';
@@ -9,7 +9,8 @@ import { webDevice } from '../src/services/web';
 import { followReleases } from './followReleases';
 
 export function mountWebApp(connect: () => Connections): void {
-  const services = once(() => ({ ...webDevice, ...connect() }));
+  // Unlike `once`, this throws again when React retries a render that failed.
+  const services = memoize(() => ({ ...webDevice, ...connect() }));
   // Once the app is installed, its code comes from the device and holds up no download.
   if (navigator.serviceWorker?.controller) preloadMemberArea();
   const root = document.getElementById('root');

@@ -4,8 +4,9 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { ROOT } from '../../dev/stack/settings';
+import { isTooling } from '../support/isTooling';
 
-const ROOT = path.resolve(__dirname, '../..');
 const OUTPUT = path.join(ROOT, '.cache/native');
 const PLATFORMS = ['android', 'ios'] as const;
 const HERMES_BUILDS: Record<string, string> = { darwin: 'osx-bin', win32: 'win64-bin' };
@@ -51,7 +52,7 @@ async function checkBundle(platform: Platform) {
     path.relative(ROOT, path.resolve(ROOT, source)),
   );
   assert(sources.includes('index.js'), `The ${platform} source map does not list index.js`);
-  const strays = sources.filter(source => /^(dev|test|bench)[/\\]/.test(source));
+  const strays = sources.filter(isTooling);
   assert(strays.length === 0, `The ${platform} release bundle holds ${strays.join(', ')}`);
 
   // The optimiser is the slow part, and has no say in which code Hermes accepts.
