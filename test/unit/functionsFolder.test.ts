@@ -1,31 +1,40 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build as bundle } from 'esbuild';
-import { build } from 'vite';
+import { build } from 'esbuild';
+import mapValues from 'lodash/mapValues';
 import { expect, onTestFinished, test } from 'vitest';
-import { bundleOptions } from '../../functions/build';
+import { bundleOptions, writeLockfile } from '../../functions/build';
 import { dependencies } from '../../functions/package.json';
+import { isTooling } from '../support/isTooling';
 
-const isTooling = (file: string) => /^(dev|test|bench)\//.test(path.relative('.', file));
-
-test('the web build holds nothing from dev/ or test/', async () => {
-  const { output }: any = await build({
-    configFile: 'web/vite.config.mts',
-    logLevel: 'error',
-    build: { outDir: '../.cache/web' },
-  });
-  const files = output.flatMap(chunk => chunk.moduleIds ?? []);
-  expect(files).toContain(path.resolve('src/App.tsx'));
-  expect(files.filter(isTooling)).toEqual([]);
-});
-
-test('the functions hold none either, and start outside the checkout without heavy libraries', async () => {
+function scratchFolder() {
   const folder = mkdtempSync(path.join(tmpdir(), 'cropmark-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const { metafile } = await bundle({
+  return folder;
+}
+
+test('a deploy installs the versions that were tested, and nothing of the app’s', () => {
+  const folder = scratchFolder();
+  writeLockfile(folder);
+  const lockedIn = (at: string) =>
+    JSON.parse(readFileSync(path.join(at, 'package-lock.json'), 'utf8')).packages;
+  const { '': functions, ...installed } = lockedIn(folder);
+
+  expect(functions.dependencies).toEqual(dependencies);
+  for (const name of Object.keys(dependencies)) {
+    expect(installed).toHaveProperty([`node_modules/${name}`]);
+  }
+  expect(mapValues(lockedIn('.'), 'integrity')).toMatchObject(mapValues(installed, 'integrity'));
+  expect(installed).toHaveProperty(['node_modules/@img/sharp-linux-x64']);
+  expect(installed).not.toHaveProperty(['node_modules/react']);
+});
+
+test('the functions hold no tooling, and start outside the checkout without heavy libraries', async () => {
+  const folder = scratchFolder();
+  const { metafile } = await build({
     ...bundleOptions('functions/src/index.ts', path.join(folder, 'index.js')),
     metafile: true,
   });
