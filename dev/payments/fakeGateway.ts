@@ -2,7 +2,7 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { GatewayOutcome } from '../../domain/payments/operations';
 import { DAY } from '../../domain/time/durations';
 import { untilRaceIsWon } from '../../functions/src/orders/counters';
-import type { PaymentGateway } from '../../functions/src/payments/gateway';
+import type { PaymentGateway } from '../../functions/src/common/gateway';
 import { readTestToken, type TestCard } from './testCards';
 
 const HOLD_LIFE = 7 * DAY;

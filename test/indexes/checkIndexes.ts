@@ -16,7 +16,7 @@ async function indexesUsedIn(project: string): Promise<any[]> {
   }));
 }
 
-export async function indexUsage() {
+async function indexUsage() {
   const used = (await Promise.all([PROJECT_ID, QUIET_PROJECT].map(indexesUsedIn))).flat();
   return {
     used,

@@ -91,7 +91,7 @@ export const printRun = (inputs, rows, options = {}) => ({
 export const print = async (...run) => (await writePrintFile(printRun(...run))).bytes;
 
 /** The trimmed proof, with the logo for every image. */
-export async function proofRaster(layout, pageIndex, scale) {
+async function proofRaster(layout, pageIndex, scale) {
   const href = `data:image/png;base64,${(await readLogo()).toString('base64')}`;
   const body = drawPage(layout, pageIndex).map(part =>
     part.kind === 'path'

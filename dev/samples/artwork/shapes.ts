@@ -31,7 +31,7 @@ export const boxPath = (w: number, h: number, r = 0) =>
 let cuts = 0;
 
 /** Trims the parts to an outline, as a die would. An inner loop makes a hole. */
-export function cut(outline: string, ...parts: string[]) {
+function cut(outline: string, ...parts: string[]) {
   const id = `cut${++cuts}`;
   return `<clipPath id="${id}"><path d="${outline}" clip-rule="evenodd"/></clipPath>
     <g clip-path="url(#${id})">${parts.join('')}</g>`;

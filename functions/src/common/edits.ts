@@ -38,6 +38,19 @@ export async function requireUnique<T extends Editable>(
   if (!taken.empty) throw invalidField(field, message);
 }
 
+/** As `readForEdit`, for a record whose code no other may have. `label` is "store code". */
+export async function readForUniqueEdit<T extends Editable>(
+  work: Work,
+  records: CollectionReference<T>,
+  target: EditTarget,
+  { what, field, label, value }: Record<'what' | 'field' | 'label' | 'value', string>,
+): Promise<T | null> {
+  const before = await readForEdit(work, records, target, what);
+  const message = `Another ${what}, active or archived, has this ${label}`;
+  await requireUnique(work, records, before, { field, value, message });
+  return before;
+}
+
 export function changesBetween(before: Described | null, after: Described): FieldChange[] {
   return Object.keys({ ...after, ...before })
     .map(field => ({ field, from: before?.[field] ?? '', to: after[field] ?? '' }))
