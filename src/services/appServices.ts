@@ -1,5 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
+import type { BitmapProps } from './bitmap';
 import type { CardTokeniser } from './cardTokeniser';
 import type { DayInputProps } from './dayInput';
 import type { FileServices } from './files';
@@ -9,6 +10,7 @@ import type { FirebaseServices } from './firebase';
 export interface DeviceServices {
   storage: AsyncStorage;
   files: FileServices;
+  Bitmap: ComponentType<BitmapProps>;
   DayInput: ComponentType<DayInputProps>;
 }
 

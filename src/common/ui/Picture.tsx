@@ -1,6 +1,7 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement, ReactNode } from 'react';
-import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { appServices } from '../../services/appServices';
 import { corner, makeStyles, useTheme } from '../../theme';
 import { usePicture } from '../offline/pictures';
 
@@ -19,11 +20,11 @@ function NoImage(): ReactElement {
 }
 
 function SmallImage({ url, label, sharper }: ImageProps & { sharper?: string }): ReactNode {
-  const styles = useStyles();
+  const { Bitmap } = appServices();
   const { data, isError } = usePicture('thumbnail', url);
   const uri = sharper ?? data;
   if (!uri) return isError && <NoImage />;
-  return <Image source={{ uri }} aria-label={label} resizeMode="contain" style={styles.image} />;
+  return <Bitmap uri={uri} label={label} />;
 }
 
 /** The thumbnail stands in until the full size arrives, which offline it may not. */
@@ -58,5 +59,4 @@ const useStyles = makeStyles(theme => ({
     borderRadius: corner.md,
     backgroundColor: theme.well,
   },
-  image: { flex: 1, alignSelf: 'stretch' },
 }));

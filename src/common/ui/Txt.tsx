@@ -1,6 +1,7 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typeScale, useTheme, type Palette } from '../../theme';
+import { makeStyles, typeScale, type Palette } from '../../theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -12,14 +13,16 @@ interface Props extends TextProps {
 }
 
 export function Txt({ kind = 'body', ink, grow, centred, style, ...text }: Props): ReactElement {
-  const color = useTheme()[ink ?? (kind === 'small' ? 'quiet' : 'text')];
+  const colour = useInks()[ink ?? (kind === 'small' ? 'quiet' : 'text')];
   return (
     <Text
       {...text}
-      style={[styles[kind], { color }, grow && styles.grow, centred && styles.centred, style]}
+      style={[styles[kind], colour, grow && styles.grow, centred && styles.centred, style]}
     />
   );
 }
+
+const useInks = makeStyles(theme => mapValues(theme, color => ({ color })));
 
 const styles = StyleSheet.create({
   ...typeScale,
