@@ -9,10 +9,9 @@ import {
   type Query,
 } from 'firebase/firestore';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 import { searchKeyOf, type Editable } from '../../../domain/records';
 import { watchList } from './firestore';
-import { allSources, mapSource, type Source } from './source';
+import { mapSource, type Source } from './source';
 
 const PAGE_SIZE = 25;
 
@@ -55,20 +54,25 @@ export function listedFrom<T>(held: T[], { by, direction, matches }: Listing<T>)
   return { rows: direction === 'desc' ? rows.reverse() : rows, hasMore: false };
 }
 
-/** Each page but the last is fixed between two cursors, so live changes leave no gap. */
-export function watchPages<T extends { id: string }>(
+/** Where the next page starts, if there is one. */
+export function endOf<T extends { id: string }>(
+  pages: Pages<T> | undefined,
+  { by }: Listing<T>,
+): Cursor | null {
+  const last = pages?.hasMore ? pages.rows.at(-1) : undefined;
+  return last ? [last[by], last.id] : null;
+}
+
+/** The rows after `start`: up to `end`, however many that is, or else one page of them. */
+export function watchPage<T>(
   { records, by, direction }: Listing<T>,
-  cursors: Cursor[],
+  start: Cursor | null,
+  end: Cursor | null,
 ): Source<Pages<T>> {
   const sorted = query(records, orderBy(by, direction), orderBy(documentId(), direction));
-  const pages = [null, ...cursors].map((start, index) => {
-    const rest = start ? query(sorted, startAfter(...start)) : sorted;
-    const end = cursors[index];
-    return watchList(query(rest, end ? endAt(...end) : limit(PAGE_SIZE)));
-  });
-  return mapSource(allSources(pages), loaded => ({
-    // A row that moves between pages is in both for a moment.
-    rows: uniqBy(loaded.flat(), row => row.id),
-    hasMore: loaded[cursors.length]?.length === PAGE_SIZE,
+  const rest = start ? query(sorted, startAfter(...start)) : sorted;
+  return mapSource(watchList(query(rest, end ? endAt(...end) : limit(PAGE_SIZE))), rows => ({
+    rows,
+    hasMore: end !== null || rows.length === PAGE_SIZE,
   }));
 }

@@ -1,14 +1,46 @@
-import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  useQueries,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useOnline } from '../api/connection';
 import { listenInto } from '../api/liveQueries';
-import { listedFrom, watchPages, type Cursor, type Listing, type Pages } from '../api/pages';
+import { endOf, listedFrom, watchPage, type Cursor, type Listing, type Pages } from '../api/pages';
+import { queryCache } from '../api/queryCache';
 import { readKeptRows } from '../offline/queryCopy';
-import type { Live } from './useLive';
+import type { Loadable } from '../ui/Loaded';
 
 export interface Paged<T> {
-  pages: Live<Pages<T>>;
+  /** With both data and an error, it is a later page that failed. */
+  pages: Loadable<Pages<T>>;
+  loadingMore?: boolean;
   loadMore: () => void;
+}
+
+function joined<T extends { id: string }>(
+  results: UseQueryResult<Pages<T>>[],
+): Omit<Paged<T>, 'loadMore'> {
+  const missing = results.findIndex(({ data }) => !data);
+  const whole = missing === -1;
+  const rows = (whole ? results : results.slice(0, missing)).flatMap(
+    ({ data }) => data?.rows ?? [],
+  );
+  const hasMore = !whole || results.at(-1)?.data?.hasMore === true;
+  const failed = results.filter(({ error }) => error);
+  return {
+    pages: {
+      // A row that moves between pages is in both for a moment.
+      data: missing === 0 ? undefined : { rows: uniqBy(rows, row => row.id), hasMore },
+      error: failed[0]?.error ?? null,
+      refetch: () => failed.map(result => result.refetch()),
+    },
+    loadingMore: missing > 0 && failed.length === 0,
+  };
 }
 
 /**
@@ -20,12 +52,17 @@ export function usePaged<T extends { id: string }>(key: QueryKey, listing: Listi
   const [reached, setReached] = useState({ list, cursors: [] as Cursor[] });
   const cursors = reached.list === list ? reached.cursors : [];
 
-  const queryKey = [...key, cursors];
-  const live = useQuery({
-    queryKey,
-    queryFn: () => listenInto(queryKey, watchPages(listing, cursors)),
-    placeholderData: cursors.length > 0 ? keepPreviousData : undefined,
+  const queries = [null, ...cursors].map((start, index) => {
+    const openEnded = [...key, start ? [start] : []];
+    const asFirstRead = queryCache.getQueryData<Pages<T>>(openEnded);
+    // A page is read again, up to the next one's start, only once a change has moved its end.
+    const next = cursors[index];
+    const end = next && !isEqual(next, endOf(asFirstRead, listing)) ? next : null;
+    const queryKey = end ? [...key, [start, end]] : openEnded;
+    const queryFn = (): Promise<Pages<T>> => listenInto(queryKey, watchPage(listing, start, end));
+    return { queryKey, queryFn, placeholderData: asFirstRead };
   });
+  const live = useQueries({ queries, combine: joined<T> });
 
   const fromDevice = !useOnline() && listing.matches !== undefined;
   const held = useQuery({
@@ -35,14 +72,13 @@ export function usePaged<T extends { id: string }>(key: QueryKey, listing: Listi
     staleTime: 0,
   }).data;
   const pages =
-    fromDevice && held?.length
-      ? ({ ...live, data: listedFrom(held, listing) } as Live<Pages<T>>)
-      : live;
+    fromDevice && held?.length ? { ...live.pages, data: listedFrom(held, listing) } : live.pages;
 
   const loadMore = (): void => {
-    const last = pages.data?.rows.at(-1);
-    if (!last || !pages.data?.hasMore || pages.isPlaceholderData) return;
-    setReached({ list, cursors: [...cursors, [last[listing.by], last.id]] });
+    const next = endOf(pages.data, listing);
+    if (!next || live.loadingMore) return;
+    if (isEqual(next, cursors.at(-1))) pages.refetch();
+    else setReached({ list, cursors: [...cursors, next] });
   };
-  return { pages, loadMore };
+  return { ...live, pages, loadMore };
 }

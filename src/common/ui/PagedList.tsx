@@ -5,6 +5,7 @@ import { space } from '../../theme';
 import type { Paged } from '../hooks/usePaged';
 import { Button } from './Button';
 import { Loaded } from './Loaded';
+import { Txt } from './Txt';
 
 interface Props<T> {
   list: Paged<T>;
@@ -20,12 +21,17 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
   const { list, children, empty, header, rowHeight = 60 } = props;
   const more = (
     <View style={styles.more}>
+      {list.pages.error && (
+        <Txt kind="small" centred>
+          {list.pages.error.message}
+        </Txt>
+      )}
       <Button
         label="Show more"
         look="outline"
         small
         online
-        pending={list.pages.isPlaceholderData}
+        pending={list.loadingMore}
         onPress={list.loadMore}
       />
     </View>
@@ -60,5 +66,5 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  more: { alignItems: 'center', padding: space.ms },
+  more: { alignItems: 'center', gap: space.sm, padding: space.ms },
 });

@@ -1,9 +1,8 @@
 import Package from 'lucide-react-native/icons/package';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ORDER_STATUS_NAMES, type OrderStatus } from '../../../../domain/orders/status';
-import { formatRecentDay } from '../../../../domain/time/format';
-import { countOf, dotted } from '../../../../domain/words';
+import { dotted } from '../../../../domain/words';
 import { useFirstShown } from '../../../common/hooks/useFirstShown';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
@@ -16,13 +15,11 @@ import {
   PagedList,
   SplitView,
   StateMessage,
-  Txt,
 } from '../../../common/ui';
-import { useMembership, useToday } from '../../../stores/membership';
-import { OrderCard } from '../components/OrderCard';
+import { useToday } from '../../../stores/membership';
 import { OrderDetail } from '../components/OrderDetail';
 import { OrderFilterDialog } from '../components/OrderFilterDialog';
-import { StatusPill } from '../components/StatusPill';
+import { OrderListRow } from '../components/OrderListRow';
 import { useOrderList } from '../hooks/useOrders';
 import { NO_FILTERS, orderFiltersSchema } from '../services/orderFilters';
 
@@ -41,7 +38,6 @@ const STATUS_OPTIONS = [
 ];
 
 export function OrderListScreen({ orderId, ...params }: ScreenParams['Orders']): ReactElement {
-  const { user } = useMembership();
   const { wide } = useLayout();
   const screens = useScreens();
   const today = useToday();
@@ -54,6 +50,7 @@ export function OrderListScreen({ orderId, ...params }: ScreenParams['Orders']):
   const firstId = useFirstShown(list.pages.data?.rows);
   const shownId = orderId ?? firstId;
   const detailOnly = !wide && orderId !== undefined;
+  const detail = useMemo(() => shownId && <OrderDetail orderId={shownId} />, [shownId]);
 
   const empty =
     status || dialogCount > 0 ? (
@@ -93,21 +90,11 @@ export function OrderListScreen({ orderId, ...params }: ScreenParams['Orders']):
       )}
       <SplitView
         showsDetail={detailOnly}
-        detail={shownId && <OrderDetail orderId={shownId} />}
+        detail={detail}
         list={
           <PagedList list={list} empty={empty} rowHeight={100}>
             {order => (
-              <OrderCard
-                order={order}
-                subtitle={dotted(order.userId !== user.id && order.userName, order.locationName)}
-                chosen={wide && order.id === shownId}
-                onPress={() => screens.select({ orderId: order.id })}
-              >
-                <StatusPill status={order.status} />
-                <Txt kind="small">
-                  {dotted(formatRecentDay(order.day, today), countOf(order.lines.length, 'item'))}
-                </Txt>
-              </OrderCard>
+              <OrderListRow order={order} today={today} chosen={wide && order.id === shownId} />
             )}
           </PagedList>
         }

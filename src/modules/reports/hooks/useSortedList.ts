@@ -31,5 +31,5 @@ export function useSortedList<T>(key: QueryKey, sorted: Query<T>): Paged<T> {
   const loadMore = (): void => {
     if (pages.data?.hasMore && !pages.isPlaceholderData) setReached({ list, count: count * 2 });
   };
-  return { pages, loadMore };
+  return { pages, loadingMore: pages.isPlaceholderData, loadMore };
 }

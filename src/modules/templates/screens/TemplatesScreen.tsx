@@ -31,7 +31,7 @@ export function TemplatesScreen(): ReactElement {
   const screens = useScreens();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed);
-  const { pages, loadMore } = useTemplates(search);
+  const { pages, loadingMore, loadMore } = useTemplates(search);
   const [room, setRoom] = useState(NARROWEST_CARD);
   const [creating, setCreating] = useState<{ copyOf?: TemplateDesign } | null>(null);
   const [deleting, setDeleting] = useState<Template | null>(null);
@@ -66,7 +66,7 @@ export function TemplatesScreen(): ReactElement {
             label="Show more"
             look="outline"
             online
-            pending={pages.isPlaceholderData}
+            pending={loadingMore}
             onPress={loadMore}
           />
         )}
