@@ -66,13 +66,15 @@ function FeedRow({ record }: { record: Activity }): ReactElement {
   const { type, subject, title, detail, actorId, actorName, orderId, at } = record;
   const { icon = ActivityIcon, mood } = EVENTS[type] ?? {};
   const when = useInstantWords()(at);
+  const openItem =
+    subject.kind === 'item' ? () => open('Stock', { itemId: subject.id }) : undefined;
   return (
     <ListRow
       title={dotted(subject.name, title)}
       subtitle={dotted(narrow && when, actorId && actorName, detail)}
       before={<IconTile icon={icon} mood={mood} size={38} />}
       after={!narrow && <Txt kind="small">{when}</Txt>}
-      onPress={() => (orderId ? open('Order', { orderId }) : open('Stock', { itemId: subject.id }))}
+      onPress={orderId ? () => open('Order', { orderId }) : openItem}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
 import clamp from 'lodash/clamp';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { Button, IconButton, Row, Txt } from '../../../common/ui';
+import { Txt } from '../../../common/ui';
 import { corner, FLOATING, makeStyles, space, typeScale, useTheme } from '../../../theme';
+import { BarSteps } from './BarSteps';
 
 export interface ChartBar {
   /** Under the bar: "Dec 9". */
@@ -35,7 +34,6 @@ const TICK_COUNT = 3;
 const DIGIT_WIDTH = 7.5;
 const LABEL_WIDTH = 44;
 const WIDEST_BAR = 56;
-const CALLOUT_WIDTH = 244;
 
 function Plot({
   bars,
@@ -46,10 +44,11 @@ function Plot({
 }: Props & { width: number }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const [chosen, setChosen] = useState<{ index: number; calloutAt: number } | null>(null);
+  const [chosenTitle, setChosenTitle] = useState<string>();
   const [hovered, setHovered] = useState<number | null>(null);
   const pressedAt = useRef<number>(undefined);
-  const touched = bars[chosen?.index ?? hovered ?? -1];
+  const chosen = bars.find(bar => bar.title === chosenTitle);
+  const touched = chosen ?? bars[hovered ?? -1];
 
   const tallest = Math.max(
     TICK_COUNT * wholeUnit,
@@ -82,18 +81,19 @@ function Plot({
       <Rect x={start} y={BASELINE - height} width={barWidth} height={height} rx={rx} fill={fill} />
     );
   };
-  /** Beside the bar, on whichever side has more room. */
-  const calloutLeft = (bar: ChartBar): number => {
+  /** On whichever side has more room. */
+  const beside = (bar: ChartBar): ViewStyle => {
     const [middle, clear] = [middleOf(bar), barWidth / 2 + space.sm];
-    return middle > width / 2 ? middle - clear - CALLOUT_WIDTH : middle + clear;
+    return middle > width / 2
+      ? { right: width - middle + clear, maxWidth: middle - clear }
+      : { left: middle + clear, maxWidth: width - middle - clear };
   };
   const indexAt = (across: number): number =>
     clamp(Math.floor((across - left) / x.step()), 0, bars.length - 1);
   /** A key press has no position, so it starts from the latest bar. */
   const choose = (): void => {
-    const index = indexAt(pressedAt.current ?? width);
-    const bar = bars[index];
-    setChosen(bar && index !== chosen?.index ? { index, calloutAt: calloutLeft(bar) } : null);
+    const bar = bars[indexAt(pressedAt.current ?? width)];
+    setChosenTitle(bar === chosen ? undefined : bar?.title);
   };
 
   return (
@@ -136,41 +136,22 @@ function Plot({
         onHoverOut={() => setHovered(null)}
         onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.locationX)}
         onPress={choose}
-        style={StyleSheet.absoluteFill}
+        style={styles.target}
       />
       {touched && (
-        <View
-          role="status"
-          aria-label="Bar"
-          style={[
-            styles.callout,
-            !chosen && styles.passing,
-            { left: clamp(chosen?.calloutAt ?? calloutLeft(touched), 0, width - CALLOUT_WIDTH) },
-          ]}
-        >
+        <View role="status" aria-label="Bar" style={[styles.callout, beside(touched)]}>
           <Txt kind="small">{touched.title}</Txt>
           <Txt kind="heading">{formatValue(touched.value)}</Txt>
           <Txt kind="small">Previously {formatValue(touched.previous)}</Txt>
-          {chosen && (
-            <Row gap="sm" style={styles.steps}>
-              <IconButton
-                label="Earlier"
-                icon={ChevronLeft}
-                look="outline"
-                disabled={chosen.index === 0}
-                onPress={() => setChosen({ ...chosen, index: chosen.index - 1 })}
-              />
-              <Button label="See orders" look="soft" small grow onPress={touched.open} />
-              <IconButton
-                label="Later"
-                icon={ChevronRight}
-                look="outline"
-                disabled={chosen.index === bars.length - 1}
-                onPress={() => setChosen({ ...chosen, index: chosen.index + 1 })}
-              />
-            </Row>
-          )}
         </View>
+      )}
+      {chosen && (
+        <BarSteps
+          index={bars.indexOf(chosen)}
+          count={bars.length}
+          onChoose={index => setChosenTitle(bars[index]?.title)}
+          onOpen={chosen.open}
+        />
       )}
     </>
   );
@@ -187,11 +168,11 @@ export function ColumnChart(props: Props): ReactElement {
 }
 
 const useStyles = makeStyles(theme => ({
-  chart: { height: HEIGHT },
-  passing: { pointerEvents: 'none' },
-  steps: { marginTop: space.sm },
+  chart: { minHeight: HEIGHT, gap: space.sm },
+  target: { position: 'absolute', top: 0, width: '100%', height: HEIGHT },
   callout: {
     ...FLOATING,
+    pointerEvents: 'none',
     position: 'absolute',
     top: TOP,
     width: CALLOUT_WIDTH,

@@ -87,7 +87,7 @@ function stockColumns(currency: string): TableColumn<StockCover>[] {
       text: formatCount(item.reserved),
       warning: item.shortfall > 0 ? `${formatCount(item.shortfall)} short` : undefined,
     })),
-    ifStocked('Value', ({ value }) => ({ text: formatAmount(value, currency) })),
+    { ...ifStocked('Value', ({ value }) => ({ text: formatAmount(value, currency) })), weight: 3 },
     ifStocked('Used per week', ({ weeklyUse }) => ({
       text: formatCount(round(weeklyUse, weeklyUse < 10 ? 1 : 0)),
     })),

@@ -29,6 +29,11 @@ export interface TableColumn<T> {
   cell: (row: T) => Cell | null;
 }
 
+const LONG_FIGURE = 13;
+
+/** A sum that is broken between its digits misreads, so it may break beside its currency. */
+const breakable = (text: string): string => text.replace(/(?<!\d)\u00a0|\u00a0(?!\d)/g, ' ');
+
 function boxOf<T>({ weight, figures }: TableColumn<T>): ViewStyle {
   return { flex: weight, minWidth: 0, alignItems: figures ? 'flex-end' : 'flex-start' };
 }
@@ -68,6 +73,7 @@ function TableCell<T>({ column, cell, namesRow }: CellProps<T>): ReactNode {
   const { wide, narrow } = useLayout();
   if (narrow && !cell) return null;
   const { text, shown, mood, note, warning }: Cell = cell ?? { text: NO_VALUE };
+  const isLongFigure = column.figures && !narrow && text.length > LONG_FIGURE;
   const stacked = narrow || (column.broad && !wide);
   const place = namesRow || column.broad ? styles.whole : styles.half;
   const words = [styles.words, column.figures && !narrow && styles.right];
@@ -79,17 +85,17 @@ function TableCell<T>({ column, cell, namesRow }: CellProps<T>): ReactNode {
           <Pill label={text} mood={mood} />
         ) : (
           <Txt
-            kind={namesRow ? 'strong' : 'control'}
+            kind={namesRow ? 'strong' : isLongFigure ? 'tiny' : 'control'}
             ink={cell ? 'text' : 'quiet'}
             numberOfLines={2}
             style={words}
           >
-            {text}
+            {breakable(text)}
           </Txt>
         ))}
       {note ? (
         <Txt kind="small" numberOfLines={2} style={words}>
-          {note}
+          {breakable(note)}
         </Txt>
       ) : null}
       {warning ? (

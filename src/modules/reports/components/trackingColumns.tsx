@@ -83,14 +83,14 @@ export function shipmentColumns({ group, now, timeZone }: Setting): TableColumn<
     },
     {
       title: 'Status',
-      weight: 2.2,
+      weight: 2.5,
       cell: ({ deliveredAt }) =>
         deliveredAt === null
           ? { text: 'On its way', mood: 'info' }
           : { text: 'Delivered', mood: 'good' },
     },
-    { title: 'Sent', weight: 2.2, cell: each => day(each.shippedAt) },
-    { title: 'Arrived', weight: 2.2, cell: each => day(each.deliveredAt) },
+    { title: 'Sent', weight: 2.6, cell: each => day(each.shippedAt) },
+    { title: 'Arrived', weight: 2.6, cell: each => day(each.deliveredAt) },
     {
       title: 'Days',
       weight: 1.2,

@@ -26,7 +26,7 @@ export const TRACKED_NAMES = {
   open: 'Open now',
   late: 'Late now',
 };
-export const SHELF_NAMES = { all: 'In stock', short: 'Running out', unordered: 'Nobody orders' };
+export const SHELF_NAMES = { all: 'Stocked', short: 'Running out', unordered: 'Nobody orders' };
 export const FEED_NAMES = {
   all: 'Everything',
   orders: 'Orders',
