@@ -23,7 +23,7 @@ function tableHtml(rows: [string, string][]): string {
   const body = rows.map(
     ([label, value]) => `<tr>
       <td style="${cell};padding-right:16px;color:#566070">${asHtml(label)}</td>
-      <td align="right" style="${cell};font-weight:600">${asHtml(value)}</td>
+      <td align="right" width="45%" style="${cell};font-weight:600">${asHtml(value)}</td>
     </tr>`,
   );
   return `<table width="100%" cellspacing="0" style="margin:0 0 20px">${body.join('')}</table>`;
@@ -46,7 +46,7 @@ export function emailHtml(content: EmailContent, brand: Branding, url: string): 
   <title>${escape(content.subject)}</title>
 </head>
 <body style="margin:0;padding:24px 12px;background:#f7f6f2">
-  <table role="presentation" align="center" width="100%" cellspacing="0" style="max-width:560px;background:#ffffff;border:1px solid #e6e3dc;border-top:6px solid ${escape(brand.primaryColor)};border-radius:14px;color:#141a24;font:15px/1.5 Inter,Helvetica,Arial,sans-serif">
+  <table role="presentation" align="center" width="100%" cellspacing="0" style="max-width:560px;background:#ffffff;border:1px solid #e6e3dc;border-top:6px solid ${escape(brand.primaryColor)};border-radius:14px;color:#141a24;word-break:break-word;font:15px/1.5 Inter,Helvetica,Arial,sans-serif">
     <tr><td style="padding:24px 28px 0;font-size:17px;font-weight:700">${logo}${escape(brand.name)}</td></tr>
     <tr><td style="padding:20px 28px 32px">
       <h1 style="margin:0 0 12px;font-size:22px;line-height:1.3">${escape(content.subject)}</h1>
@@ -54,7 +54,9 @@ export function emailHtml(content: EmailContent, brand: Branding, url: string): 
       ${content.paragraphs.map(text => `<p style="margin:0 0 16px">${asHtml(text)}</p>`).join('')}
       ${content.tables.map(tableHtml).join('')}
       ${outsideLink}
-      <a href="${escape(url)}" style="display:inline-block;padding:14px 24px;border-radius:14px;font-weight:600;text-decoration:none;${brandFill}">${escape(content.link.label)}</a>
+      <table role="presentation" cellspacing="0" cellpadding="0"><tr><td style="border-radius:14px;mso-padding-alt:14px 24px;${brandFill}">
+        <a href="${escape(url)}" style="display:inline-block;padding:14px 24px;border-radius:14px;font-weight:600;text-decoration:none;${brandFill}">${escape(content.link.label)}</a>
+      </td></tr></table>
     </td></tr>
   </table>
 </body>

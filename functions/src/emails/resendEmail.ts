@@ -1,11 +1,11 @@
 import { Refusal } from '../../../domain/calls/refusal';
 import { canResend, type resendEmailCall } from '../../../domain/emails/emailLog';
+import { needsRetry } from '../../../domain/jobs/job';
 import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
 import { queueTurn } from '../jobs/queue';
 import { requireStillInvited } from '../users/invitations';
 import { addressedTo, EMAIL_JOB, queueEmail, requireReachable } from './queueEmail';
-import { needsRetry } from '../../../domain/jobs/job';
 
 /** A failed email gets a new round of attempts, and a sent one a copy, at today's address. */
 export const resendEmail: Handler<typeof resendEmailCall> = (call, { emailId }) =>
