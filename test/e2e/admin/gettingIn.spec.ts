@@ -83,6 +83,7 @@ test.describe('getting in', { tag: '@admin' }, () => {
     await submitDialog(page, 'Send invitation');
     await tab(page, 'Home').click();
     await expect(checklist).toContainText('4 of 6 done');
+    await expect(checklist).toContainText('Give yourself a department first');
     await photograph(page, 'checklist');
 
     await page.goto((await receivedMail(orderer, /^You are invited/)).link);

@@ -28,7 +28,7 @@ export function AuditRow({
   return (
     <ListRow
       title={headingOf(entry)}
-      subtitle={dotted(`By ${entry.actorName}`, when(entry.at), entry.detail)}
+      subtitle={dotted(when(entry.at), `By ${entry.actorName}`, entry.detail)}
       after={
         <Row>
           <Pill label={upperFirst(lowerCase(entry.subject.kind))} />
@@ -87,7 +87,7 @@ export function AuditDialog({
   );
   return (
     <Dialog title={headingOf(entry)} width={680} onClose={onClose} footer={openOrder}>
-      <Txt ink="quiet">{dotted(`By ${entry.actorName}`, when(entry.at))}</Txt>
+      <Txt ink="quiet">{dotted(when(entry.at), `By ${entry.actorName}`)}</Txt>
       {detail ? <Txt selectable>{detail}</Txt> : null}
       {changes.length > 0 && (
         <Column role="table" aria-label="Changes" gap="sm">

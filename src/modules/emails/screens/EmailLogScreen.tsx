@@ -26,7 +26,7 @@ export function EmailLogScreen(): ReactElement {
       row={(email, open) => (
         <ListRow
           title={emailTitle(email)}
-          subtitle={dotted(email.userName, email.to, when(email.createdAt))}
+          subtitle={dotted(when(email.createdAt), email.userName, email.to)}
           after={
             <Row>
               <EmailStatusPill status={email.status} />

@@ -23,7 +23,6 @@ export function RetryAllButton(): ReactElement {
         <Button
           label="Retry all"
           icon={RefreshCw}
-          small
           online
           pending={every.isFetching}
           onPress={() => (asked ? void every.refetch() : setAsked(true))}

@@ -2,6 +2,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { locationLabel, type Location } from '../../../../domain/locations/location';
+import { dotted } from '../../../../domain/words';
+import { useLayout } from '../../../common/hooks/useLayout';
 import { IconTile, ListRow, Pill } from '../../../common/ui';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 
@@ -11,13 +13,15 @@ interface Props {
 }
 
 export function LocationRow({ location, onPress }: Props): ReactElement {
+  const { narrow } = useLayout();
   const department = useDepartment(location.departmentId).data;
   return (
     <ListRow
       title={locationLabel(location)}
-      subtitle={location.addressLines.join(', ')}
+      subtitle={dotted(narrow && department?.name, location.addressLines.join(', '))}
       before={<IconTile icon={MapPin} />}
       after={
+        !narrow &&
         department && (
           <View style={styles.department}>
             <Pill label={department.name} />

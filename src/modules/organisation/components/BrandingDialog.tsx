@@ -1,9 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { IMAGE_FORMATS_IN_WORDS } from '../../../../domain/files/images';
 import { brandColourField, saveBrandingCall } from '../../../../domain/organisation/contracts';
 import { useCallForm } from '../../../common/hooks/useCallForm';
-import { announce, Button, Column, Field, FormDialog, Row, TextField } from '../../../common/ui';
-import { IMAGE_FORMATS_IN_WORDS } from '../../../../domain/files/images';
+import { useLayout } from '../../../common/hooks/useLayout';
+import {
+  announce,
+  Button,
+  Column,
+  EvenGrid,
+  Field,
+  FormDialog,
+  Row,
+  TextField,
+} from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { AddImageButton } from '../../catalog/components/AddImageButton';
 import { LogoNeededNotice } from '../../templates/components/LogoNeededNotice';
@@ -32,6 +41,7 @@ const ACCENTS = {
 
 export function BrandingDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { version, name, logoUrl, primaryColor, accentColor } = useMembership().organisation;
+  const { narrow } = useLayout();
   const [uploading, setUploading] = useState(false);
   const form = useCallForm(
     saveBrandingCall,
@@ -55,8 +65,8 @@ export function BrandingDialog({ onClose }: { onClose: () => void }): ReactEleme
       form={{ ...form, pending: form.pending || uploading }}
       onClose={onClose}
     >
-      <Row wrap gap="lg" align="flex-start">
-        <Column style={styles.half}>
+      <EvenGrid columns={narrow ? 1 : 2} gap="lg">
+        <Column>
           <TextField label="Organisation name" {...form.bind('name')} />
           <BrandColourField
             label="Primary colour"
@@ -71,7 +81,7 @@ export function BrandingDialog({ onClose }: { onClose: () => void }): ReactEleme
             {...form.bind('accentColor')}
           />
         </Column>
-        <Column style={styles.half}>
+        <Column>
           <Field
             label="Logo"
             hint={`${IMAGE_FORMATS_IN_WORDS}. Square is best.`}
@@ -96,9 +106,7 @@ export function BrandingDialog({ onClose }: { onClose: () => void }): ReactEleme
             <BrandPreview brand={preview} />
           </Field>
         </Column>
-      </Row>
+      </EvenGrid>
     </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 } });

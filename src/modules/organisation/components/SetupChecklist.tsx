@@ -1,7 +1,7 @@
-import Building from 'lucide-react-native/icons/building-2';
 import Check from 'lucide-react-native/icons/check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Network from 'lucide-react-native/icons/network';
 import PaletteIcon from 'lucide-react-native/icons/palette';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -32,7 +32,7 @@ const STEPS = [
   },
   {
     screen: 'Departments',
-    icon: Building,
+    icon: Network,
     title: 'Add a department',
     hint: 'Each has its own budget',
   },
@@ -49,17 +49,14 @@ const STEPS = [
     title: 'Invite your people',
     hint: 'Orderers and their approvers',
   },
-  {
-    screen: 'Catalog',
-    icon: ShoppingCart,
-    title: 'Place the first order',
-    hint: 'Anyone in a department can',
-  },
 ] as const;
+
+const FIRST_ORDER = { icon: ShoppingCart, title: 'Place the first order', done: false };
 
 function Steps(): ReactElement | null {
   const screens = useScreens();
-  const { name, logoUrl, primaryColor } = useMembership().organisation;
+  const { user, organisation } = useMembership();
+  const { name, logoUrl, primaryColor } = organisation;
   const { data: added } = together({
     Departments: useHasRecords('departments'),
     Locations: useHasRecords('locations'),
@@ -69,26 +66,32 @@ function Steps(): ReactElement | null {
   if (!added) return null;
 
   const branded = logoUrl !== null || primaryColor !== CROPMARK_BRANDING.primaryColor;
-  const done = { ...added, Settings: branded, Catalog: false };
-  const doneCount = STEPS.filter(step => done[step.screen]).length;
+  const isDone = { ...added, Settings: branded };
+  const steps = [
+    ...STEPS.map(step => ({ ...step, done: isDone[step.screen] })),
+    user.departmentId
+      ? ({ ...FIRST_ORDER, screen: 'Catalog', hint: 'Anyone in a department can' } as const)
+      : ({ ...FIRST_ORDER, screen: 'Users', hint: 'Give yourself a department first' } as const),
+  ];
+  const doneCount = steps.filter(step => step.done).length;
   return (
     <Panel role="region" aria-label="Set-up checklist">
       <Row>
         <Txt kind="heading" role="heading" aria-level={2} grow>
           Set up {name}
         </Txt>
-        <Txt kind="small">{`${doneCount} of ${STEPS.length} done`}</Txt>
+        <Txt kind="small">{`${doneCount} of ${steps.length} done`}</Txt>
       </Row>
-      <ProgressBar label="Set-up" share={doneCount / STEPS.length} />
+      <ProgressBar label="Set-up" share={doneCount / steps.length} />
       <Row wrap gap="sm" align="stretch">
-        {STEPS.map(({ screen, icon, title, hint }) => (
-          <TapCard key={screen} onPress={() => screens.open(screen)} style={styles.step}>
-            {done[screen] ? <IconTile icon={Check} mood="good" /> : <IconTile icon={icon} />}
+        {steps.map(({ screen, icon, title, hint, done }) => (
+          <TapCard key={title} onPress={() => screens.open(screen)} style={styles.step}>
+            {done ? <IconTile icon={Check} mood="good" /> : <IconTile icon={icon} />}
             <Column gap="none" grow>
-              <Txt kind="strong" ink={done[screen] ? 'quiet' : 'text'}>
+              <Txt kind="strong" ink={done ? 'quiet' : 'text'}>
                 {title}
               </Txt>
-              <Txt kind="small">{done[screen] ? 'Done' : hint}</Txt>
+              <Txt kind="small">{done ? 'Done' : hint}</Txt>
             </Column>
           </TapCard>
         ))}

@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatAmount } from '../../../../domain/money/format';
 import { currencyLabel } from '../../../../domain/organisation/currencies';
 import { timeZoneLabel } from '../../../../domain/organisation/timeZones';
 import { PAYMENT_METHOD_NAMES } from '../../../../domain/payments/paymentMethod';
-import { Button, ListRow, Page, Panel, Row, Txt } from '../../../common/ui';
+import { Button, Column, Page, Panel, Row, Rule, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { Swatch } from '../components/BrandColourField';
 import { BrandingDialog } from '../components/BrandingDialog';
@@ -42,6 +42,21 @@ function Section({ title, editLabel, Editor, children }: SectionProps): ReactEle
   );
 }
 
+function Setting(props: { label: string; value: string; after?: ReactNode }): ReactElement {
+  return (
+    <>
+      <Rule />
+      <Row>
+        <Column gap="none" grow>
+          <Txt kind="small">{props.label}</Txt>
+          <Txt kind="strong">{props.value}</Txt>
+        </Column>
+        {props.after}
+      </Row>
+    </>
+  );
+}
+
 export function SettingsScreen(): ReactElement {
   const { organisation } = useMembership();
   const { primaryColor, accentColor, currency, shippingFee, freeShippingOver } = organisation;
@@ -51,37 +66,28 @@ export function SettingsScreen(): ReactElement {
       <Row wrap gap="md" align="stretch">
         <Section title="Branding" editLabel="Edit branding" Editor={BrandingDialog}>
           <BrandPreview brand={organisation} />
-          <View>
-            <ListRow
-              title="Primary colour"
-              subtitle={primaryColor}
-              after={<Swatch colour={primaryColor} />}
-            />
-            <ListRow
-              title="Accent colour"
-              subtitle={accentColor}
-              after={<Swatch colour={accentColor} />}
-            />
-          </View>
+          <Setting
+            label="Primary colour"
+            value={primaryColor}
+            after={<Swatch colour={primaryColor} />}
+          />
+          <Setting
+            label="Accent colour"
+            value={accentColor}
+            after={<Swatch colour={accentColor} />}
+          />
         </Section>
         <Section title="Settings" editLabel="Edit settings" Editor={SettingsDialog}>
-          <View>
-            <ListRow title="Currency" subtitle={currencyLabel(currency)} />
-            <ListRow title="Time zone" subtitle={timeZoneLabel(organisation.timeZone)} />
-            <ListRow
-              title="Shipping fee"
-              subtitle={
-                shippingFee ? `${formatAmount(shippingFee, currency)} per destination` : 'None'
-              }
-            />
-            {freeShippingOver !== null && (
-              <ListRow
-                title="Free shipping from"
-                subtitle={formatAmount(freeShippingOver, currency)}
-              />
-            )}
-            <ListRow title="Allowed payments" subtitle={payments.join(', ')} />
-          </View>
+          <Setting label="Currency" value={currencyLabel(currency)} />
+          <Setting label="Time zone" value={timeZoneLabel(organisation.timeZone)} />
+          <Setting
+            label="Shipping fee"
+            value={shippingFee ? `${formatAmount(shippingFee, currency)} per destination` : 'None'}
+          />
+          {freeShippingOver !== null && (
+            <Setting label="Free shipping from" value={formatAmount(freeShippingOver, currency)} />
+          )}
+          <Setting label="Allowed payments" value={payments.join(', ')} />
         </Section>
       </Row>
     </Page>

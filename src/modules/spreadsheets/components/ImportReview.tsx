@@ -27,7 +27,8 @@ interface Props {
   refresh: () => unknown;
 }
 
-function outlook({ created, changed, refused }: OutcomeCounts): string {
+function outlook({ created, changed, unchanged, refused }: OutcomeCounts): string {
+  if (created + changed + unchanged === 0) return 'No row can be imported yet.';
   if (created + changed === 0) return 'There is nothing to create or change.';
   const leftOut = refused > 0 ? ` ${countOf(refused, 'refused row')} will be left out.` : '';
   return `Nothing is saved until you import.${leftOut}`;

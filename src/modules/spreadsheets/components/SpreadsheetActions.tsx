@@ -10,9 +10,10 @@ interface Props {
   /** The name of an import kind on the server: `locations`. */
   kind: string;
   exportable?: boolean;
+  small?: boolean;
 }
 
-export function SpreadsheetActions({ kind, exportable = true }: Props): ReactElement {
+export function SpreadsheetActions({ kind, exportable = true, small }: Props): ReactElement {
   const { open } = useScreens();
   return (
     <Row gap="sm">
@@ -20,12 +21,15 @@ export function SpreadsheetActions({ kind, exportable = true }: Props): ReactEle
         label="Import"
         icon={Upload}
         look="outline"
-        small
+        small={small}
         online
         onPress={() => open('Import', { kind })}
       />
       {exportable && (
-        <ExportButton small makeFile={format => callServer(exportRecordsCall, { kind, format })} />
+        <ExportButton
+          small={small}
+          makeFile={format => callServer(exportRecordsCall, { kind, format })}
+        />
       )}
     </Row>
   );

@@ -22,7 +22,7 @@ export function SpreadsheetsScreen(): ReactElement {
           <Loaded from={useImportKinds()} skeleton={{ rows: 4, height: 56 }}>
             {kinds =>
               kinds.map(({ name, title, description, exportable }) => {
-                const actions = <SpreadsheetActions kind={name} exportable={exportable} />;
+                const actions = <SpreadsheetActions kind={name} exportable={exportable} small />;
                 return (
                   <View key={name} role="group" aria-label={title}>
                     <ListRow title={title} subtitle={description} after={!narrow && actions}>

@@ -48,7 +48,7 @@ export function AdjustStockDialog({ item, kind, onClose }: Props): ReactElement 
       onClose={onClose}
     >
       <NumberField label={quantity} hint={hint} {...form.bind('qty')} />
-      <TextField label="Reason" placeholder={example} {...form.bind('reason')} />
+      <TextField label="Reason" hint={`Such as “${example}”`} {...form.bind('reason')} />
       <Notice
         mood={(after ?? item).shortfall > 0 ? 'caution' : 'info'}
         message={after ? `After this: ${inWords(after)}` : `Now: ${inWords(item)}`}

@@ -13,12 +13,13 @@ export function StockFigures({ item }: { item: Item }): ReactElement {
     'On the shelf': shelfCount(item),
     'Reorder point': item.reorderPoint,
   };
+  const kind = Object.values(figures).every(figure => figure < 100_000) ? 'title' : 'strong';
   return (
     <Row wrap gap="sm" align="stretch">
       {Object.entries(figures).map(([label, figure]) => (
         <Panel key={label} role="group" aria-label={label} inset gap="none" style={styles.figure}>
           <Txt kind="small">{label}</Txt>
-          <Txt kind={figure < 100_000 ? 'title' : 'strong'}>{formatCount(figure)}</Txt>
+          <Txt kind={kind}>{formatCount(figure)}</Txt>
         </Panel>
       ))}
     </Row>

@@ -10,7 +10,17 @@ import type { Item } from '../../../../../domain/catalog/item';
 import { editTargetOf } from '../../../../../domain/records';
 import { ROLE_NAMES, ROLES } from '../../../../../domain/users/user';
 import { useCallForm } from '../../../../common/hooks/useCallForm';
-import { announce, CheckField, Chip, Field, FormDialog, Row } from '../../../../common/ui';
+import { useLayout } from '../../../../common/hooks/useLayout';
+import {
+  announce,
+  CheckField,
+  Chip,
+  Column,
+  EvenGrid,
+  Field,
+  FormDialog,
+  Row,
+} from '../../../../common/ui';
 import { withFirstError } from '../../../../common/utils/withFirstError';
 import { TemplatePicker } from '../../../templates/components/TemplatePicker';
 import { ItemDescriptionFields } from './ItemDescriptionFields';
@@ -27,6 +37,7 @@ interface Props {
 }
 
 export function ItemEditor({ item, onClose }: Props): ReactElement {
+  const { wide } = useLayout();
   const [uploading, setUploading] = useState(false);
   const fields = pick(item ?? BLANK, itemFieldsSchema.keyof().options);
   const form = useCallForm(
@@ -43,38 +54,44 @@ export function ItemEditor({ item, onClose }: Props): ReactElement {
       title={item ? 'Edit item' : 'Add item'}
       // Saving half-way through an upload would lose the image.
       form={{ ...withFirstError(form, LABELS), pending: form.pending || uploading }}
-      width={720}
+      width={wide ? 1040 : 720}
       onClose={onClose}
     >
-      <ItemDescriptionFields form={form} />
-      <ItemImagesField
-        label={LABELS.imageUrls}
-        onBusyChange={setUploading}
-        {...form.bind('imageUrls')}
-      />
-      <TemplatePicker {...form.bind('templateId')} />
-      <ItemPricingPanel form={form} />
-      <ItemSupplyPanel form={form} item={item} />
-      <Field label={LABELS.visibleToRoles} error={roles.error}>
-        <Row role="group" aria-label={LABELS.visibleToRoles} wrap gap="sm">
-          {ROLES.map(role => (
-            <Chip
-              key={role}
-              role="checkbox"
-              label={ROLE_NAMES[role]}
-              chosen={roles.value.includes(role)}
-              onPress={() => roles.onChange(xor(roles.value, [role]))}
+      <EvenGrid columns={wide ? 2 : 1} gap="lg">
+        <Column>
+          <ItemDescriptionFields form={form} />
+          <ItemImagesField
+            label={LABELS.imageUrls}
+            onBusyChange={setUploading}
+            {...form.bind('imageUrls')}
+          />
+          <TemplatePicker {...form.bind('templateId')} />
+          <Field label={LABELS.visibleToRoles} error={roles.error}>
+            <Row role="group" aria-label={LABELS.visibleToRoles} wrap gap="sm">
+              {ROLES.map(role => (
+                <Chip
+                  key={role}
+                  role="checkbox"
+                  label={ROLE_NAMES[role]}
+                  chosen={roles.value.includes(role)}
+                  onPress={() => roles.onChange(xor(roles.value, [role]))}
+                />
+              ))}
+            </Row>
+          </Field>
+          {item && (
+            <CheckField
+              label={LABELS.active}
+              hint="Untick to archive it. It leaves the catalog, and past orders keep it."
+              {...form.bind('active')}
             />
-          ))}
-        </Row>
-      </Field>
-      {item && (
-        <CheckField
-          label={LABELS.active}
-          hint="Untick to archive it. It leaves the catalog, and past orders keep it."
-          {...form.bind('active')}
-        />
-      )}
+          )}
+        </Column>
+        <Column>
+          <ItemPricingPanel form={form} />
+          <ItemSupplyPanel form={form} item={item} />
+        </Column>
+      </EvenGrid>
     </FormDialog>
   );
 }

@@ -19,7 +19,7 @@ export function ItemImagesField({ value, onChange, onBusyChange, ...field }: Pro
     <Field
       {...field}
       aside={`${value.length} / ${MOST_ITEM_IMAGES}`}
-      hint={`${IMAGE_FORMATS_IN_WORDS}. The first is shown on the item's card.`}
+      hint={`${IMAGE_FORMATS_IN_WORDS}. The first is shown on the item’s card.`}
     >
       <Row wrap>
         {value.map((url, index) => (

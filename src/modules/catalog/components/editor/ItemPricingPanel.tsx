@@ -5,29 +5,42 @@ import { StyleSheet, View } from 'react-native';
 import { MOST_PRICE_BREAKS } from '../../../../../domain/catalog/contracts';
 import { UNIT_PRICE_DECIMALS } from '../../../../../domain/money/amounts';
 import { decimalsOf } from '../../../../../domain/money/currency';
-import { Button, Column, IconButton, NumberField, Panel, Row } from '../../../../common/ui';
+import { useLayout } from '../../../../common/hooks/useLayout';
+import {
+  Button,
+  Column,
+  EvenGrid,
+  IconButton,
+  NumberField,
+  Panel,
+  Row,
+  Txt,
+} from '../../../../common/ui';
 import { useMembership } from '../../../../stores/membership';
 import { space } from '../../../../theme';
 import { LABELS, type ItemSectionProps } from './itemForm';
 
 export function ItemPricingPanel({ form }: ItemSectionProps): ReactElement {
   const { currency } = useMembership().organisation;
+  const { narrow } = useLayout();
   const price = { decimals: UNIT_PRICE_DECIMALS, fewestDecimals: decimalsOf(currency) };
   const { value: breaks, onChange: setBreaks } = form.bind('priceBreaks');
   return (
-    <Panel inset title="Quantity and price" gap="md">
-      <Row wrap align="flex-start">
-        <NumberField label={LABELS.minQty} grow {...form.bind('minQty')} />
-        <NumberField label={LABELS.qtyStep} grow {...form.bind('qtyStep')} />
-        <NumberField label={LABELS.maxQtyPerOrder} grow {...form.bind('maxQtyPerOrder')} />
-      </Row>
-      <NumberField
-        label={LABELS.unitPrice}
-        aside={currency}
-        hint="A price break gives every unit its price once an order reaches its quantity."
-        {...price}
-        {...form.bind('unitPrice')}
-      />
+    <Panel inset title="Price and quantity" gap="md">
+      <EvenGrid columns={narrow ? 1 : 2} gap="ms">
+        <NumberField
+          label={LABELS.unitPrice}
+          aside={currency}
+          {...price}
+          {...form.bind('unitPrice')}
+        />
+        <NumberField label={LABELS.minQty} {...form.bind('minQty')} />
+        <NumberField label={LABELS.qtyStep} {...form.bind('qtyStep')} />
+        <NumberField label={LABELS.maxQtyPerOrder} {...form.bind('maxQtyPerOrder')} />
+      </EvenGrid>
+      {breaks.length > 0 && (
+        <Txt kind="small">Once an order reaches a price break, every unit gets its price.</Txt>
+      )}
       {breaks.map((each, index) => (
         <Row key={index} role="group" aria-label={`Price break ${index + 1}`} align="flex-start">
           <Column grow>

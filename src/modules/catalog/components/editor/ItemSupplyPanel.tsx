@@ -44,6 +44,7 @@ export function ItemSupplyPanel({
               {...form.bind('openingStock')}
               label={LABELS.openingStock}
               value={form.values.openingStock ?? 0}
+              hint={form.values.openingStock ? undefined : 'At 0, it cannot be ordered yet.'}
               grow
             />
           )}
