@@ -175,7 +175,6 @@ const useStyles = makeStyles(theme => ({
     pointerEvents: 'none',
     position: 'absolute',
     top: TOP,
-    width: CALLOUT_WIDTH,
     padding: space.ms,
     borderRadius: corner.md,
     borderWidth: 1,
