@@ -21,6 +21,20 @@ const NO_ITEMS: Item[] = [];
 /** Each keystroke redraws every card, so only about one row is drawn beyond the screen. */
 const DRAWN_AHEAD = 150;
 
+function NoItems(): ReactElement {
+  const screens = useScreens();
+  const nextStep =
+    useMembership().user.role === 'admin'
+      ? {
+          advice: 'Add what your staff can order, and choose which roles see it.',
+          action: { label: 'Go to Items', onPress: () => screens.open('Items') },
+        }
+      : {
+          advice: 'Head office chooses what each role can order. Ask them if something is missing.',
+        };
+  return <StateMessage icon={LayoutGrid} title="No items available to you" {...nextStep} />;
+}
+
 export function CatalogScreen(): ReactElement {
   const { currency } = useMembership().organisation;
   const { wide, narrow } = useLayout();
@@ -70,11 +84,7 @@ export function CatalogScreen(): ReactElement {
       <Loaded from={catalog} skeleton={{ rows: 3, columns, height: 270 }}>
         {() =>
           items.length === 0 ? (
-            <StateMessage
-              icon={LayoutGrid}
-              title="No items available to you"
-              advice="Head office chooses what each role can order. Ask them if something is missing."
-            />
+            <NoItems />
           ) : (
             <>
               <Chips
