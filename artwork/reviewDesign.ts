@@ -1,12 +1,12 @@
 import { elementsOf } from '../domain/templates/artworkSource';
 import type { TemplateElement } from '../domain/templates/element';
 import { LEAST_DPI, LONGEST_IMAGE_SIDE } from '../domain/templates/printBudget';
-import { fieldKeysOf, type TemplateDesign } from '../domain/templates/template';
+import { fieldKeysOf, isBlank, type TemplateDesign } from '../domain/templates/template';
 import { trialValues, type Trial } from '../domain/templates/trialValues';
 import { fromPoints } from '../domain/templates/trim';
 import { backgroundCautions, layOutBackground } from './background';
 import { layOutElement } from './layOutElement';
-import { qrText } from './paths';
+import { qrText } from './qrCode';
 import type { ArtworkInputs } from './types';
 import { readValues } from './values';
 
@@ -76,7 +76,7 @@ function oversizeFrames(design: TemplateDesign, required: boolean): Finding[] {
 /** What no orderer could get past, however little they typed. These stop a design being published. */
 export function faultsIn(inputs: ArtworkInputs): Finding[] {
   const { template } = inputs;
-  if (template.pages.every(page => !page.background && page.elements.length === 0)) {
+  if (template.pages.every(isBlank)) {
     return [{ place: template.name, elementId: null, message: 'There is nothing to print yet' }];
   }
   const ofBackgrounds = onEachBackground(template, background =>
@@ -117,6 +117,9 @@ export function cautionsFor(inputs: ArtworkInputs, faults: Finding[]): Finding[]
     ...onEachElement(template, element => trimmingRisks(element, template)),
     ...oversizeFrames(template, false),
     ...emptyCodes(template),
+    ...template.pages
+      .filter(isBlank)
+      .map(({ name }) => ({ place: name, elementId: null, message: 'This page is blank' })),
     ...template.fields
       .filter(field => !placed.has(field.key))
       .map(({ label }) => ({ place: label, elementId: null, message: 'It is not on any page' })),

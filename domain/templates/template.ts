@@ -24,6 +24,11 @@ const pageSchema = z.object({
   /** From the bottom layer to the top. */
   elements: z.array(elementSchema),
 });
+export type DesignPage = z.infer<typeof pageSchema>;
+
+export function isBlank({ background, elements }: DesignPage): boolean {
+  return !background && elements.length === 0;
+}
 
 const sourceDatasetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['locations', 'users']) }),

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import range from 'lodash/range';
 import sharp from 'sharp';
 import { button, chip, dialog, field } from '../support/steps';
 
@@ -26,6 +27,21 @@ export async function dragOnCard(page: Page, from: Inches, to: Inches) {
   await page.mouse.down();
   await page.mouse.move(...(await onScreen(page, to)), { steps: 6 });
   await page.mouse.up();
+}
+
+/** Spreads two fingers around a point of the screen. As in life, the first slides before the second lands. */
+export async function spreadFingers(page: Page, x: number, y: number) {
+  const device = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...offsets: number[]) =>
+    device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  await touch('touchStart', -80);
+  for (const offset of [-70, -60, -50]) await touch('touchMove', offset);
+  await touch('touchStart', -50, 50);
+  for (const reach of range(55, 105, 5)) await touch('touchMove', -reach, reach);
+  await touch('touchEnd');
 }
 
 export async function setNumbers(page: Page, numbers: Record<string, number>) {

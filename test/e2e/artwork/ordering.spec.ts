@@ -1,3 +1,4 @@
+import { STARTER_IDS } from '../../../domain/templates/starterIds';
 import { pdfRaster } from '../../support/pdfReader';
 import { addCard, withPortrait } from '../../support/personalised';
 import { flag } from '../../support/pictures';
@@ -16,7 +17,7 @@ import {
   submitCart,
   tab,
 } from '../support/steps';
-import { setNumbers, sheet } from './editorSteps';
+import { choose, setNumbers, sheet, showPanel, spreadFingers } from './editorSteps';
 import { giveFile, pdfFrom, printFileOn, proof, publishCard } from './orderingSteps';
 
 test.describe('ordering from a template', { tag: '@artwork' }, () => {
@@ -125,6 +126,12 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     const admin = await device(company.admin, `/${order.lines[0].proofUrl}`);
     await expect(proof(admin).locator('image')).toHaveCount(1);
     await photograph(admin, 'proof');
+    const whole = (await proof(admin).boundingBox())!;
+    await spreadFingers(admin, whole.x + 120, whole.y + 100);
+    await expect(button(admin, 'Zoom out')).toBeEnabled();
+    const zoomed = (await proof(admin).boundingBox())!;
+    // What was between the fingers still is.
+    expect((whole.x + 120 - zoomed.x) / zoomed.width).toBeCloseTo(120 / whole.width, 1);
     const shared = await pdfFrom(button(admin, 'Share proof'));
 
     await company.advance(order.id, 'approved');
@@ -209,10 +216,30 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     await button(dialog(page), 'Save').click();
     await page.getByLabel('Search lists').fill('tea');
     await expect(button(page, 'Store teams')).toContainText('3 rows');
-    const [{ id: listId }] = await company.all('dataLists');
-    await publishCard(company, design => (design.sourceDataset = { kind: 'list', listId }));
 
     const rep = await device(company.rep, `/catalog/${card.id}`);
+    await expect(proof(rep)).toBeVisible();
+    await button(screen(rep), 'Back').click();
+
+    await page.goto(`/admin/templates/${STARTER_IDS.businessCard}`);
+    await showPanel(page, 'Fields');
+    await chip(page, 'A list').click();
+    await choose(page, 'Data list', 'Store teams');
+    await button(page, 'New field').click();
+    await field(page, 'Label').fill('Branch');
+    await chip(page, 'Choice').click();
+    await field(page, 'Choices').fill('Bay Road\nHarbour Street');
+    await choose(page, 'Prefill with', "Location's name");
+    await button(page, 'Add field').click();
+    await page.getByRole('button', { name: 'Publish', exact: true }).click();
+    await button(dialog(page), 'Publish').click();
+    await expect(screen(page).getByText('Version 2 is live')).toBeVisible();
+
+    // The device opens its copy of version 1 first, which has no such field to prefill.
+    await button(screen(rep), 'Business card').click();
+    await expect(chip(rep, 'Harbour Street')).toBeChecked();
+    await chip(rep, 'Bay Road').click();
+    await expect(proof(rep)).toHaveAccessibleName(/Bay Road/);
     await chip(rep, 'From data').click();
     await button(rep, 'Use head office’s list').click();
     await button(dialog(rep), 'Check 2 rows').click();

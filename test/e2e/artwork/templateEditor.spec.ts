@@ -17,6 +17,7 @@ import {
   setNumbers,
   sheet,
   showPanel,
+  spreadFingers,
   tapCard,
   upload,
 } from './editorSteps';
@@ -119,6 +120,17 @@ test('@artwork an admin builds a template, publishes it and gives it to an item'
     await expect(sheet(page).locator('image')).toHaveAttribute('width', '270');
   });
 
+  await test.step('a page is copied and moved, and deleting it asks first', async () => {
+    const pages = page.getByRole('radiogroup', { name: 'Pages' }).getByRole('radio');
+    await button(page, 'Duplicate page').click();
+    await button(page, 'Move page earlier').click();
+    await expect(pages).toHaveText(['Front', 'Page 2', 'Back']);
+    await button(page, 'Delete page').click();
+    await photograph(page, 'template-delete-page');
+    await button(dialog(page), 'Delete').click();
+    await expect(pages).toHaveText(['Front', 'Back']);
+  });
+
   await showPanel(page, 'Fields');
   await chip(page, 'Users').click();
   await photograph(page, 'template-fields');
@@ -172,6 +184,12 @@ test('@artwork unsaved edits survive leaving by mistake, and a save by someone e
     .toBeGreaterThan(zoomed.x + 40);
   await expect(button(page, 'Undo')).toBeDisabled();
   await button(page, 'Zoom out').click();
+
+  // A pinch that begins on an element zooms, and leaves the element where it is.
+  const whole = (await sheet(page).boundingBox())!;
+  await spreadFingers(page, whole.x + whole.width * 0.35, whole.y + whole.height * 0.48);
+  await expect(button(page, 'Zoom out')).toBeEnabled();
+  await expect(button(page, 'Undo')).toBeDisabled();
 
   await tapCard(page, [1, 0.95]);
   await field(page, 'Wording').fill('Dr {{name}}');

@@ -125,10 +125,12 @@ test('starters pass every check, and risky placing is pointed out', () => {
     edits.changeElement(element('side'), { width: 48 }),
     edits.changeElement(element('name'), { x: 4 }),
     edits.removeElement('title'),
+    now => edits.arrangePages([...now.pages, edits.blankPage(now.pages)])(now),
   ].reduce((now, next) => next(now), design);
   expect(cautionsFor({ ...inputs, template: risky }, [])).toMatchObject([
     { elementId: 'side', message: expect.stringContaining('short of the bleed') },
     { elementId: 'name', message: expect.stringContaining('outside the safe margin') },
+    { place: 'Page 3', message: 'This page is blank' },
     { place: 'Job title', message: 'It is not on any page' },
   ]);
 });

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { valueOf, type Personalisation } from '../../../../domain/personalisation/values';
 import type { TemplateField } from '../../../../domain/templates/field';
-import { ChoiceField, TextField } from '../../../common/ui';
-import { OptionPicker } from '../../organisation/components/OptionPicker';
+import { ChoiceField, ListPicker, TextField } from '../../../common/ui';
 import type { ArtworkForm } from '../hooks/useArtworkForm';
 import { PhotoField } from './PhotoField';
 
 const MOST_CHIPS = 5;
+const LONGEST_CHIP = 30;
 const LONGEST_SINGLE_LINE = 80;
 
 function useFault(
@@ -40,24 +40,24 @@ interface FieldProps {
 function ArtworkField({ form, field, prefilled }: FieldProps): ReactElement {
   const { key, label, type, required, choices, maxLength } = field;
   const value = useStore(form.store, ({ values }) => valueOf(values, key));
-  const bound = {
-    label,
-    value,
-    aside: asideOf(field, value, prefilled),
-    error: useFault(form, field),
-    onChange: (changed: string) => form.change(key, changed),
-  };
+  const captions = { label, aside: asideOf(field, value, prefilled), error: useFault(form, field) };
+  const bound = { ...captions, value, onChange: (changed: string) => form.change(key, changed) };
 
   if (type === 'image') return <PhotoField {...bound} fieldKey={key} artwork={form.artwork.data} />;
   if (type === 'choice') {
-    const offered = required ? choices : ['', ...choices];
-    const nameOf = (choice: string): string => choice || (required ? 'Choose' : 'None');
-    return offered.length > MOST_CHIPS ? (
-      <OptionPicker {...bound} values={() => offered} nameOf={nameOf} />
-    ) : (
-      <ChoiceField
-        {...bound}
-        options={offered.map(each => ({ value: each, label: nameOf(each) }))}
+    const options = (required ? choices : ['', ...choices]).map(choice => ({
+      value: choice,
+      label: choice || 'None',
+    }));
+    const fitChips =
+      options.length <= MOST_CHIPS && choices.every(({ length }) => length <= LONGEST_CHIP);
+    if (fitChips) return <ChoiceField {...bound} options={options} />;
+    return (
+      <ListPicker
+        {...captions}
+        options={options}
+        isChosen={choice => choice === value}
+        onChoose={bound.onChange}
       />
     );
   }

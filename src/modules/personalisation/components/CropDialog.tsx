@@ -5,30 +5,26 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  useCompetingGestures,
-  usePanGesture,
-  usePinchGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Size } from '../../../../artwork/types';
 import type { PhotoValue } from '../../../../domain/templates/photoValue';
 import type { Bound } from '../../../common/hooks/useFields';
 import { Button, Dialog, IconButton, Notice, Row, Txt } from '../../../common/ui';
 import { corner, makeStyles } from '../../../theme';
 import { SHEET_COLOURS } from '../../templates/components/sheetColours';
-import { ZoomButtons } from './ZoomButtons';
+import { ZoomButtons } from '../../templates/components/ZoomButtons';
+import type { Point } from '../../templates/services/dragging';
+import { usePinchAndPan } from '../hooks/usePinchAndPan';
 
 const TABLE_HEIGHT = 320;
 const MARGIN = 36;
 const MOST_ZOOM = 10;
 const NUDGE = 16;
 const NUDGES = [
-  { label: 'Move left', icon: ArrowLeft, across: -NUDGE, down: 0 },
-  { label: 'Move up', icon: ArrowUp, across: 0, down: -NUDGE },
-  { label: 'Move down', icon: ArrowDown, across: 0, down: NUDGE },
-  { label: 'Move right', icon: ArrowRight, across: NUDGE, down: 0 },
+  { label: 'Move left', icon: ArrowLeft, by: { x: -NUDGE, y: 0 } },
+  { label: 'Move up', icon: ArrowUp, by: { x: 0, y: -NUDGE } },
+  { label: 'Move down', icon: ArrowDown, by: { x: 0, y: NUDGE } },
+  { label: 'Move right', icon: ArrowRight, by: { x: NUDGE, y: 0 } },
 ];
 
 interface Props extends Bound<PhotoValue> {
@@ -65,14 +61,10 @@ export function CropDialog(props: Props): ReactElement {
   };
   const slid = (axis: 'x' | 'y', by: number): number =>
     clamp(latest.current[axis] - (spare[axis] > 0.5 ? by / spare[axis] : 0), 0, 1);
-  const moveBy = (across: number, down: number): void =>
-    change({ x: slid('x', across), y: slid('y', down) });
+  const panBy = ({ x, y }: Point): void => change({ x: slid('x', x), y: slid('y', y) });
   const zoomBy = (factor: number): void =>
     change({ zoom: clamp(latest.current.zoom * factor, 1, MOST_ZOOM) });
-  const gesture = useCompetingGestures(
-    usePinchGesture({ onUpdate: ({ scaleChange }) => zoomBy(scaleChange) }),
-    usePanGesture({ maxPointers: 1, onUpdate: ({ changeX, changeY }) => moveBy(changeX, changeY) }),
-  );
+  const gesture = usePinchAndPan({ zoomBy, panBy });
 
   const placed = { ...photo, left: -spare.x * value.x, top: -spare.y * value.y };
   const picture = (opacity: number): ReactElement => (
@@ -101,11 +93,11 @@ export function CropDialog(props: Props): ReactElement {
       </GestureHandlerRootView>
       <Row gap="none">
         <Row gap="none" grow>
-          {NUDGES.map(({ across, down, ...button }) => (
-            <IconButton key={button.label} {...button} onPress={() => moveBy(across, down)} />
+          {NUDGES.map(({ by, ...button }) => (
+            <IconButton key={button.label} {...button} onPress={() => panBy(by)} />
           ))}
         </Row>
-        <ZoomButtons zoom={value.zoom} most={MOST_ZOOM} step={1.2} zoomBy={zoomBy} />
+        <ZoomButtons zoom={value.zoom} mostZoom={MOST_ZOOM} step={1.2} zoomBy={zoomBy} />
       </Row>
       <Notice mood="danger" message={error} />
       {!error && <Txt kind="small">Drag the photo into place. What is faded is cropped off.</Txt>}

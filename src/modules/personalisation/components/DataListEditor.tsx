@@ -18,16 +18,14 @@ import {
   Column,
   Field,
   FormDialog,
+  ListPicker,
   Panel,
   Row,
   TextField,
   Txt,
 } from '../../../common/ui';
-import { OptionPicker } from '../../organisation/components/OptionPicker';
 import { ExportButton } from '../../spreadsheets/components/ExportButton';
 import { SpreadsheetPicker } from '../../spreadsheets/components/SpreadsheetPicker';
-
-const EVERYONE = '';
 
 interface Props {
   list: DataList | null;
@@ -58,11 +56,10 @@ export function DataListEditor({ list, onClose }: Props): ReactElement {
     setOutline(fresh);
   }
 
-  const scopeName = (column: string): string => {
-    if (column === EVERYONE) return 'Everyone';
-    const heading = headings[Number(column)];
-    return heading === undefined ? 'Choose' : `The store in “${heading}”`;
-  };
+  const scopes = [
+    { value: null, label: 'Everyone' },
+    ...headings.map((heading, value) => ({ value, label: `The store in “${heading}”` })),
+  ];
 
   return (
     <FormDialog title={list ? 'Edit list' : 'Add list'} form={form} onClose={onClose}>
@@ -70,7 +67,11 @@ export function DataListEditor({ list, onClose }: Props): ReactElement {
       <Field
         label="Rows"
         error={sheet.error}
-        hint="Lines already in a cart or an order keep their rows."
+        hint={
+          list
+            ? 'Lines already in a cart or an order keep their rows.'
+            : 'An Excel or CSV file, with a heading on each column.'
+        }
       >
         <Column gap="sm">
           {outline && (
@@ -99,14 +100,13 @@ export function DataListEditor({ list, onClose }: Props): ReactElement {
         </Column>
       </Field>
       {outline && (
-        <OptionPicker
+        <ListPicker
           label="Who may order a row"
           hint="With a column of store codes, staff get only their own and their department’s stores."
           error={scope.error}
-          values={() => [EVERYONE, ...headings.map((_, column) => String(column))]}
-          nameOf={scopeName}
-          value={String(scope.value ?? EVERYONE)}
-          onChange={column => scope.onChange(column === EVERYONE ? null : Number(column))}
+          options={scopes}
+          isChosen={column => column === scope.value}
+          onChoose={scope.onChange}
         />
       )}
       {list && (

@@ -12,12 +12,11 @@ import {
   reasonsFor,
   type Personalisation,
 } from '../../../../domain/personalisation/values';
-import { DiscardDialog, optionsOf, Row, Rule, Txt } from '../../../common/ui';
+import { DiscardDialog, optionsOf, Row, Rule, Segments, Txt } from '../../../common/ui';
 import { useTheme } from '../../../theme';
 import { AddToCart, type ChosenArtwork } from '../../catalog/components/AddToCart';
 import { ItemFacts } from '../../catalog/components/ItemFacts';
 import { ItemLayout } from '../../catalog/components/ItemLayout';
-import { Segments } from '../../../common/ui/Segments';
 import { useLeaveGuard } from '../../../common/hooks/useLeaveGuard';
 import { useArtworkForm, type ArtworkForm } from '../hooks/useArtworkForm';
 import { useRunCheck, useRunRows } from '../hooks/useDataRun';

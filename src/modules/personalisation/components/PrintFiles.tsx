@@ -11,10 +11,11 @@ import { FileRow } from '../../../common/ui/FileRow';
 import { useMembership } from '../../../stores/membership';
 import { corner, makeStyles, space } from '../../../theme';
 import { UnlessStopped } from '../../jobs/components/UnlessStopped';
-import { usePrintFiles, usePrintJob } from '../hooks/usePrintFiles';
+import { useJob } from '../../jobs/hooks/useJob';
+import { usePrintFiles } from '../hooks/usePrintFiles';
 
 function Unfinished({ file }: { file: PrintFile }): ReactElement {
-  const job = usePrintJob(file).data;
+  const job = useJob(file.id).data;
   const what = file.sheet ? `the print file for ${file.sheet}` : 'the print file';
   const done = piecesMade(file);
   const count = file.pieces > 1 && `${formatCount(done)} of ${formatCount(file.pieces)}`;

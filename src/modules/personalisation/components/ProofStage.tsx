@@ -1,28 +1,46 @@
-import clamp from 'lodash/clamp';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { Size } from '../../../../artwork/types';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   describeValues,
   reasonsFor,
   type Personalisation,
 } from '../../../../domain/personalisation/values';
-import { fieldKeysOf } from '../../../../domain/templates/template';
+import type { TemplateElement } from '../../../../domain/templates/element';
+import { fieldKeysOf, type DesignPage } from '../../../../domain/templates/template';
 import { formatCount } from '../../../../domain/words';
+import type { Bound } from '../../../common/hooks/useFields';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useSoftKeyboard } from '../../../common/hooks/useSoftKeyboard';
-import { Chips, Column, Loaded, Pill, Row, Txt, type Loadable } from '../../../common/ui';
-import { corner, makeStyles, space } from '../../../theme';
+import { Chips, Column, Pill, Row, Txt, type Loadable } from '../../../common/ui';
+import { space } from '../../../theme';
+import { SHEET_COLOURS } from '../../templates/components/sheetColours';
+import { SheetWindow } from '../../templates/components/SheetWindow';
+import { Well } from '../../templates/components/Well';
+import { ZoomButtons } from '../../templates/components/ZoomButtons';
 import type { Artwork } from '../../templates/hooks/useArtwork';
-import { MOST_ZOOM } from '../../templates/hooks/useViewport';
-import { ProofSheet } from './ProofSheet';
-import { ZoomButtons } from './ZoomButtons';
+import { useViewport } from '../../templates/hooks/useViewport';
+import { usePinchAndPan } from '../hooks/usePinchAndPan';
+
+function placesOf(key: string | null, page: DesignPage | undefined): TemplateElement[] {
+  return page && key ? page.elements.filter(element => fieldKeysOf(element).includes(key)) : [];
+}
+
+/** The page in view, which turns to a newly focused field unless it shows that field itself. */
+function useShownPage(pages: DesignPage[], focusedKey: string | null): Bound<number> {
+  const [shown, setShown] = useState({ index: 0, focusedKey });
+  if (shown.focusedKey !== focusedKey) {
+    const showsIt = (index: number): boolean => placesOf(focusedKey, pages[index]).length > 0;
+    setShown({ index: [shown.index, ...pages.keys()].find(showsIt) ?? shown.index, focusedKey });
+  }
+  return {
+    value: shown.index < pages.length ? shown.index : 0,
+    onChange: index => setShown({ index, focusedKey }),
+  };
+}
 
 interface Props {
-  artwork: Loadable<Artwork>;
   values: Personalisation;
-  /** The field being typed in, whose page is shown and whose place is outlined. */
+  /** The field being filled in, whose page is shown and whose place is outlined. */
   focusedKey?: string | null;
   /** Something wrong that the layout cannot know of. */
   fault?: string;
@@ -31,35 +49,23 @@ interface Props {
   caption?: string;
 }
 
-/** A proof on its grey ground, with the controls for looking at it. */
-export function ProofStage(props: Props): ReactElement {
+function Proof(props: Props & { artwork: Artwork }): ReactElement {
   const { artwork, values, focusedKey = null, fault, action, pager, caption } = props;
-  const styles = useStyles();
+  const { pages, fields } = artwork.inputs.template;
   const { wide, narrow } = useLayout();
   // Above a keyboard there is room for the proof or its controls, and not for both.
   const withControls = !useSoftKeyboard() || wide;
-  const [size, setSize] = useState<Size | null>(null);
-  const [zoom, setZoom] = useState(1);
-  const zoomBy = useCallback((by: number) => setZoom(now => clamp(now * by, 1, MOST_ZOOM)), []);
+  const viewport = useViewport(artwork.inputs.template);
+  const gesture = usePinchAndPan(viewport);
+  const shown = useShownPage(pages, focusedKey);
+  const page = pages[shown.value];
 
-  const { pages = [], fields = [] } = artwork.data?.inputs.template ?? {};
-  const outlines = pages.map(({ elements }) =>
-    elements.filter(element => focusedKey !== null && fieldKeysOf(element).includes(focusedKey)),
-  );
-  const [shown, setShown] = useState({ page: 0, focusedKey });
-  if (shown.focusedKey !== focusedKey) {
-    const itsPage = outlines.findIndex(boxes => boxes.length > 0);
-    const stays = itsPage < 0 || Boolean(outlines[shown.page]?.length);
-    setShown({ page: stays ? shown.page : itsPage, focusedKey });
-  }
-  const pageIndex = shown.page < pages.length ? shown.page : 0;
-
-  const layout = useMemo(() => artwork.data?.layOut(values), [artwork.data, values]);
-  const toFix = fault ? 1 : reasonsFor(fields, layout?.problems ?? []).length;
+  const layout = useMemo(() => artwork.layOut(values), [artwork, values]);
+  const toFix = fault ? 1 : reasonsFor(fields, layout.problems).length;
   const edge = narrow ? space.sm : space.md;
 
   return (
-    <View style={[styles.stage, { paddingVertical: withControls ? edge : 0 }]}>
+    <Column gap="none" grow style={{ paddingVertical: withControls ? edge : 0 }}>
       {withControls && (
         <Row gap="sm" align="flex-start" style={{ paddingHorizontal: edge }}>
           <Column grow>
@@ -68,41 +74,32 @@ export function ProofStage(props: Props): ReactElement {
                 label="Page"
                 scrolls
                 options={pages.map(({ name }, index) => ({ value: index, label: name }))}
-                value={pageIndex}
-                onChange={page => setShown({ page, focusedKey })}
+                {...shown}
               />
             )}
           </Column>
           {action}
         </Row>
       )}
-      <GestureHandlerRootView
-        style={styles.window}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      <SheetWindow
+        artwork={artwork}
+        layout={layout}
+        pageIndex={shown.value}
+        label={`Proof, ${page?.name}: ${describeValues(fields, values)}`}
+        viewport={viewport}
+        gesture={gesture}
       >
-        <Loaded from={artwork} skeleton={{ rows: 1, height: size?.height ?? 0 }}>
-          {loaded =>
-            size &&
-            layout && (
-              <ProofSheet
-                artwork={loaded}
-                layout={layout}
-                pageIndex={pageIndex}
-                label={`Proof, ${pages[pageIndex]?.name}: ${describeValues(fields, values)}`}
-                outlined={outlines[pageIndex] ?? []}
-                size={size}
-                zoom={zoom}
-                zoomBy={zoomBy}
-              />
-            )
-          }
-        </Loaded>
-      </GestureHandlerRootView>
+        {placesOf(focusedKey, page).map(place => (
+          <View key={place.id} style={[styles.place, viewport.frameOf(place)]}>
+            <View style={styles.outline} />
+          </View>
+        ))}
+      </SheetWindow>
       {withControls && (
         <Row gap="sm" style={{ paddingHorizontal: edge }}>
           <Row grow>
             {pager}
-            {layout && !(narrow && pager) && (
+            {!(narrow && pager) && (
               <View>
                 <Pill
                   label={toFix > 0 ? `${formatCount(toFix)} to put right` : 'Ready to print'}
@@ -114,14 +111,28 @@ export function ProofStage(props: Props): ReactElement {
               {caption ?? 'Dashed line is the trim'}
             </Txt>
           </Row>
-          <ZoomButtons zoom={zoom} most={MOST_ZOOM} step={1.45} zoomBy={zoomBy} />
+          <ZoomButtons {...viewport} />
         </Row>
       )}
-    </View>
+    </Column>
   );
 }
 
-const useStyles = makeStyles(theme => ({
-  stage: { flex: 1, overflow: 'hidden', borderRadius: corner.lg, backgroundColor: theme.well },
-  window: { flex: 1 },
-}));
+/** A proof on its grey ground, with the controls for looking at it. */
+export function ProofStage({
+  artwork,
+  ...proof
+}: Props & { artwork: Loadable<Artwork> }): ReactElement {
+  return <Well from={artwork}>{loaded => <Proof {...proof} artwork={loaded} />}</Well>;
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute' },
+  outline: {
+    flex: 1,
+    margin: -space.xs,
+    borderWidth: 1.5,
+    borderRadius: space.xs,
+    borderColor: SHEET_COLOURS.selection,
+  },
+});

@@ -1,11 +1,12 @@
 import isEqual from 'lodash/isEqual';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Layout, Values } from '../../../../artwork/types';
 import {
   declaredValues,
   photoIdsIn,
+  valueOf,
   type Personalisation,
 } from '../../../../domain/personalisation/values';
 import type { ArtworkSource } from '../../../../domain/templates/artworkSource';
@@ -15,6 +16,8 @@ import { useOwnArtwork } from './useLineArtwork';
 
 interface Entering {
   values: Personalisation;
+  /** Those of the values that the user has entered. */
+  entered: Personalisation;
   focusedKey: string | null;
   /** Once true, empty fields show their faults too. */
   tried: boolean;
@@ -39,23 +42,32 @@ function sharingLayouts(artwork: Artwork): Artwork {
   return { ...artwork, layOut };
 }
 
-/** A form whose rules are the layout's preflight. */
+/**
+ * A form whose rules are the layout's preflight. Untouched fields follow `initial`, which at first
+ * may come from the device's old copy of the template or the location.
+ */
 export function useArtworkForm(source: ArtworkSource, initial: Personalisation): ArtworkForm {
   const { fields } = source.design;
+  const untouched = declaredValues(fields, initial);
   const [store] = useState(() =>
     createStore<Entering>(() => ({
-      values: declaredValues(fields, initial),
+      values: untouched,
+      entered: {},
       focusedKey: null,
       tried: false,
     })),
   );
+  useEffect(() => {
+    const { values, entered } = store.getState();
+    const latest = { ...untouched, ...entered };
+    if (!isEqual(values, latest)) store.setState({ values: latest });
+  });
   const photoIds = useStore(
     store,
     useShallow(({ values }) => photoIdsIn(fields, [values])),
   );
-  const dirty = useStore(
-    store,
-    ({ values }) => !isEqual(declaredValues(fields, values), store.getInitialState().values),
+  const dirty = useStore(store, ({ entered }) =>
+    Object.entries(entered).some(([key, value]) => value.trim() !== valueOf(untouched, key)),
   );
   const { data: loaded, error, refetch } = useOwnArtwork(source, photoIds);
   const data = useMemo(() => loaded && sharingLayouts(loaded), [loaded]);
@@ -63,7 +75,11 @@ export function useArtworkForm(source: ArtworkSource, initial: Personalisation):
     store,
     artwork: { data, error, refetch },
     change: (key, value) =>
-      store.setState(({ values }) => ({ values: { ...values, [key]: value } })),
+      store.setState(({ values, entered }) => ({
+        values: { ...values, [key]: value },
+        entered: { ...entered, [key]: value },
+        focusedKey: key,
+      })),
     dirty,
   };
 }

@@ -12,22 +12,33 @@ export function useItemTemplate(item: Item): Loadable<OrderableTemplate> {
   return useQuery({ ...templateQuery(item), enabled: item.templateId !== null });
 }
 
-const loadedPhotos = (results: UseQueryResult<ImageAsset | null>[]) => ({
-  photos: results.flatMap(({ data }) => data ?? []),
-  waiting: results.some(({ isPending }) => isPending),
-});
+/** One that has expired is left out, and so fails preflight at its field. */
+function loadedPhotos(results: UseQueryResult<ImageAsset | null>[]): Loadable<ImageAsset[]> {
+  const failed = results.filter(({ error }) => error);
+  return {
+    data: results.every(({ data }) => data !== undefined)
+      ? results.flatMap(({ data }) => data ?? [])
+      : undefined,
+    error: failed[0]?.error ?? null,
+    refetch: () => failed.map(result => result.refetch()),
+  };
+}
 
 /** Today's template with the user's own photos. */
 export function useOwnArtwork(
   source: ArtworkSource | undefined,
   photoIds: string[],
 ): Loadable<Artwork> {
-  const { photos, waiting } = useQueries({
+  const {
+    data: photos,
+    error,
+    refetch,
+  } = useQueries({
     queries: photoIds.map(photoQuery),
     combine: loadedPhotos,
   });
   const artwork = useArtwork(source, { photos });
-  return waiting ? { ...artwork, data: undefined } : artwork;
+  return photos ? artwork : { data: undefined, error, refetch };
 }
 
 /** The template as it was when the line was ordered. */

@@ -1,8 +1,7 @@
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { countOf, dotted } from '../../../../domain/words';
-import { IconTile, ListRow, Pill, Row } from '../../../common/ui';
-import { ArchivableEditorPage } from '../../../common/ui/ArchivableEditorPage';
+import { ArchivableEditorPage, IconTile, ListRow, Pill, Row } from '../../../common/ui';
 import { DataListEditor } from '../components/DataListEditor';
 import { useDataLists } from '../hooks/useDataLists';
 

@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { TRIM_PRESETS, trimSchema, type Trim } from '../../../../domain/templates/trim';
 import { formatTrim } from '../../../../domain/templates/trimWords';
 import type { Bound } from '../../../common/hooks/useFields';
-import { IconButton, optionsOf, Row } from '../../../common/ui';
+import { IconButton, ListPicker, optionsOf, Row, Segments } from '../../../common/ui';
 import { limitsOf } from '../services/limitsOf';
-import { ListPicker } from '../../../common/ui/fields/ListPicker';
 import { MeasureField } from './MeasureField';
-import { Segments } from '../../../common/ui/Segments';
 
 const PRESETS = Object.entries(TRIM_PRESETS).map(([label, value]) => ({
   label,

@@ -3,7 +3,9 @@ import {
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
+  useSimultaneousGestures,
   useTapGesture,
+  type ComposedGesture,
 } from 'react-native-gesture-handler';
 import type { TemplateElement } from '../../../../domain/templates/element';
 import { SMALLEST_TARGET } from '../../../theme';
@@ -33,19 +35,17 @@ interface Hold {
 interface Options {
   viewport: Viewport;
   snapping: boolean;
-  zoomBy: (factor: number) => void;
 }
 
 interface CanvasGestures {
-  gesture: ReturnType<typeof useCompetingGestures>;
+  gesture: ComposedGesture;
   /** A drag under way. The design changes only when it ends, as one step. */
   dragged: (Dragged & Hold) | null;
 }
 
-export function useCanvasGestures(editor: Editor, options: Options): CanvasGestures {
-  const { viewport, snapping, zoomBy } = options;
+export function useCanvasGestures(editor: Editor, { viewport, snapping }: Options): CanvasGestures {
   const { design, page, selected } = editor;
-  const { scale, toPage } = viewport;
+  const { scale, zoom, toPage, panBy, zoomBy } = viewport;
   const [dragged, setDragged] = useState<CanvasGestures['dragged']>(null);
   const held = useRef<(Hold & { from: Point }) | null>(null);
   const slack = TOUCH_SLACK / scale;
@@ -57,7 +57,7 @@ export function useCanvasGestures(editor: Editor, options: Options): CanvasGestu
     if (chosen[0] && grip) return { element: chosen[0], grip };
     // The selection comes first, so that one picked in Layers can be dragged from under others.
     // Zoomed in, elements may fill the view, so dragging any other pans.
-    const element = elementAt(viewport.zoomed ? chosen : [...free, ...chosen], point, slack);
+    const element = elementAt(zoom > 1 ? chosen : [...free, ...chosen], point, slack);
     return element ? { element, grip: WHOLE } : null;
   }
 
@@ -93,7 +93,7 @@ export function useCanvasGestures(editor: Editor, options: Options): CanvasGestu
     },
     onUpdate(event) {
       if (held.current) setDragged(dragTo(event));
-      else viewport.panBy({ x: event.changeX, y: event.changeY });
+      else panBy({ x: event.changeX, y: event.changeY });
     },
     onDeactivate(event) {
       const end = event.canceled ? null : dragTo(event);
@@ -106,7 +106,14 @@ export function useCanvasGestures(editor: Editor, options: Options): CanvasGestu
     maxDuration: 1_500,
     onActivate: event => choose(elementAt(page.elements, toPage(event), slack)),
   });
-  const pinch = usePinchGesture({ onUpdate: ({ scaleChange }) => zoomBy(scaleChange) });
+  const pinch = usePinchGesture({
+    // The first finger of a pinch has often begun a drag, which was not meant.
+    onActivate() {
+      held.current = null;
+      setDragged(null);
+    },
+    onUpdate: ({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }),
+  });
 
-  return { gesture: useCompetingGestures(pinch, pan, tap), dragged };
+  return { gesture: useSimultaneousGestures(pinch, useCompetingGestures(pan, tap)), dragged };
 }

@@ -10,14 +10,8 @@ import {
   type StoredBrandKit,
   type Template,
 } from '../../../../domain/templates/stored';
-import type { TemplateDesign } from '../../../../domain/templates/template';
-import {
-  blankPage,
-  changePage,
-  putField,
-  type DesignEdit,
-  type DesignPage,
-} from '../services/designEdits';
+import type { DesignPage, TemplateDesign } from '../../../../domain/templates/template';
+import { blankPage, changePage, putField, type DesignEdit } from '../services/designEdits';
 import { historyFrom, redone, undone, withStep } from '../services/history';
 
 export type EditorTab = 'element' | 'layers' | 'fields' | 'setup';

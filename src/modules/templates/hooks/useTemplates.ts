@@ -8,13 +8,7 @@ import { alphabetical } from '../../../common/api/pages';
 import { useLive, type Live } from '../../../common/hooks/useLive';
 import { usePaged, type Paged } from '../../../common/hooks/usePaged';
 import { useMembership } from '../../../stores/membership';
-import {
-  namedListsOf,
-  templatesOf,
-  versionsOf,
-  watchBrandKit,
-  type NamedList,
-} from '../services/templateQueries';
+import { templatesOf, versionsOf, watchBrandKit } from '../services/templateQueries';
 
 export function useTemplates(search: string): Paged<Template> {
   const { orgId } = useMembership().user;
@@ -33,14 +27,4 @@ export function useTemplateVersions(templateId: string): Paged<TemplateVersion> 
 
 export function useBrandKit(): Live<StoredBrandKit | null> {
   return useLive(['brandKit'], watchBrandKit(useMembership().user.orgId));
-}
-
-export function useSourceLists(search: string): Paged<NamedList> {
-  const { orgId } = useMembership().user;
-  return usePaged(['sourceLists', search], alphabetical(namedListsOf(orgId), search));
-}
-
-export function useSourceList(id: string | null): Live<NamedList | null> {
-  const { orgId } = useMembership().user;
-  return useLive(['sourceList', id], id ? watchDoc(namedListsOf(orgId), id) : null);
 }

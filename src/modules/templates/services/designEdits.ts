@@ -3,10 +3,13 @@ import xor from 'lodash/xor';
 import { elementsOf } from '../../../../domain/templates/artworkSource';
 import type { TemplateElement } from '../../../../domain/templates/element';
 import { keysIn, type TemplateField } from '../../../../domain/templates/field';
-import { fieldKeysOf, type TemplateDesign } from '../../../../domain/templates/template';
+import {
+  fieldKeysOf,
+  type DesignPage,
+  type TemplateDesign,
+} from '../../../../domain/templates/template';
 import { toPoints, type Trim } from '../../../../domain/templates/trim';
 
-export type DesignPage = TemplateDesign['pages'][number];
 export type DesignEdit = (design: TemplateDesign) => TemplateDesign;
 export type ElementOf<Type extends TemplateElement['type']> = Extract<
   TemplateElement,
@@ -35,8 +38,10 @@ export function fieldKeyFor(label: string, { fields }: TemplateDesign): string {
   return firstFree(attempt => (attempt === 1 ? stem : `${stem}${attempt}`), taken);
 }
 
+const numberedName = (pageIndex: number): string => `Page ${pageIndex + 1}`;
+
 export function blankPage(pages: DesignPage[]): DesignPage {
-  const name = ['Front', 'Back'][pages.length] ?? `Page ${pages.length + 1}`;
+  const name = ['Front', 'Back'][pages.length] ?? numberedName(pages.length);
   const taken = pages.map(page => page.name);
   return { name: freeName(name, taken), background: null, elements: [] };
 }
@@ -58,6 +63,20 @@ export function withPages(design: TemplateDesign, pages: DesignPage[]): Template
     pages,
     fields: fields.length === design.fields.length ? design.fields : fields,
     lockedElements: design.lockedElements.filter(id => ids.has(id)),
+  };
+}
+
+/** Puts pages in a new order. One that is named by its number takes its new number. */
+export function arrangePages(pages: DesignPage[]): DesignEdit {
+  return design => {
+    const isNumbered = (page: DesignPage): boolean =>
+      page.name === numberedName(design.pages.indexOf(page));
+    return withPages(
+      design,
+      pages.map((page, index) =>
+        isNumbered(page) ? { ...page, name: numberedName(index) } : page,
+      ),
+    );
   };
 }
 

@@ -3,9 +3,9 @@ import type { Box, Size } from '../../../../artwork/types';
 import type { BrandKit } from '../../../../domain/templates/brandKit';
 import type { TemplateElement } from '../../../../domain/templates/element';
 import type { TemplateField } from '../../../../domain/templates/field';
-import type { TemplateDesign } from '../../../../domain/templates/template';
+import type { DesignPage, TemplateDesign } from '../../../../domain/templates/template';
 import { newId } from '../../../common/utils/newId';
-import { fieldKeyFor, freeName, type DesignPage, type ElementOf } from './designEdits';
+import { fieldKeyFor, freeName, type ElementOf } from './designEdits';
 
 /** Where an element is being added. */
 export interface Setting {

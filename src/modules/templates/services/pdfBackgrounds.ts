@@ -20,10 +20,12 @@ export function takeSizeOf(pdf: PdfPage): DesignEdit {
   return design => ({ ...design, bleed, trim: { ...design.trim, width, height } });
 }
 
-/** Puts PDF pages behind the template's, from `firstIndex` on, adding pages as needed. */
-export function placePdfPages(firstIndex: number, pdfPages: PdfPage[]): DesignEdit {
+/** Puts PDF pages behind the template's, from `pageIndex` on, adding pages as needed. */
+export function placePdfPages(pageIndex: number, pdfPages: PdfPage[]): DesignEdit {
   return design => {
     const pages = [...design.pages];
+    // Pages may have been deleted while the PDF was uploading.
+    const firstIndex = Math.min(pageIndex, pages.length);
     pdfPages.slice(0, LIMITS.templatePages - firstIndex).forEach(({ background }, offset) => {
       pages[firstIndex + offset] = {
         ...(pages[firstIndex + offset] ?? blankPage(pages)),

@@ -4,8 +4,7 @@ import { rectangle } from '../../../../artwork/paths';
 import type { ArtworkInputs, Box, Layout, Mark, PathStep, Values } from '../../../../artwork/types';
 import { readValues } from '../../../../artwork/values';
 import type { TemplateElement } from '../../../../domain/templates/element';
-import type { TemplateDesign } from '../../../../domain/templates/template';
-import type { DesignPage } from './designEdits';
+import type { DesignPage, TemplateDesign } from '../../../../domain/templates/template';
 
 function inGrey(black: number, steps: PathStep[]): Mark {
   const fill = { id: 'stand-in', name: 'Grey', spot: null };

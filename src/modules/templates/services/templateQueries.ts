@@ -5,19 +5,12 @@ import {
   type Template,
   type TemplateVersion,
 } from '../../../../domain/templates/stored';
-import type { Editable } from '../../../../domain/records';
 import { orgCollection, watchDoc } from '../../../common/api/firestore';
 import type { Listing } from '../../../common/api/pages';
 import type { Source } from '../../../common/api/source';
 
-export type NamedList = Editable & { name: string };
-
 export function templatesOf(orgId: string): CollectionReference<Template> {
   return orgCollection(orgId, 'templates');
-}
-
-export function namedListsOf(orgId: string): CollectionReference<NamedList> {
-  return orgCollection(orgId, 'dataLists');
 }
 
 export function versionsOf(orgId: string, templateId: string): Listing<TemplateVersion> {

@@ -1,4 +1,5 @@
-import { getCountries, getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
+import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -16,11 +17,11 @@ import {
   FormDialog,
   IconButton,
   IconTile,
+  ListPicker,
   ListRow,
   optionsOf,
   Panel,
 } from '../../../../common/ui';
-import { OptionPicker } from '../../../organisation/components/OptionPicker';
 
 const STYLES = {
   national: 'National',
@@ -33,8 +34,13 @@ const STYLES = {
 const regionNames =
   'DisplayNames' in Intl ? new Intl.DisplayNames(undefined, { type: 'region' }) : null;
 const countryName = (code: string): string => regionNames?.of(code) ?? code;
-const callingCode = (code: string): string =>
-  isSupportedCountry(code) ? `+${getCountryCallingCode(code)}` : '';
+const countries = once(() =>
+  sortBy(getCountries(), countryName).map(code => ({
+    value: code,
+    label: countryName(code),
+    detail: `+${getCountryCallingCode(code)}`,
+  })),
+);
 
 function exampleIn(format: BrandKit['phoneFormat']): string {
   return formatPhone(examplePhone(format.country), format) ?? '';
@@ -45,15 +51,15 @@ function PhoneFormatDialog(props: { kit: StoredBrandKit; onClose: () => void }):
     announce('Phone format saved');
     props.onClose();
   });
+  const country = form.bind('phoneFormat.country');
   return (
     <FormDialog title="Phone format" form={form} onClose={props.onClose}>
-      <OptionPicker
+      <ListPicker
         label="Country"
         hint="Numbers from other countries keep their country code."
-        values={() => sortBy(getCountries(), countryName)}
-        nameOf={countryName}
-        detailOf={callingCode}
-        {...form.bind('phoneFormat.country')}
+        options={countries()}
+        isChosen={code => code === country.value}
+        onChoose={country.onChange}
       />
       <ChoiceField
         label="Style"

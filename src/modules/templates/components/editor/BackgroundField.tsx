@@ -2,13 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { bleedBox } from '../../../../../artwork/paths';
 import { acceptPdfCall } from '../../../../../domain/templates/contracts';
+import type { DesignPage } from '../../../../../domain/templates/template';
 import { formatTrim } from '../../../../../domain/templates/trimWords';
 import { callServer } from '../../../../common/api/callServer';
 import { Column, Field, IconButton, Row } from '../../../../common/ui';
 import { useCheckedUpload } from '../../../../common/hooks/useCheckedUpload';
 import { useDesignImage } from '../../hooks/useDesignImage';
 import type { Editor } from '../../hooks/useEditor';
-import { changePage, type DesignPage } from '../../services/designEdits';
+import { changePage } from '../../services/designEdits';
 import { isSizedFor, placePdfPages } from '../../services/pdfBackgrounds';
 import { UploadButton } from '../UploadButton';
 

@@ -19,28 +19,25 @@ interface Placed {
   viewport: Viewport;
 }
 
-function onStage({ box, viewport: { origin, scale } }: Placed): Box {
-  const [width, height] = [box.width * scale, box.height * scale];
-  return { x: origin.x + box.x * scale, y: origin.y + box.y * scale, width, height };
+export function FaultFrame({ box, viewport }: Placed): ReactElement {
+  return <View style={[styles.fault, viewport.frameOf(box)]} />;
 }
 
-const framing = ({ x, y, width, height }: Box) => ({ left: x, top: y, width, height });
-
-export function FaultFrame(placed: Placed): ReactElement {
-  return <View style={[styles.fault, framing(onStage(placed))]} />;
-}
-
-export function SelectionFrame({ locked, ...placed }: Placed & { locked: boolean }): ReactElement {
-  const frame = onStage(placed);
+export function SelectionFrame({
+  box,
+  viewport,
+  locked,
+}: Placed & { locked: boolean }): ReactElement {
+  const frame = viewport.frameOf(box);
   const hasRoom = (grip: Grip): boolean =>
     (grip.x !== 0 || frame.width > 3 * HANDLE) && (grip.y !== 0 || frame.height > 3 * HANDLE);
   const around = (grip: Grip, side: number): { left: number; top: number } => {
-    const { x, y } = handlePoint(frame, grip);
+    const { x, y } = handlePoint({ ...frame, x: frame.left, y: frame.top }, grip);
     return { left: x - side / 2, top: y - side / 2 };
   };
   return (
     <>
-      <View style={[styles.selection, framing(frame)]} />
+      <View style={[styles.selection, frame]} />
       {locked ? (
         <View style={[styles.badge, around({ x: 1, y: -1 }, BADGE)]}>
           <Lock size={12} strokeWidth={2.5} color={SHEET_COLOURS.paper} />
@@ -57,20 +54,16 @@ export function SelectionFrame({ locked, ...placed }: Placed & { locked: boolean
 /** The lines that a drag has snapped to, and its numbers. */
 export function DragAids(props: Placed & Dragged & { grip: Grip; unit: LengthUnit }): ReactElement {
   const { box, guides, grip, unit, viewport } = props;
-  const { origin, scale } = viewport;
-  const frame = onStage(props);
+  const frame = viewport.frameOf(box);
+  const crossing = viewport.frameOf({ ...box, x: guides.x ?? 0, y: guides.y ?? 0 });
   const under = {
-    left: frame.x + (frame.width - READOUT_WIDTH) / 2,
-    top: frame.y + frame.height + space.ms,
+    left: frame.left + (frame.width - READOUT_WIDTH) / 2,
+    top: frame.top + frame.height + space.ms,
   };
   return (
     <>
-      {guides.x !== undefined && (
-        <View style={[styles.upright, { left: origin.x + guides.x * scale - 0.5 }]} />
-      )}
-      {guides.y !== undefined && (
-        <View style={[styles.level, { top: origin.y + guides.y * scale - 0.5 }]} />
-      )}
+      {guides.x !== undefined && <View style={[styles.upright, { left: crossing.left - 0.5 }]} />}
+      {guides.y !== undefined && <View style={[styles.level, { top: crossing.top - 0.5 }]} />}
       <View style={[styles.readout, under]}>
         <Txt kind="tiny" style={styles.figures}>
           {grip.x || grip.y

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Finding } from '../../../../../artwork/reviewDesign';
 import { elementsOf } from '../../../../../domain/templates/artworkSource';
+import { isBlank } from '../../../../../domain/templates/template';
 import { dotted, formatCount } from '../../../../../domain/words';
 import { Column, Dialog, IconTile, ListRow, Notice, Tap, Txt } from '../../../../common/ui';
 import { corner, moodColours, SMALLEST_TARGET, space, useTheme } from '../../../../theme';
@@ -74,8 +75,7 @@ export function ChecksButton(props: {
   const { editor, review, worded } = props;
   const theme = useTheme();
   const [open, setOpen] = useState(false);
-  const isBlank = editor.design.pages.every(page => !page.background && !page.elements.length);
-  if (!review || isBlank) return null;
+  if (!review || editor.design.pages.every(isBlank)) return null;
 
   const [mood, verdict] = verdictOf(review);
   const { ink, tint } = moodColours(theme, mood);

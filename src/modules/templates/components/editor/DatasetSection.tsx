@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { TemplateDesign } from '../../../../../domain/templates/template';
-import { optionsOf, RecordPicker, Txt } from '../../../../common/ui';
+import { countOf } from '../../../../../domain/words';
+import { optionsOf, RecordPicker, Segments, Txt } from '../../../../common/ui';
+import { useActiveDataLists, useDataList } from '../../../personalisation/hooks/useDataLists';
 import type { Editor } from '../../hooks/useEditor';
-import { useSourceList, useSourceLists } from '../../hooks/useTemplates';
-import { Segments } from '../../../../common/ui/Segments';
 import { Section } from './Section';
 
 const SOURCES = optionsOf({ none: 'None', locations: 'Locations', users: 'Users', list: 'A list' });
@@ -12,7 +12,7 @@ export function DatasetSection({ editor }: { editor: Editor }): ReactElement {
   const { sourceDataset } = editor.design;
   const [choosingList, setChoosingList] = useState(false);
   const listId = sourceDataset?.kind === 'list' ? sourceDataset.listId : null;
-  const list = useSourceList(listId).data;
+  const list = useDataList(listId).data;
   const kind = sourceDataset?.kind ?? (choosingList ? 'list' : 'none');
   const setSource = (source: TemplateDesign['sourceDataset']): void =>
     editor.edit(design => ({ ...design, sourceDataset: source }), 'sourceDataset');
@@ -36,11 +36,15 @@ export function DatasetSection({ editor }: { editor: Editor }): ReactElement {
         <RecordPicker
           label="Data list"
           hint="Lists are kept under Admin, Data lists."
-          error={list === null ? 'This list has been deleted. Choose another' : undefined}
+          error={
+            list?.active === false
+              ? 'This list is archived, so nobody can order from it'
+              : undefined
+          }
           shown={list?.name}
           chosenId={listId}
-          useChoices={useSourceLists}
-          describe={({ name }) => ({ title: name })}
+          useChoices={useActiveDataLists}
+          describe={({ name, rowCount }) => ({ title: name, subtitle: countOf(rowCount, 'row') })}
           onChoose={chosen => setSource(chosen && { kind: 'list', listId: chosen.id })}
         />
       )}

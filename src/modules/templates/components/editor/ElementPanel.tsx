@@ -5,12 +5,19 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { TemplateElement } from '../../../../../domain/templates/element';
-import { IconButton, IconTile, Notice, Row, StateMessage, Txt } from '../../../../common/ui';
+import {
+  IconButton,
+  IconTile,
+  Notice,
+  Row,
+  StateMessage,
+  ToggleButton,
+  Txt,
+} from '../../../../common/ui';
 import type { Editor } from '../../hooks/useEditor';
 import { removeElement, toggleLock } from '../../services/designEdits';
 import { ELEMENT_KINDS, kindOf } from '../../services/elementWords';
 import { copyOf } from '../../services/newElements';
-import { ToggleButton } from '../../../../common/ui/Segments';
 import { ELEMENT_ICONS } from './elementIcons';
 import { FrameSection } from './FrameSection';
 import { ImageSection, LogoSection } from './PictureSections';

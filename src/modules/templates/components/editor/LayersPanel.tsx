@@ -6,13 +6,22 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Wallpaper from 'lucide-react-native/icons/wallpaper';
 import type { ReactElement } from 'react';
 import type { TemplateElement } from '../../../../../domain/templates/element';
+import { isBlank } from '../../../../../domain/templates/template';
 import { dotted } from '../../../../../domain/words';
-import { Column, IconButton, IconTile, Row, StateMessage, Tap, Txt } from '../../../../common/ui';
+import {
+  Column,
+  IconButton,
+  IconTile,
+  Row,
+  StateMessage,
+  Tap,
+  ToggleButton,
+  Txt,
+} from '../../../../common/ui';
 import { corner, makeStyles, space } from '../../../../theme';
 import type { Editor } from '../../hooks/useEditor';
 import { restack, toggleLock } from '../../services/designEdits';
 import { elementName, kindOf } from '../../services/elementWords';
-import { ToggleButton } from '../../../../common/ui/Segments';
 import { ELEMENT_ICONS } from './elementIcons';
 
 interface LayerProps {
@@ -90,7 +99,7 @@ export function LayersPanel({ editor, problems }: Props): ReactElement {
   const styles = useStyles();
   const topFirst = [...editor.page.elements].reverse();
   const { background } = editor.page;
-  if (topFirst.length === 0 && !background) {
+  if (isBlank(editor.page)) {
     return (
       <StateMessage
         icon={Layers}

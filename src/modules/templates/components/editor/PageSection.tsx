@@ -2,28 +2,25 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LIMITS } from '../../../../../domain/limits';
 import { elementsOf } from '../../../../../domain/templates/artworkSource';
+import { isBlank, type DesignPage } from '../../../../../domain/templates/template';
 import { IconButton, Row, Txt } from '../../../../common/ui';
 import { newId } from '../../../../common/utils/newId';
 import type { Editor } from '../../hooks/useEditor';
-import {
-  blankPage,
-  changePage,
-  moved,
-  withPages,
-  type DesignPage,
-} from '../../services/designEdits';
+import { arrangePages, blankPage, changePage, moved } from '../../services/designEdits';
 import { BackgroundField } from './BackgroundField';
+import { DeletePageDialog } from './DeletePageDialog';
 import { NameField } from './NameField';
 import { Section } from './Section';
 
 export function PageSection({ editor }: { editor: Editor }): ReactElement {
   const { design, page, pageIndex, edit } = editor;
   const { pages } = design;
+  const [deleting, setDeleting] = useState(false);
   const arrange = (arranged: DesignPage[], shown: number): void => {
-    edit(now => withPages(now, arranged));
+    edit(arrangePages(arranged));
     editor.showPage(shown);
   };
   const move = (by: number): void => arrange(moved(pages, pageIndex, by), pageIndex + by);
@@ -32,6 +29,10 @@ export function PageSection({ editor }: { editor: Editor }): ReactElement {
     arrange([...pages, { ...page, name: blankPage(pages).name, elements }], pages.length);
   };
   const others = pages.filter(each => each !== page);
+  const remove = (): void => {
+    setDeleting(false);
+    arrange(others, Math.max(pageIndex - 1, 0));
+  };
   const hasRoomForCopy =
     pages.length < LIMITS.templatePages &&
     elementsOf(design).length + page.elements.length <= LIMITS.templateElements;
@@ -64,7 +65,7 @@ export function PageSection({ editor }: { editor: Editor }): ReactElement {
           label="Delete page"
           icon={Trash}
           disabled={others.length === 0}
-          onPress={() => arrange(others, Math.max(pageIndex - 1, 0))}
+          onPress={isBlank(page) ? remove : () => setDeleting(true)}
         />
       </Row>
       <NameField
@@ -78,6 +79,9 @@ export function PageSection({ editor }: { editor: Editor }): ReactElement {
         }
       />
       <BackgroundField editor={editor} />
+      {deleting && (
+        <DeletePageDialog name={page.name} onDelete={remove} onClose={() => setDeleting(false)} />
+      )}
     </Section>
   );
 }

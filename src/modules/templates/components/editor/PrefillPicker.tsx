@@ -2,9 +2,8 @@ import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import type { TemplateField } from '../../../../../domain/templates/field';
 import type { Bound } from '../../../../common/hooks/useFields';
-import type { Option } from '../../../../common/ui';
+import { ListPicker, type Option } from '../../../../common/ui';
 import { useStoreAttributes } from '../../../locations/hooks/useLocations';
-import { ListPicker } from '../../../../common/ui/fields/ListPicker';
 
 type Prefill = TemplateField['prefill'];
 

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { optionsOf } from '../../../../common/ui';
+import { optionsOf, Segments } from '../../../../common/ui';
 import { changeElement, type ElementOf } from '../../services/designEdits';
 import { BLANK_QR_CONTENT } from '../../services/newElements';
-import { Segments } from '../../../../common/ui/Segments';
 import { property, type Inspected } from './property';
 import { Section } from './Section';
 import { SwatchField } from './SwatchField';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { SHAPE_NAMES } from '../../../../../domain/templates/element';
-import { optionsOf, Row } from '../../../../common/ui';
+import { optionsOf, Row, Segments } from '../../../../common/ui';
 import type { ElementOf } from '../../services/designEdits';
 import { ELEMENT_LIMITS } from '../../services/limitsOf';
 import { MeasureField } from '../MeasureField';
-import { Segments } from '../../../../common/ui/Segments';
 import { property, type Inspected } from './property';
 import { Section } from './Section';
 import { SwatchField } from './SwatchField';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { optionsOf, Panel } from '../../../../common/ui';
+import { optionsOf, Panel, Segments } from '../../../../common/ui';
 import { space } from '../../../../theme';
 import type { Editor, EditorTab } from '../../hooks/useEditor';
 import { useEditorLayout } from '../../hooks/useEditorLayout';
-import { Segments } from '../../../../common/ui/Segments';
 import { ElementPanel } from './ElementPanel';
 import { FieldsPanel } from './FieldsPanel';
 import { LayersPanel } from './LayersPanel';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StoredBrandKit, Template } from '../../../../../domain/templates/stored';
 import type { Trial } from '../../../../../domain/templates/trialValues';
@@ -13,6 +13,7 @@ import { useEditorLayout } from '../../hooks/useEditorLayout';
 import { useSaving } from '../../hooks/useSaving';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { standingOf } from '../../services/standing';
+import { Well } from '../Well';
 import { EditorHeader } from './EditorHeader';
 import { EditorNotices } from './EditorNotices';
 import { PdfDialog } from './PdfDialog';
@@ -76,35 +77,32 @@ export function TemplateEditor(props: { template: Template; kit: StoredBrandKit 
   );
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      keyboardVerticalOffset={insets.top}
-      style={styles.screen}
-    >
-      <View style={[styles.fill, frame]}>
-        <EditorHeader
-          editor={editor}
-          status={saving.dirty ? 'Unsaved changes' : standingOf(template).label}
-        >
-          {!narrow && actions}
-        </EditorHeader>
-        {publishingAs === null && <EditorNotices editor={editor} saving={saving} />}
-        <View style={[styles.fill, beside && styles.across, { gap }]}>
-          <View style={[styles.work, beside && styles.across, panelOnly && styles.hidden, { gap }]}>
-            <Toolbox editor={editor} />
-            <Stage
-              editor={editor}
-              artwork={artwork}
-              review={review}
-              trial={{ value: trial, onChange: setTrial }}
-              expanded={{ value: expanded, onChange: setExpanded }}
-            />
-          </View>
-          {(beside || !expanded) && <SidePanel editor={editor} problems={sketch?.problems} />}
+    <View role="main" style={[styles.screen, frame]}>
+      <EditorHeader
+        editor={editor}
+        status={saving.dirty ? 'Unsaved changes' : standingOf(template).label}
+      >
+        {!narrow && actions}
+      </EditorHeader>
+      {publishingAs === null && <EditorNotices editor={editor} saving={saving} />}
+      <View style={[styles.fill, beside && styles.across, { gap }]}>
+        <View style={[styles.work, beside && styles.across, panelOnly && styles.hidden, { gap }]}>
+          <Toolbox editor={editor} />
+          <Well from={artwork}>
+            {loaded => (
+              <Stage
+                editor={editor}
+                artwork={loaded}
+                review={review}
+                trial={{ value: trial, onChange: setTrial }}
+                expanded={{ value: expanded, onChange: setExpanded }}
+              />
+            )}
+          </Well>
         </View>
-        {narrow && !panelOnly && actions}
+        {(beside || !expanded) && <SidePanel editor={editor} problems={sketch?.problems} />}
       </View>
+      {narrow && !panelOnly && actions}
       {publishingAs !== null && (
         <PublishDialog
           editor={editor}
@@ -116,7 +114,7 @@ export function TemplateEditor(props: { template: Template; kit: StoredBrandKit 
       )}
       {editor.waitingPdf && <PdfDialog editor={editor} {...editor.waitingPdf} />}
       {leaving && <DiscardDialog {...leaving} />}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -6,13 +6,13 @@ import { corner, makeStyles } from '../../../theme';
 
 interface Props {
   zoom: number;
-  most: number;
-  step: number;
+  mostZoom: number;
+  step?: number;
   zoomBy: (factor: number) => void;
 }
 
 export const ZoomButtons = memo(function ZoomButtons(props: Props): ReactElement {
-  const { zoom, most, step, zoomBy } = props;
+  const { zoom, mostZoom, step = 1.45, zoomBy } = props;
   return (
     <Row gap="none" style={useStyles().pair}>
       <IconButton
@@ -24,7 +24,7 @@ export const ZoomButtons = memo(function ZoomButtons(props: Props): ReactElement
       <IconButton
         label="Zoom in"
         icon={ZoomIn}
-        disabled={zoom >= most}
+        disabled={zoom >= mostZoom}
         onPress={() => zoomBy(step)}
       />
     </Row>

@@ -1,1 +1,0 @@
-export { useSoftKeyboard } from '../../../common/hooks/useSoftKeyboard';
