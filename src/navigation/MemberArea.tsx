@@ -14,6 +14,7 @@ import { rootOf, routesAt } from './routes';
 import { ScreenHost } from './ScreenHost';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+import { TabScene } from './TabScene';
 import { wantedPath } from './wantedPath';
 
 const Stack = createNativeStackNavigator();
@@ -67,9 +68,11 @@ function TabbedScreens(): ReactElement {
       {TABS.map(({ tab }) => (
         <Tabs.Screen key={tab} name={tab}>
           {() => (
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              {stackScreens([...routesAt(tab), ...routesAt('anyTab')], tab)}
-            </Stack.Navigator>
+            <TabScene tab={tab}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                {stackScreens([...routesAt(tab), ...routesAt('anyTab')], tab)}
+              </Stack.Navigator>
+            </TabScene>
           )}
         </Tabs.Screen>
       ))}

@@ -7,6 +7,7 @@ import { Recovery } from '../common/ui/Recovery';
 import { useMembership } from '../stores/membership';
 import { memberScreens, type StackNavigation } from './memberScreens';
 import type { Route, Tab } from './route';
+import { rootOf } from './routes';
 
 /** Loads a screen, checks who may see it, and gives it its parameters and its ways on. */
 export function ScreenHost({ route, tab }: { route: Route; tab: Tab | null }): ReactElement {
@@ -19,20 +20,19 @@ export function ScreenHost({ route, tab }: { route: Route; tab: Tab | null }): R
     [navigation, route, params, tab, wide],
   );
   const { Screen, title, roles } = route;
-  const loading = tab && (
-    <Page title={title}>
-      <Skeleton rows={3} height={120} />
+  const inItsPlace = (content: ReactElement): ReactElement => (
+    <Page title={title} back={!tab || route !== rootOf(tab)} scrolls>
+      {content}
     </Page>
   );
+  const loading = tab && inItsPlace(<Skeleton rows={3} height={120} />);
 
   return (
     <ScreensContext value={screens}>
       {roles && !roles.includes(user.role) ? (
-        <Page title={title}>
-          <NoAccess />
-        </Page>
+        inItsPlace(<NoAccess />)
       ) : (
-        <Recovery>
+        <Recovery frame={inItsPlace} subject={params}>
           <Suspense fallback={loading}>
             <Screen {...params} whileLoading={loading} />
           </Suspense>

@@ -24,13 +24,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const duty = useApprovalsDuty();
   const cartCount = useCartEntries().length;
 
+  const showing = state.routes[state.index]?.name as Tab;
+  const isLeftToHome = (tab: Tab): boolean => narrow && LEFT_TO_HOME.includes(tab);
   const isShown = ({ tab, root }: TabSpec): boolean =>
     (root.roles?.includes(user.role) ?? true) &&
     (tab !== 'approvals' || duty.approves) &&
-    !(narrow && LEFT_TO_HOME.includes(tab));
+    !isLeftToHome(tab);
 
   const buttons = TABS.filter(isShown).map(({ tab, icon, root }) => {
-    const current = state.routes[state.index]?.name === tab;
+    const current = tab === (isLeftToHome(showing) ? 'home' : showing);
     return (
       <TabButton
         key={tab}
@@ -59,10 +61,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     />
   );
 
+  const { bottom: paddingBottom, left: paddingLeft, right: paddingRight } = insets;
   if (!wide) {
     if (typing) return null;
     return (
-      <View role="navigation" style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>
+      <View
+        role="navigation"
+        style={[styles.bottomBar, { paddingBottom, paddingLeft, paddingRight }]}
+      >
         {buttons}
         {cart}
         {account}
@@ -70,7 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   }
   return (
-    <View role="navigation" style={[styles.sidebar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.sidebar, { paddingBottom, paddingLeft }]}>
       <ScrollView contentContainerStyle={styles.sidebarContent}>
         <View style={styles.brand}>
           <OrganisationMark brand={organisation} />
@@ -92,12 +98,11 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.card,
   },
   sidebar: {
-    width: 212,
     borderRightWidth: 1,
     borderRightColor: theme.border,
     backgroundColor: theme.card,
   },
-  sidebarContent: { flexGrow: 1, gap: 2, padding: space.ms },
+  sidebarContent: { width: 211, flexGrow: 1, gap: 2, padding: space.ms },
   brand: { padding: space.sm, paddingRight: 0, paddingBottom: 20 },
   gap: { flexGrow: 1 },
 }));

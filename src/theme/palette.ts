@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import { blend, inkOn, standingOut } from '../../domain/organisation/brandColours';
 import type { Branding } from '../../domain/organisation/organisation';
 
@@ -57,12 +58,33 @@ export type Palette = typeof LIGHT & {
 export type Mood = 'neutral' | 'brand' | 'good' | 'caution' | 'danger' | 'info';
 
 const VISIBLE_CONTRAST = 2;
+/** A fill any closer to its ground would leave a button without a shape. */
+const SHAPE_CONTRAST = 1.15;
+const TINT_SHARES = [0.13, 0.2, 0.3, 0.4, 0.5];
+
+function isNearBlack(colour: string): boolean {
+  const { r, g, b } = colord(colour).toRgb();
+  return Math.max(r, g, b) < 56;
+}
+
+function lightFills(primary: string): Pick<Palette, 'brand' | 'brandTint'> {
+  const brand = standingOut(primary, [LIGHT.card, LIGHT.page], SHAPE_CONTRAST);
+  const tints = TINT_SHARES.map(share => blend(LIGHT.card, brand, share));
+  const faintest = tints.find(tint => colord(tint).contrast(LIGHT.card) >= SHAPE_CONTRAST);
+  return { brand, brandTint: faintest ?? blend(LIGHT.card, brand, 0.6) };
+}
+
+function darkFills(primary: string): Pick<Palette, 'brand' | 'brandTint'> {
+  // Merely lightened, black is the grey of a disabled button.
+  const brand = isNearBlack(primary)
+    ? DARK.text
+    : standingOut(primary, [DARK.card, DARK.page], VISIBLE_CONTRAST);
+  return { brand, brandTint: blend(DARK.card, brand, 0.2) };
+}
 
 export function paletteFor({ primaryColor, accentColor }: BrandColours, dark: boolean): Palette {
   const base = dark ? DARK : LIGHT;
-  // A fill that matches the ground would leave a button without a shape.
-  const brand = standingOut(primaryColor, [base.card, base.page], dark ? VISIBLE_CONTRAST : 1.15);
-  const brandTint = blend(base.card, standingOut(brand, [base.card], 1.6), dark ? 0.2 : 0.13);
+  const { brand, brandTint } = dark ? darkFills(primaryColor) : lightFills(primaryColor);
   return {
     ...base,
     brand,

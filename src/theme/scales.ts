@@ -10,6 +10,9 @@ export const SMALLEST_TARGET = 44;
 
 export const FLOATING = { boxShadow: '0 6px 20px rgba(16, 20, 28, 0.18)' } as const;
 
+/** Text follows the device's setting up to twice its size, as WCAG asks. */
+export const LARGEST_TEXT_SCALE = 2;
+
 const fontFamily = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
 
 export const typeScale = {

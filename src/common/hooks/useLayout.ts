@@ -1,13 +1,20 @@
+import clamp from 'lodash/clamp';
 import { useWindowDimensions } from 'react-native';
+import { LARGEST_TEXT_SCALE } from '../../theme';
 
 export interface Layout {
   /** A tablet in landscape: a sidebar, and lists beside their detail. */
   wide: boolean;
   /** A phone, or half of a split view. */
   narrow: boolean;
+  /** How much the device's setting enlarges text. */
+  textScale: number;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
-  return { wide: width >= 1_000, narrow: width < 680 };
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = clamp(fontScale, 1, LARGEST_TEXT_SCALE);
+  // Large text fits as few words in a line as a smaller screen does, and so gets its layout.
+  const room = width / textScale;
+  return { wide: room >= 1_000, narrow: room < 680, textScale };
 }

@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 20,
+    paddingVertical: space.sm,
     gap: space.sm,
     borderRadius: corner.md,
   },

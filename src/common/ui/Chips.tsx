@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
 import { corner, makeStyles, SMALLEST_TARGET } from '../../theme';
 import { Row } from './layout';
+import { Strip } from './Strip';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -23,21 +24,24 @@ interface ChipProps {
   chosen: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  ref?: Ref<View>;
 }
 
-export function Chip({ label, chosen, onPress, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({ label, chosen, onPress, role = 'radio', ref }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tap
-      role={role}
-      aria-checked={chosen}
-      onPress={onPress}
-      style={[styles.chip, chosen && styles.chosen]}
-    >
-      <Txt kind="control" ink={chosen ? 'onBrand' : 'text'} numberOfLines={1}>
-        {label}
-      </Txt>
-    </Tap>
+    <View ref={ref} collapsable={false}>
+      <Tap
+        role={role}
+        aria-checked={chosen}
+        onPress={onPress}
+        style={[styles.chip, chosen && styles.chosen]}
+      >
+        <Txt kind="control" ink={chosen ? 'onBrand' : 'text'} numberOfLines={1}>
+          {label}
+        </Txt>
+      </Tap>
+    </View>
   );
 }
 
@@ -50,19 +54,15 @@ interface ChipsProps<Value> {
   scrolls?: boolean;
 }
 
-export function Chips<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  scrolls,
-}: ChipsProps<Value>): ReactElement {
-  const styles = useStyles();
+export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
+  const { label, options, value, onChange, scrolls } = props;
+  const chosenChip = useRef<View>(null);
   const chips = (
     <Row role="radiogroup" aria-label={label} gap="sm" wrap={!scrolls}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
+          ref={option.value === value ? chosenChip : null}
           label={option.label}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
@@ -72,19 +72,13 @@ export function Chips<Value>({
   );
   if (!scrolls) return chips;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-    >
+    <Strip centreOn={chosenChip} position={options.findIndex(option => option.value === value)}>
       {chips}
-    </ScrollView>
+    </Strip>
   );
 }
 
 const useStyles = makeStyles(theme => ({
-  line: { flexGrow: 0, flexShrink: 0 },
   chip: {
     minHeight: SMALLEST_TARGET,
     maxWidth: 300,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, FLOATING, makeStyles, space } from '../../theme';
+import { useLayout } from '../hooks/useLayout';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
 import { Overlay } from './Overlay';
@@ -23,27 +24,32 @@ export interface DialogProps {
 export function Dialog(props: DialogProps): ReactElement {
   const { title, onClose, children, footer, width = 520, holdsList } = props;
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safeArea = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
+  const sides = { paddingHorizontal: useLayout().narrow ? space.md : space.lg };
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
+      <View style={[styles.centre, safeArea]}>
         <View style={[styles.dialog, { maxWidth: width }, holdsList && styles.tall]}>
-          <Row style={styles.header}>
+          <Row style={[styles.header, sides]}>
             <Txt kind="title" role="heading" aria-level={2} numberOfLines={2} grow>
               {title}
             </Txt>
             <IconButton label="Close" icon={X} look="quiet" onPress={onClose} />
           </Row>
           {holdsList ? (
-            <Column grow style={styles.body}>
+            <Column grow style={[styles.body, sides]}>
               {children}
             </Column>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, sides]}
+            >
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, sides]}>{footer}</View> : null}
         </View>
       </View>
     </Overlay>
@@ -63,14 +69,15 @@ const useStyles = makeStyles(theme => ({
     width: '100%',
     maxHeight: '100%',
     borderRadius: corner.xl,
+    borderWidth: 1,
+    borderColor: theme.border,
     backgroundColor: theme.card,
   },
   tall: { height: 680 },
-  header: { padding: space.lg, paddingTop: 20, paddingBottom: space.ms },
-  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  header: { paddingTop: 20, paddingBottom: space.ms },
+  body: { gap: space.md, paddingBottom: space.lg },
   footer: {
     gap: space.ms,
-    paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,
     borderTopColor: theme.border,

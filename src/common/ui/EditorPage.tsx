@@ -43,7 +43,6 @@ export function EditorPage<T extends { id: string }>(props: Props<T>): ReactElem
             <Button
               label={addLabel}
               icon={Plus}
-              small
               online
               onPress={() => setEditing({ record: null })}
             />

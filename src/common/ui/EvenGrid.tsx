@@ -5,7 +5,7 @@ import { space, type Space } from '../../theme';
 interface Props {
   /** The most that fit in a row. */
   columns: number;
-  /** Uses fewer columns where that fills the last row better: five are three and two. */
+  /** Leaves no hole in the last row: five are three and two wider ones. */
   balanced?: boolean;
   gap?: Space;
   children: ReactNode;
@@ -15,7 +15,11 @@ interface Props {
 export function EvenGrid({ columns, balanced, gap = 'md', children }: Props): ReactElement {
   const count = Children.toArray(children).length;
   const across = balanced ? Math.ceil(count / Math.ceil(count / columns)) : columns;
-  const cell = { width: `${100 / across}%`, padding: space[gap] / 2 } as const;
+  const cell = {
+    width: `${100 / across}%`,
+    flexGrow: balanced ? 1 : 0,
+    padding: space[gap] / 2,
+  } as const;
   return (
     <View style={[styles.grid, { margin: -cell.padding }]}>
       {Children.map(children, child => child && <View style={cell}>{child}</View>)}

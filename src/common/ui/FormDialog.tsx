@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type { Submittable } from '../hooks/useCallForm';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 import { Row } from './layout';
@@ -36,7 +38,7 @@ interface Props extends Omit<DialogProps, 'footer'> {
   destructive?: boolean;
 }
 
-/** An editor or a confirmation: its button is pinned, and closing asks before losing edits. */
+/** An editor or a confirmation: its button is pinned, and leaving asks before losing edits. */
 export function FormDialog(props: Props): ReactElement {
   const {
     form,
@@ -47,6 +49,12 @@ export function FormDialog(props: Props): ReactElement {
     ...dialog
   } = props;
   const [asking, setAsking] = useState(false);
+  const leaving = useLeaveGuard(form.dirty && !form.pending);
+  const submit = (): void => {
+    // The keyboard could hide a field's error.
+    Keyboard.dismiss();
+    form.submit();
+  };
   const close = (): void => {
     if (form.pending) return;
     if (form.dirty) setAsking(true);
@@ -68,7 +76,7 @@ export function FormDialog(props: Props): ReactElement {
               grow
               online
               pending={form.pending}
-              onPress={form.submit}
+              onPress={submit}
             />
           </Row>
         </>
@@ -76,6 +84,7 @@ export function FormDialog(props: Props): ReactElement {
     >
       {children}
       {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={dialog.onClose} />}
+      {leaving && <DiscardDialog {...leaving} />}
     </Dialog>
   );
 }

@@ -1,8 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../theme';
+import { useElapsed } from '../hooks/useElapsed';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconsOnly } from './Button';
+
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
   label: string;
@@ -14,12 +18,16 @@ interface Props {
 /** Dims the app and keeps its children clear of the keyboard. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
   const styles = useStyles();
+  // The second half of a double tap on whatever opened it lands outside.
+  const closable = useElapsed(DOUBLE_TAP_MS);
   // It would never learn of a keyboard that was already up for a field behind it.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
   return (
     <Modal
+      // A link or a browser's Back can show another screen. This then waits with its own.
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,7 +37,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
     >
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={() => closable}
         onResponderRelease={onClose}
       />
       <AboveKeyboard>

@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, makeStyles, space } from '../../theme';
 import { useLayout } from '../hooks/useLayout';
@@ -8,6 +8,9 @@ import { useScreens } from '../hooks/useScreens';
 import { IconButton, IconsOnly } from './Button';
 import { Column, Row } from './layout';
 import { Txt } from './Txt';
+
+/** What a header, a few rows and pinned buttons need. In a lower window the page scrolls. */
+const LEAST_HEIGHT = 520;
 
 interface Props {
   title: string;
@@ -27,8 +30,11 @@ export function Page(props: Props): ReactElement {
   const { title, subtitle, badge, back, actions, scrolls, children } = props;
   const styles = useStyles();
   const screens = useScreens();
-  const { wide, narrow } = useLayout();
+  const { wide, narrow, textScale } = useLayout();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const leastHeight = LEAST_HEIGHT * textScale;
+  const filled = { flex: 1, minHeight: height < leastHeight ? leastHeight : 0 };
   const margin = narrow ? space.md : space.lg;
   const padding = {
     gap: space.md,
@@ -38,51 +44,42 @@ export function Page(props: Props): ReactElement {
     paddingBottom: wide ? Math.max(margin, insets.bottom) : space.md,
   };
 
-  const content = (
-    <>
-      <Row wrap style={styles.header}>
-        <Row style={styles.heading}>
-          {back && (
-            <IconButton label="Back" icon={ArrowLeft} look="outline" onPress={screens.back} />
-          )}
-          <Column gap="none" grow>
-            <Row>
-              <Txt
-                kind={back ? 'title' : 'display'}
-                role="heading"
-                aria-level={1}
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </Txt>
-              {badge}
-            </Row>
-            {subtitle ? (
-              <Txt kind="small" numberOfLines={3}>
-                {subtitle}
-              </Txt>
-            ) : null}
-          </Column>
-        </Row>
-        <IconsOnly value={narrow}>{actions}</IconsOnly>
-      </Row>
-      {children}
-    </>
-  );
-
   return (
     <View role="main" style={styles.page}>
-      {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrolled, padding]}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={[styles.page, padding]}>{content}</View>
-      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={Boolean(scrolls)}
+        contentContainerStyle={[scrolls ? styles.scrolled : filled, padding]}
+      >
+        <Row wrap style={styles.header}>
+          <Row style={styles.heading}>
+            {back && (
+              <IconButton label="Back" icon={ArrowLeft} look="outline" onPress={screens.back} />
+            )}
+            <Column gap="none" grow>
+              <Row>
+                <Txt
+                  kind={back ? 'title' : 'display'}
+                  role="heading"
+                  aria-level={1}
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </Txt>
+                {badge}
+              </Row>
+              {subtitle ? (
+                <Txt kind="small" numberOfLines={3}>
+                  {subtitle}
+                </Txt>
+              ) : null}
+            </Column>
+          </Row>
+          <IconsOnly value={narrow}>{actions}</IconsOnly>
+        </Row>
+        {children}
+      </ScrollView>
     </View>
   );
 }

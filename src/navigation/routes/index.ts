@@ -2,7 +2,6 @@ import type { Route, Tab } from '../route';
 import { APPROVAL_ROUTES } from './approvals';
 import { CAMPAIGN_ROUTES } from './campaigns';
 import { COMPANY_ROUTES } from './company';
-import { DELIVERY_ROUTES } from './deliveries';
 import { FULFILMENT_ROUTES } from './fulfilment';
 import { PAYMENT_ROUTES } from './payments';
 import { PERSONALISATION_ROUTES } from './personalisation';
@@ -18,7 +17,6 @@ export const ROUTES: Route[] = [
   ...FULFILMENT_ROUTES,
   ...CAMPAIGN_ROUTES,
   ...APPROVAL_ROUTES,
-  ...DELIVERY_ROUTES,
   ...COMPANY_ROUTES,
   ...RECORD_ROUTES,
   ...SPREADSHEET_ROUTES,

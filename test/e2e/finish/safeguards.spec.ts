@@ -36,6 +36,7 @@ test('a crash shows the recovery screen', { tag: '@finish' }, async ({ page, com
   expect(await inspect(page, 'Recovery')).toEqual([]);
 
   await stored.update({ lines });
-  await button(page, 'Try again').click();
+  // Until the server's word arrives, the device's copy of the order is still the broken one.
+  await page.addLocatorHandler(button(page, 'Try again'), again => again.click());
   await expect(screen(page)).toContainText('Spring poster');
 });

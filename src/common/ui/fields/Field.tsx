@@ -46,10 +46,15 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
 }
 
 /** The box that every control in a field is drawn in. */
-export function useFieldFrame(state: { error?: string; focused?: boolean }): ViewStyle {
+export function useFieldFrame(state: {
+  error?: string;
+  focused?: boolean;
+  readOnly?: boolean;
+}): ViewStyle {
   const styles = useStyles();
   return StyleSheet.flatten<ViewStyle>([
     styles.frame,
+    state.readOnly && styles.readOnly,
     state.focused && styles.focused,
     Boolean(state.error) && styles.invalid,
   ]);
@@ -69,6 +74,7 @@ const useStyles = makeStyles(theme => ({
     borderColor: theme.fieldBorder,
     backgroundColor: theme.card,
   },
+  readOnly: { borderColor: theme.border, backgroundColor: theme.well },
   focused: { borderColor: theme.brandText, boxShadow: `inset 0 0 0 1px ${theme.brandText}` },
   invalid: { borderColor: theme.danger },
 }));

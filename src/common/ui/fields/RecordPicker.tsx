@@ -1,8 +1,9 @@
+import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement } from 'react';
 import type { Paged } from '../../hooks/usePaged';
 import { useSettled } from '../../hooks/useSettled';
 import { PagedList } from '../PagedList';
-import { NoMatches } from '../StateMessage';
+import { NoMatches, StateMessage } from '../StateMessage';
 import { ChoiceRow, PickerField, type PickerProps } from './PickerField';
 import { SearchBox } from './TextField';
 
@@ -18,10 +19,16 @@ interface Choices<T> {
   pinned?: T | null;
 }
 
+function NoChoices(): ReactElement {
+  const advice = 'An administrator adds these under Admin.';
+  return <StateMessage icon={Inbox} mood="neutral" title="Nothing to choose yet" advice={advice} />;
+}
+
 function ChoiceList<T extends { id: string }>(choices: Choices<T>): ReactElement {
   const { chosenId, useChoices, describe, onChoose, noneLabel, pinned } = choices;
-  const [search, setSearch] = useState('');
-  const list = useChoices(useSettled(search));
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed);
+  const list = useChoices(search);
   const row = (record: T): ReactElement => (
     <ChoiceRow
       {...describe(record)}
@@ -31,7 +38,7 @@ function ChoiceList<T extends { id: string }>(choices: Choices<T>): ReactElement
   );
   return (
     <>
-      <SearchBox label="Search" value={search} onChange={setSearch} />
+      <SearchBox label="Search" value={typed} onChange={setTyped} />
       <PagedList
         list={list}
         header={
@@ -42,7 +49,7 @@ function ChoiceList<T extends { id: string }>(choices: Choices<T>): ReactElement
             {pinned && row(pinned)}
           </>
         }
-        empty={pinned && !search ? null : <NoMatches />}
+        empty={search ? <NoMatches onClear={() => setTyped('')} /> : !pinned && <NoChoices />}
       >
         {record => (record.id === pinned?.id ? null : row(record))}
       </PagedList>

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TextInputProps, TextStyle, ViewStyle } from 'react-native';
-import { corner, inputText, space, useTheme } from '../../../theme';
+import { corner, inputText, LARGEST_TEXT_SCALE, space, useTheme } from '../../../theme';
 import type { Bound } from '../../hooks/useFields';
 import { IconButton } from '../Button';
 import { Field, useFieldFrame, type FieldProps } from './Field';
@@ -37,7 +37,7 @@ function TextBox(props: BoxProps): ReactElement {
     props;
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
-  const frame = useFieldFrame({ error, focused });
+  const frame = useFieldFrame({ error, focused, readOnly: typing.editable === false });
   const changeFocus = (now: boolean): void => {
     setFocused(now);
     onFocusChange?.(now);
@@ -52,6 +52,7 @@ function TextBox(props: BoxProps): ReactElement {
         onSubmitEditing={onEnter}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         placeholderTextColor={theme.quiet}
         style={{ ...TEXT, ...(typing.multiline && PARAGRAPH), color: theme.text }}
       />
