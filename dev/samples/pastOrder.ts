@@ -59,6 +59,7 @@ export function draftedAt({ location, basket, number, at, ...parties }: Placing)
       imageUrl: item!.imageUrls[0] ?? null,
       reserved: false,
       proofUrl: null,
+      artwork: null,
     })),
     paymentMethod: 'budget',
     neededBy: null,
@@ -129,6 +130,9 @@ export function deliveredBy(
     quantities: destination.quantities,
     shippedAt,
     deliveredAt,
+    corrected: false,
+    replacement: false,
+    dispatchId: null,
   };
   return { order, destination: { ...destination, shipped: destination.quantities }, shipment };
 }

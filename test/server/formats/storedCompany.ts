@@ -41,11 +41,15 @@ export async function exportDocuments(org: OrgStore) {
   return lines.join('').replaceAll(org.id, ANY_ORG);
 }
 
-export async function importFixture(org: OrgStore, version: number, name: string) {
-  const lines = readFileSync(fixturePath(version, name), 'utf8')
-    .replaceAll(ANY_ORG, org.id)
+export function readFixture(org: OrgStore, version: number, name: string): [string, object][] {
+  const text = readFileSync(fixturePath(version, name), 'utf8').replaceAll(ANY_ORG, org.id);
+  return text
     .trim()
-    .split('\n');
-  const documents = lines.map(line => JSON.parse(line, revive));
+    .split('\n')
+    .map(line => JSON.parse(line, revive));
+}
+
+export async function importFixture(org: OrgStore, version: number, name: string) {
+  const documents = readFixture(org, version, name);
   await Promise.all(documents.map(([path, data]) => org.ref.firestore.doc(path).set(data)));
 }
