@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { makeStyles, typeScale, type Palette } from '../../theme';
+import { LARGEST_TEXT_SCALE, makeStyles, typeScale, type Palette } from '../../theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -16,6 +16,7 @@ export function Txt({ kind = 'body', ink, grow, centred, style, ...text }: Props
   const colour = useInks()[ink ?? (kind === 'small' ? 'quiet' : 'text')];
   return (
     <Text
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...text}
       style={[styles[kind], colour, grow && styles.grow, centred && styles.centred, style]}
     />
