@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { Refusal } from '../calls/refusal';
 import type { Amount } from '../money/amounts';
-import { formatBareAmount } from '../money/format';
+import { formatAmount, formatBareAmount } from '../money/format';
 import type { PaymentMethod } from '../payments/paymentMethod';
 import type { Month } from '../time/calendar';
 
@@ -31,6 +31,12 @@ export function budgetUseOf(budgetAmount: Amount | null, months: MonthSpend[]): 
     awaiting: sumBy(months, month => month.awaiting),
     remaining: limit === null ? null : limit - spent,
   };
+}
+
+/** "$700.00 left", "$30.00 over" or "No limit". */
+export function describeRemaining(remaining: Amount | null, currency: string): string {
+  if (remaining === null) return 'No limit';
+  return `${formatAmount(Math.abs(remaining), currency)} ${remaining < 0 ? 'over' : 'left'}`;
 }
 
 export function budgetRefusal(

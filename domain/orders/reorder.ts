@@ -6,6 +6,7 @@ import { LIMITS } from '../limits';
 import { formatUnitPrice } from '../money/format';
 import { wholeSetRules } from '../personalisation/copies';
 import { parsePhotoValue } from '../templates/photoValue';
+import type { Day } from '../time/calendar';
 import { formatCount } from '../words';
 import type { Order } from './order';
 import type { OrderLine } from './orderLine';
@@ -101,4 +102,22 @@ export function planReorder(
     notices.add(`${item.name}: price changed from ${was} to ${now} each.`);
   }
   return { selections: kept.map(({ selection }) => selection), notices: [...notices] };
+}
+
+/** Where and how a repeat is sent and paid for. A rejected order also keeps its date and note. */
+export function checkoutToRepeat(
+  order: Order,
+  today: Day,
+): Pick<Order, 'locationId' | 'paymentMethod' | 'neededBy' | 'note'> & {
+  costCentreId: string | null;
+} {
+  const { status, locationId, paymentMethod, costCentre, neededBy, note } = order;
+  const rejected = status === 'rejected';
+  return {
+    locationId,
+    paymentMethod,
+    costCentreId: costCentre?.id ?? null,
+    neededBy: rejected && neededBy !== null && neededBy >= today ? neededBy : null,
+    note: rejected ? note : '',
+  };
 }

@@ -10,8 +10,9 @@ import {
   type CartEntry,
   type Selection,
 } from '../../domain/cart/cartEntry';
-import type { Item } from '../../domain/catalog/item';
+import { unitPriceAt, type Item } from '../../domain/catalog/item';
 import { quantityProblem } from '../../domain/catalog/quantity';
+import type { UnitPrice } from '../../domain/money/amounts';
 import type { OrderStatus } from '../../domain/orders/status';
 import { PAYMENT_METHODS } from '../../domain/payments/paymentMethod';
 import { isOnline } from '../common/api/connection';
@@ -36,8 +37,11 @@ export const cartStateSchema = z.object({
   /** Edits made here that the server has not confirmed. They are shown over `synced`. */
   unsynced: entriesSchema.default({}),
   checkout: checkoutSchema.prefault({}),
-  /** Each item's price when it was last added, so that a change can be pointed out. */
+  /** Each item's price and breaks when it was last added, so that a change can be pointed out. */
   seenPrices: z.record(z.string(), z.number()).default({}),
+  seenBreaks: z
+    .record(z.string(), z.array(z.object({ fromQty: z.number(), unitPrice: z.number() })))
+    .default({}),
   /** Set from the first Submit until a definite answer, even across a restart. */
   submitRequestId: z.string().nullable().default(null),
   /** The order that the last Submit placed. */
@@ -76,9 +80,17 @@ export function addToCart(selection: Selection, item: Item): void {
       ? { ...twin, qty: twin.qty + selection.qty }
       : { ...selection, id: newId(), addedAt, removed: false },
   );
-  useCart.setState(({ seenPrices }) => ({
+  useCart.setState(({ seenPrices, seenBreaks }) => ({
     seenPrices: { ...seenPrices, [item.id]: item.unitPrice },
+    seenBreaks: { ...seenBreaks, [item.id]: item.priceBreaks },
   }));
+}
+
+/** What one of the item cost, at this quantity, when it was last added on this device. */
+export function seenPriceOf(cart: CartState, item: Item, qty: number): UnitPrice {
+  const unitPrice = cart.seenPrices[item.id] ?? item.unitPrice;
+  const priceBreaks = cart.seenBreaks[item.id] ?? item.priceBreaks;
+  return unitPriceAt({ unitPrice, priceBreaks }, qty);
 }
 
 export function changeCheckout(change: Partial<Checkout>): void {
@@ -115,8 +127,12 @@ export function finishCheckout(order: {
 }): void {
   if (useCart.getState().placedOrderId === order.id) return;
   forgetLines(order.lines.map(line => line.id));
-  const { checkout, notices, seenPrices, submitRequestId } = useCart.getInitialState();
-  useCart.setState({ checkout, notices, seenPrices, submitRequestId, placedOrderId: order.id });
+  useCart.setState(({ synced, unsynced }) => ({
+    ...useCart.getInitialState(),
+    synced,
+    unsynced,
+    placedOrderId: order.id,
+  }));
   // A card order arrives as a draft, and its own screen tells how the payment went.
   if (order.status !== 'draft') announce(`Order ${order.number} was placed`);
 }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { budgetRefusal, budgetUseOf } from '../../domain/budgets/budget';
+import { budgetRefusal, budgetUseOf, describeRemaining } from '../../domain/budgets/budget';
 import { monthsOfPeriod } from '../../domain/budgets/periods';
 import { quoteCart } from '../../domain/cart/quote';
 import { allowedQuantity, quantityProblem, stepQuantity } from '../../domain/catalog/quantity';
-import { planReorder } from '../../domain/orders/reorder';
+import { checkoutToRepeat, planReorder } from '../../domain/orders/reorder';
 import { levelAfter, shelfCount } from '../../domain/stock/stockLevel';
 import { monthOf, startOfDay } from '../../domain/time/calendar';
 
@@ -90,6 +90,25 @@ describe('Reorder', () => {
       }),
     );
   });
+
+  test('keeps where and how, and only for a rejected order the note and a date still ahead', () => {
+    const order: any = {
+      locationId: 'mill',
+      paymentMethod: 'costCentre',
+      costCentre: { id: 'retail' },
+      neededBy: '2027-03-05',
+      note: 'Back door',
+    };
+    const repeat = (status: string, today: string) => checkoutToRepeat({ ...order, status }, today);
+    const same = { locationId: 'mill', paymentMethod: 'costCentre', costCentreId: 'retail' };
+    expect(repeat('delivered', '2027-03-05')).toEqual({ ...same, neededBy: null, note: '' });
+    expect(repeat('rejected', '2027-03-05').neededBy).toBe('2027-03-05');
+    expect(repeat('rejected', '2027-03-06')).toEqual({
+      ...same,
+      neededBy: null,
+      note: 'Back door',
+    });
+  });
 });
 
 describe('budgets', () => {
@@ -102,6 +121,14 @@ describe('budgets', () => {
     expect(verdict(use(100_00, 50_00), 50_00)).toBeUndefined();
     expect(verdict(use(100_00, 50_00), 80_50)).toBe('Over budget by 30.50');
     expect(verdict(use(100_00, 50_00, 30_50), 80_50)).toBeUndefined();
+  });
+
+  test('say what is left, or how far over they are', () => {
+    expect([null, 0, -30_50].map(remaining => describeRemaining(remaining, 'USD'))).toEqual([
+      'No limit',
+      '$0.00 left',
+      '$30.50 over',
+    ]);
   });
 
   test('of 0 are zero, while no limit and cards are not checked', () => {

@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { useElapsed } from '../hooks/useElapsed';
 import { Column, Row, Rule } from './layout';
 import { Txt } from './Txt';
+
+/** Acting on one record can bring up the next, with its buttons under the same finger. */
+const DOUBLE_TAP_MS = 500;
 
 interface Props {
   /** "Order". */
@@ -15,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** One numbered record, which scrolls between its heading and its buttons. */
+/** One numbered record, which scrolls between its heading and its buttons. Key it by id. */
 export function DetailPane({
   noun,
   number,
@@ -24,6 +28,7 @@ export function DetailPane({
   actions,
   children,
 }: Props): ReactElement {
+  const takesTaps = useElapsed(DOUBLE_TAP_MS);
   return (
     <Column role="region" aria-label={`${noun} detail`} grow>
       <Column gap="xs">
@@ -47,9 +52,12 @@ export function DetailPane({
         </ScrollView>
         <Rule />
       </Column>
-      {actions}
+      <View style={!takesTaps && styles.untouchable}>{actions}</View>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ body: { gap: space.md, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingBottom: space.md },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -53,6 +53,33 @@ test.describe('browsing', { tag: '@ordering' }, () => {
     await expect(cards).toHaveText([/Spring poster/]);
   });
 
+  test('a double tap on Approve does not reach the next order', async ({ page, company }) => {
+    await company.submit(company.rep, [[company.poster, 20]]);
+    await company.submit(company.rep, [[company.poster, 30]]);
+    await signIn(page, company.manager, '/approvals');
+    await button(page, 'Approve').click({ trial: true });
+
+    const underTheFinger = await button(page, 'Approve').evaluate(async (approve: HTMLElement) => {
+      const { x, y, width, height } = approve.getBoundingClientRect();
+      const nextIsShown = () =>
+        document.querySelector('[aria-label="Order detail"]')?.textContent.includes('Order 1002');
+      approve.click();
+      await new Promise(resolve =>
+        new MutationObserver(() => nextIsShown() && resolve(null)).observe(document.body, {
+          childList: true,
+          subtree: true,
+        }),
+      );
+      return document
+        .elementFromPoint(x + width / 2, y + height / 2)!
+        .closest('button, [role=button]')?.textContent;
+    });
+    expect(underTheFinger).toBeUndefined();
+
+    await button(page, 'Approve').click();
+    await expect(page.getByText('Nothing to approve')).toBeVisible();
+  });
+
   test('orders are paged, filtered four ways, and keep their address', async ({
     page,
     company,

@@ -52,6 +52,47 @@ test.describe('the cart', { tag: '@ordering' }, () => {
     await expect(orderStatus(page)).toHaveText('Cancelled');
   });
 
+  test('takes back a rejected order whole, undoes a removal, and tells of a refusal once closed', async ({
+    page,
+    company,
+  }) => {
+    const mill = await company.addLocation({
+      name: 'Mill Road',
+      storeCode: '0057',
+      departmentId: 'north',
+    });
+    const breakAt = (unitPrice: number) => ({ priceBreaks: [{ fromQty: 10, unitPrice }] });
+    const flyer = await company.addItem({ name: 'Flyer', sku: 'FL-1', ...breakAt(80_000) });
+    const { orderId } = await company.submit(company.rep, [[flyer, 110]], {
+      locationId: mill.id,
+      neededBy: '2099-03-05',
+      note: 'Back door, please',
+    });
+    await company.advance(orderId, 'rejected');
+
+    await signIn(page, company.rep, `/orders/${orderId}`);
+    await expect(orderDetail(page)).toContainText('Daniel Manager rejected this order.');
+    await button(page, 'Put back in cart').click();
+    await expect(button(page, 'Ship to')).toContainText('0057 · Mill Road');
+    await expect(page.getByLabel('Needed by')).toHaveValue('2099-03-05');
+    await expect(field(page, 'Note')).toHaveValue('Back door, please');
+
+    await button(page, 'Remove Flyer').click();
+    await expect(dialog(page)).toContainText('Your cart is empty');
+    await button(page, 'Undo removal').click();
+    await expect(field(page, 'Quantity of Flyer')).toHaveValue('110');
+
+    await company.org.items.doc(flyer.id).update({ ...breakAt(90_000), updatedAt: Date.now() });
+    await expect(dialog(page)).toContainText('Price changed from $8.00 to $9.00');
+
+    const held = new Promise<any>(resolve => page.route('**/submitOrder', resolve, { times: 1 }));
+    await button(page, 'Submit · $1,002.00').click();
+    await button(dialog(page), 'Close').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await (await held).continue();
+    await expect(page.getByText('Your order was not placed. Over budget by 2')).toBeVisible();
+  });
+
   test('springs back from a short drag and closes on a long one', async ({ page, company }) => {
     await signIn(page, company.rep, '/cart');
     const title = page.getByRole('heading', { name: 'Cart' });

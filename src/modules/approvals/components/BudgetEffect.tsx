@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { budgetRefusal } from '../../../../domain/budgets/budget';
 import { formatAmount } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
-import { Loaded, Panel, Pill, Row, Txt } from '../../../common/ui';
+import { Loaded, NameLine, Panel, Pill, Txt } from '../../../common/ui';
 import { BudgetMeter } from '../../budgets/components/BudgetMeter';
 import { useBudgetOfOrder } from '../hooks/useBudgetOfOrder';
 
@@ -10,13 +11,13 @@ import { useBudgetOfOrder } from '../hooks/useBudgetOfOrder';
 export function BudgetEffectMark({ order }: { order: Order }): ReactElement | null {
   const budget = useBudgetOfOrder(order).data;
   if (!budget || budget.remaining === null) return null;
-  if (budgetRefusal(budget, order)) return <Pill label="Over budget" mood="danger" />;
-  return (
-    <Txt kind="small">Leaves {formatAmount(budget.remaining - order.total, order.currency)}</Txt>
-  );
+  const after = budget.remaining - order.total;
+  if (after < 0)
+    return <Pill label="Over budget" mood={budgetRefusal(budget, order) ? 'danger' : 'caution'} />;
+  return <Txt kind="small">Leaves {formatAmount(after, order.currency)}</Txt>;
 }
 
-export function BudgetEffect({ order }: { order: Order }): ReactElement | null {
+export function BudgetEffect({ order }: { order: Order }): ReactElement {
   const loadable = useBudgetOfOrder(order);
   const money = (amount: number): string => formatAmount(amount, order.currency);
   return (
@@ -25,17 +26,16 @@ export function BudgetEffect({ order }: { order: Order }): ReactElement | null {
         const over = budgetRefusal(budget, order);
         return (
           <Panel inset gap="sm">
-            <Row wrap gap="xs" style={{ justifyContent: 'space-between' }}>
-              <Txt kind="strong">Budget effect</Txt>
+            <NameLine name="Budget effect">
               {budget.remaining === null ? (
                 <Txt>No limit</Txt>
               ) : (
-                <Txt>
+                <Txt style={styles.figures}>
                   {money(budget.remaining)} now,{' '}
                   <Txt kind="strong">{money(budget.remaining - order.total)}</Txt> after
                 </Txt>
               )}
-            </Row>
+            </NameLine>
             <BudgetMeter budget={budget} coming={order.total} />
             {over && (
               <Txt kind="small" ink="danger">
@@ -48,3 +48,5 @@ export function BudgetEffect({ order }: { order: Order }): ReactElement | null {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ figures: { flexShrink: 1 } });

@@ -3,9 +3,11 @@ import { decideApprovalCall, type ApprovalAction } from '../../../../domain/appr
 import { changedLines, withQuantities } from '../../../../domain/approvals/lowering';
 import { formatAmount } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
+import { isPersonalised } from '../../../../domain/orders/orderLine';
 import { dotted, formatCount } from '../../../../domain/words';
 import { useCallForm } from '../../../common/hooks/useCallForm';
-import { FormDialog, NumberField, TextField, Txt } from '../../../common/ui';
+import { Column, FormDialog, NumberField, TextField, Txt } from '../../../common/ui';
+import { OrderLineWording } from '../../personalisation/components/OrderLineProof';
 
 interface Props {
   order: Order;
@@ -25,7 +27,8 @@ export function DecisionDialog({ order, decision, onDone, onClose }: Props): Rea
     onDone,
   );
   const quantities = form.values.quantities ?? ordered;
-  const priceable = changedLines(order, quantities).every(({ line, qty }) => qty < line.qty);
+  const changed = changedLines(order, quantities);
+  const priceable = changed.every(({ line, qty }) => qty < line.qty);
   const total = priceable && formatAmount(withQuantities(order, quantities).total, order.currency);
 
   return (
@@ -42,17 +45,20 @@ export function DecisionDialog({ order, decision, onDone, onClose }: Props): Rea
       {lines.map(line => {
         const { value = line.qty, ...field } = form.bind(`quantities.${line.id}`);
         return (
-          <NumberField
-            key={line.id}
-            label={line.itemName}
-            aside={`${formatCount(line.qty)} ordered`}
-            value={value}
-            {...field}
-          />
+          <Column key={line.id} gap="xs">
+            <NumberField
+              label={line.itemName}
+              aside={`${formatCount(line.qty)} ordered`}
+              value={value}
+              {...field}
+            />
+            {isPersonalised(line) && <OrderLineWording order={order} line={line} />}
+          </Column>
         );
       })}
       <TextField
         label="Comment"
+        aside={rejecting || changed.length > 0 ? undefined : 'Optional'}
         hint={`${order.userName} will see this.`}
         multiline
         autoFocus={rejecting}

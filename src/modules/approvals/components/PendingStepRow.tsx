@@ -4,6 +4,7 @@ import { holderName } from '../../../../domain/approvals/holder';
 import { formatAmount } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
 import { countOf, dotted } from '../../../../domain/words';
+import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, ListRow, Txt } from '../../../common/ui';
 import { useDaysAtStep } from '../hooks/useApprovals';
 
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function PendingStepRow({ order, overdueAfterDays, onReassign }: Props): ReactElement {
+  const { open } = useScreens();
   const days = useDaysAtStep()(order);
   const overdue = days >= overdueAfterDays;
   return (
@@ -21,14 +23,22 @@ export function PendingStepRow({ order, overdueAfterDays, onReassign }: Props): 
       title={dotted(`Order ${order.number}`, formatAmount(order.total, order.currency))}
       subtitle={dotted(order.userName, order.departmentName)}
       actions={
-        <Button
-          label="Reassign"
-          icon={UserPen}
-          look="outline"
-          small
-          online
-          onPress={() => onReassign(order)}
-        />
+        <>
+          <Button
+            label="View order"
+            look="outline"
+            small
+            onPress={() => open('Order', { orderId: order.id })}
+          />
+          <Button
+            label="Reassign"
+            icon={UserPen}
+            look="outline"
+            small
+            online
+            onPress={() => onReassign(order)}
+          />
+        </>
       }
     >
       <Txt kind="small" ink={overdue ? 'danger' : 'quiet'}>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useFirstShown } from '../../../common/hooks/useFirstShown';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
@@ -22,8 +22,20 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
   const firstId = useFirstShown(waiting.data);
   const shownId = orderId ?? firstId;
   const detailOnly = !wide && orderId !== undefined;
-  const backToList = (): void =>
-    detailOnly ? screens.back() : screens.setParams({ orderId: undefined });
+
+  // By the time a decision is answered, the user may have gone back or chosen another order.
+  const stillChosen = useRef(orderId);
+  useEffect(() => {
+    stillChosen.current = orderId;
+    return () => {
+      stillChosen.current = undefined;
+    };
+  }, [orderId]);
+  const leave = (decidedId: string): void => {
+    if (decidedId !== stillChosen.current) return;
+    if (detailOnly) screens.back();
+    else screens.setParams({ orderId: undefined });
+  };
 
   const list = (
     <Loaded from={waiting} skeleton={{ rows: 4, height: 100 }}>
@@ -64,7 +76,7 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
       lead={order => order.status === 'pendingApproval' && <BudgetEffect order={order} />}
       actions={order =>
         holdsStep(order) ? (
-          <DecisionActions order={order} onDecided={backToList} />
+          <DecisionActions order={order} onDecided={() => leave(order.id)} />
         ) : (
           <Notice mood="info" message="This order is not waiting for you." />
         )
@@ -76,7 +88,7 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
     <Page
       title="Approvals"
       back={detailOnly}
-      actions={<ApproveSeveral orders={waiting.data ?? []} />}
+      actions={!detailOnly && <ApproveSeveral orders={waiting.data ?? []} />}
     >
       <SplitView showsDetail={detailOnly} list={list} detail={detail} />
     </Page>

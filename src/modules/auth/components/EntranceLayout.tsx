@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { inkOn } from '../../../../domain/organisation/brandColours';
 import { CROPMARK_BRANDING } from '../../../../domain/organisation/organisation';
 import { useLayout } from '../../../common/hooks/useLayout';
@@ -19,42 +19,46 @@ interface Props {
 export function EntranceLayout({ title, lead, children }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const { wide } = useLayout();
+  const { wide, narrow } = useLayout();
   return (
-    <Row role="main" grow gap="none" align="stretch" style={styles.screen}>
-      {wide && (
-        <Column gap="xl" style={styles.poster}>
-          <CropmarkLogo size={168} ink={POSTER_INK} />
+    <Column role="main" grow gap="none" style={[styles.screen, wide && styles.sideBySide]}>
+      {!narrow && (
+        <Column gap="xl" style={[styles.poster, wide ? styles.beside : styles.above]}>
+          <CropmarkLogo size={wide ? 168 : 136} ink={POSTER_INK} />
           <Txt kind="display" style={styles.slogan}>
             {'The right print,\nin the right store,\non budget.'}
           </Txt>
         </Column>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.side}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <Column style={styles.form}>
-            <Row gap="sm" style={styles.wordmark}>
-              <CropmarkLogo size={36} ink={theme.text} />
-              <Txt kind="title">Cropmark</Txt>
-            </Row>
-            <Column gap="xs">
-              <Txt kind="display" role="heading" aria-level={1}>
-                {title}
-              </Txt>
-              {lead ? <Txt ink="quiet">{lead}</Txt> : null}
-            </Column>
-            {children}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.side}
+        contentContainerStyle={styles.centre}
+      >
+        <Column style={styles.form}>
+          <Row gap="sm" style={styles.wordmark}>
+            <CropmarkLogo size={36} ink={theme.text} />
+            <Txt kind="title">Cropmark</Txt>
+          </Row>
+          <Column gap="xs">
+            <Txt kind="display" role="heading" aria-level={1}>
+              {title}
+            </Txt>
+            {lead ? <Txt ink="quiet">{lead}</Txt> : null}
           </Column>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Row>
+          {children}
+        </Column>
+      </ScrollView>
+    </Column>
   );
 }
 
 const useStyles = makeStyles(theme => ({
   screen: { backgroundColor: theme.page },
+  sideBySide: { flexDirection: 'row' },
+  beside: { width: '44%' },
+  above: { flexDirection: 'row', alignItems: 'center' },
   poster: {
-    width: '44%',
     justifyContent: 'center',
     padding: 64,
     backgroundColor: CROPMARK_BRANDING.primaryColor,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { describeRemaining } from '../../../../domain/budgets/budget';
 import { formatAmount } from '../../../../domain/money/format';
 import { Column, Loaded, Row, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
@@ -17,7 +18,9 @@ export function BudgetBanner({ departmentId }: { departmentId: string }): ReactE
           <Column gap="none" style={styles.figure}>
             <Txt ink="onBrand">Budget remaining, {budget.period}</Txt>
             <Txt kind="display" ink="onBrand" style={styles.amount}>
-              {budget.remaining === null ? 'No limit' : money(budget.remaining)}
+              {budget.remaining !== null && budget.remaining >= 0
+                ? money(budget.remaining)
+                : describeRemaining(budget.remaining, currency)}
             </Txt>
           </Column>
           <Column gap="ms" style={styles.use}>
@@ -26,11 +29,13 @@ export function BudgetBanner({ departmentId }: { departmentId: string }): ReactE
               <Txt kind="small" ink="onBrand">
                 {money(budget.spent)} spent
               </Txt>
-              <Txt kind="small" ink="onBrand" style={styles.awaiting}>
-                {money(budget.awaiting)} awaiting approval
-              </Txt>
-              {budget.limit !== null && (
+              {budget.awaiting > 0 && (
                 <Txt kind="small" ink="onBrand">
+                  {money(budget.awaiting)} awaiting approval
+                </Txt>
+              )}
+              {budget.limit !== null && (
+                <Txt kind="small" ink="onBrand" style={styles.limit}>
                   of {money(budget.limit)}
                 </Txt>
               )}
@@ -53,5 +58,5 @@ const useStyles = makeStyles(theme => ({
   amount: { fontSize: 42, lineHeight: 54, letterSpacing: -1 },
   use: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   legend: { columnGap: space.lg, rowGap: space.xs },
-  awaiting: { flexGrow: 1 },
+  limit: { flexGrow: 1, textAlign: 'right' },
 }));

@@ -12,6 +12,7 @@ interface Props {
   onBrand?: boolean;
 }
 
+/** The whole bar is the budget. */
 export function BudgetMeter({
   budget: { limit, spent },
   coming,
@@ -19,13 +20,17 @@ export function BudgetMeter({
 }: Props): ReactElement | null {
   const theme = useTheme();
   if (limit === null) return null;
-  const whole = Math.max(limit, spent + coming, 1);
-  return (
+  const part = (amount: Amount, colour: string) => ({ share: amount / Math.max(limit, 1), colour });
+  return onBrand ? (
     <Meter
-      track={onBrand ? blend(theme.brand, theme.onBrand, 0.2) : undefined}
+      track={blend(theme.brand, theme.onBrand, 0.2)}
+      parts={[part(spent, theme.onBrand), part(coming, theme.accentOnBrand)]}
+    />
+  ) : (
+    <Meter
       parts={[
-        { share: spent / whole, colour: onBrand ? theme.onBrand : theme.brandText },
-        { share: coming / whole, colour: onBrand ? theme.accentOnBrand : theme.accent },
+        part(spent, spent > limit ? theme.danger : theme.brandText),
+        part(coming, spent + coming > limit ? theme.danger : theme.accent),
       ]}
     />
   );

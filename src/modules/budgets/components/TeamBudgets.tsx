@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
+import { describeRemaining } from '../../../../domain/budgets/budget';
 import { formatAmount } from '../../../../domain/money/format';
 import { dotted } from '../../../../domain/words';
 import { Column, Loaded, NameLine, Panel, Txt } from '../../../common/ui';
@@ -16,9 +17,7 @@ export function TeamBudget({ departmentId }: { departmentId: string }): ReactEle
       {budget => (
         <Column gap="xs">
           <NameLine name={budget.department.name}>
-            <Txt kind="control">
-              {budget.remaining === null ? 'No limit' : `${money(budget.remaining)} left`}
-            </Txt>
+            <Txt kind="control">{describeRemaining(budget.remaining, currency)}</Txt>
           </NameLine>
           <BudgetMeter budget={budget} coming={budget.awaiting} />
           <Txt kind="small">

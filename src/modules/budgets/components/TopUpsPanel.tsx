@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
+import { describeRemaining } from '../../../../domain/budgets/budget';
 import type { TopUp } from '../../../../domain/budgets/topUp';
 import type { Department } from '../../../../domain/departments/department';
 import { formatAmount } from '../../../../domain/money/format';
@@ -63,7 +64,6 @@ function TopUpList({ department }: { department: Department }): ReactElement {
 /** For admins: a department's current period, and the one-off additions to its budget. */
 export function TopUpsPanel({ departmentId }: { departmentId: string }): ReactElement {
   const { currency } = useMembership().organisation;
-  const money = (amount: number): string => formatAmount(amount, currency);
   const [adding, setAdding] = useState(false);
   return (
     <Loaded from={useBudget(departmentId)} skeleton={{ rows: 1, height: 98 }}>
@@ -71,10 +71,10 @@ export function TopUpsPanel({ departmentId }: { departmentId: string }): ReactEl
         <Panel inset role="region" aria-label="This period">
           <Row>
             <Column gap="none" grow>
-              <Txt kind="heading">
-                {budget.remaining === null ? 'No limit' : `${money(budget.remaining)} left`}
+              <Txt kind="heading">{describeRemaining(budget.remaining, currency)}</Txt>
+              <Txt kind="small">
+                {dotted(budget.period, `${formatAmount(budget.spent, currency)} spent`)}
               </Txt>
-              <Txt kind="small">{dotted(budget.period, `${money(budget.spent)} spent`)}</Txt>
             </Column>
             {budget.limit !== null && budget.department.active && (
               <Button

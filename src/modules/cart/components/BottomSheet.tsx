@@ -25,11 +25,13 @@ function slide(offset: Animated.Value, toValue: number, then?: () => void): void
 
 interface Props {
   title: string;
+  /** Stands beside the Close button. */
+  action?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function BottomSheet({ title, onClose, children }: Props): ReactElement {
+export function BottomSheet({ title, action, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -62,6 +64,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
                 <Txt kind="title" role="heading" aria-level={2} grow>
                   {title}
                 </Txt>
+                {action}
                 <IconButton label="Close" icon={X} look="quiet" onPress={close} />
               </Row>
             </View>

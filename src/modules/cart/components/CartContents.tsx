@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { budgetRefusal } from '../../../../domain/budgets/budget';
+import { quantitiesByItem, type CartEntry } from '../../../../domain/cart/cartEntry';
 import type { Quote } from '../../../../domain/cart/quote';
 import { formatAmount } from '../../../../domain/money/format';
 import { useLayout } from '../../../common/hooks/useLayout';
@@ -20,11 +21,13 @@ import { CheckoutFields } from './CheckoutFields';
 interface Props {
   quote: Quote;
   submission: Submission;
+  onRemove: (entry: CartEntry) => void;
 }
 
 export function CartContents({
   quote,
   submission: { submit, pending, refusal, card },
+  onRemove,
 }: Props): ReactElement {
   const { user, organisation } = useMembership();
   const { currency } = organisation;
@@ -43,9 +46,15 @@ export function CartContents({
   const problem =
     (byCard && card.problem) || (shownByField ? overBudget : (refusal ?? overBudget))?.message;
 
+  const itemQuantities = quantitiesByItem(entries);
   const rows = quote.lines.map((line, index) => {
     const entry = entries[index];
-    return entry && <CartRow key={line.id} entry={entry} line={line} />;
+    const itemQty = itemQuantities.get(line.itemId) ?? 0;
+    return (
+      entry && (
+        <CartRow key={line.id} entry={entry} line={line} itemQty={itemQty} onRemove={onRemove} />
+      )
+    );
   });
   const totals = <TotalsTable totals={quote} currency={currency} />;
   const outlook = user.departmentId ? (

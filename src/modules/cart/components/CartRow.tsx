@@ -10,7 +10,7 @@ import { dotted } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { FieldError, IconButton, ListRow, Row, Tap, Thumbnail, Txt } from '../../../common/ui';
-import { putInCart, useCart } from '../../../stores/cartStore';
+import { putInCart, seenPriceOf, useCart } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { QuantityStepper } from '../../catalog/components/QuantityStepper';
@@ -20,14 +20,23 @@ import { useCartArtwork, type CartArtwork } from '../../personalisation/hooks/us
 interface Props {
   entry: CartEntry;
   line: QuotedLine;
+  /** The item's sum over all lines. */
+  itemQty: number;
+  onRemove: (entry: CartEntry) => void;
 }
 
-function LineRow({ entry, line, own }: Props & { own?: CartArtwork }): ReactElement {
+function LineRow({
+  entry,
+  line,
+  itemQty,
+  onRemove,
+  own,
+}: Props & { own?: CartArtwork }): ReactElement {
   const { currency } = useMembership().organisation;
   const { open } = useScreens();
   const { narrow } = useLayout();
   const { item, itemName } = line;
-  const seenPrice = useCart(cart => cart.seenPrices[line.itemId]);
+  const seenPrice = useCart(cart => item && seenPriceOf(cart, item, itemQty));
   const price = (unitPrice: number): string => formatUnitPrice(unitPrice, currency);
 
   // What cannot be stored, such as an empty box, is shown only until the box is left.
@@ -42,7 +51,7 @@ function LineRow({ entry, line, own }: Props & { own?: CartArtwork }): ReactElem
   const size = narrow ? 52 : 66;
 
   const controls = item && (
-    <Row style={narrow && styles.under}>
+    <Row wrap={narrow} style={narrow && styles.under}>
       <QuantityStepper
         label={`Quantity of ${itemName}`}
         rules={own?.rules ?? item}
@@ -50,7 +59,7 @@ function LineRow({ entry, line, own }: Props & { own?: CartArtwork }): ReactElem
         onChange={changeQty}
         onBlur={() => setUnstorable(null)}
       />
-      <Txt kind="strong" style={styles.amount}>
+      <Txt kind="strong" style={!narrow && styles.amount}>
         {formatAmount(line.amount, currency)}
       </Txt>
     </Row>
@@ -75,11 +84,7 @@ function LineRow({ entry, line, own }: Props & { own?: CartArtwork }): ReactElem
       after={
         <Row gap="xs">
           {!narrow && controls}
-          <IconButton
-            label={`Remove ${itemName}`}
-            icon={Trash}
-            onPress={() => putInCart({ ...entry, removed: true })}
-          />
+          <IconButton label={`Remove ${itemName}`} icon={Trash} onPress={() => onRemove(entry)} />
         </Row>
       }
     >
@@ -88,9 +93,9 @@ function LineRow({ entry, line, own }: Props & { own?: CartArtwork }): ReactElem
           {own.summary}
         </Txt>
       ) : null}
-      {item && seenPrice !== undefined && seenPrice !== item.unitPrice && (
+      {seenPrice !== null && seenPrice !== line.unitPrice && (
         <Txt kind="small" ink="caution">
-          Price changed from {price(seenPrice)} to {price(item.unitPrice)}
+          Price changed from {price(seenPrice)} to {price(line.unitPrice)}
         </Txt>
       )}
       <FieldError message={own?.problem ?? line.problem?.message} />
@@ -111,5 +116,5 @@ export function CartRow(row: Props): ReactElement {
 const styles = StyleSheet.create({
   proof: { alignItems: 'center', gap: 2 },
   under: { marginTop: space.sm },
-  amount: { minWidth: 72, textAlign: 'right' },
+  amount: { minWidth: 84, textAlign: 'right' },
 });

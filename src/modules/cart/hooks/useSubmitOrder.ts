@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { invalidField, type Refusal } from '../../../../domain/calls/refusal';
 import { selectionSchema } from '../../../../domain/cart/cartEntry';
 import { quoteRefusal, type Quote } from '../../../../domain/cart/quote';
@@ -6,6 +6,7 @@ import { submitOrderCall } from '../../../../domain/orders/contracts';
 import { costCentreNeeded } from '../../../../domain/payments/paymentChoice';
 import { useCall, type Intent } from '../../../common/hooks/useCall';
 import { useScreens } from '../../../common/hooks/useScreens';
+import { announce } from '../../../common/ui';
 import { newId } from '../../../common/utils/newId';
 import { finishCheckout, useCart, type Checkout } from '../../../stores/cartStore';
 import { useCardEntry, type CardEntry } from '../../payments/hooks/useCardEntry';
@@ -33,12 +34,25 @@ export function useSubmitOrder(): Submission {
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const card = useCardEntry();
   const [sentLines, setSentLines] = useState<{ id: string }[]>([]);
+  const cartIsOpen = useRef(true);
+  useEffect(() => {
+    cartIsOpen.current = true;
+    return () => {
+      cartIsOpen.current = false;
+    };
+  }, []);
+
   const { send, pending } = useCall(submitOrderCall, {
     intent: submitIntent,
     onDone: ({ orderId, ...order }, { lines }) => finishCheckout({ ...order, id: orderId, lines }),
     onRefused(refused) {
       card.noteRefusal(refused);
       if (refused.code === 'stale') refreshProofs();
+      if (!cartIsOpen.current) {
+        announce(
+          refused.retryable ? refused.message : `Your order was not placed. ${refused.message}`,
+        );
+      }
       // A card that is turned down leaves the cart's lines in a draft.
       const { orderId: id, number } = refused.data;
       if (typeof id !== 'string') return setRefusal(refused);

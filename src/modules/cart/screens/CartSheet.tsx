@@ -1,13 +1,23 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Column, IconButton, Loaded, Notice, Skeleton, StateMessage } from '../../../common/ui';
+import {
+  Button,
+  Column,
+  IconButton,
+  Loaded,
+  Notice,
+  Skeleton,
+  StateMessage,
+} from '../../../common/ui';
 import { useCart } from '../../../stores/cartStore';
 import { BottomSheet } from '../components/BottomSheet';
 import { CartContents } from '../components/CartContents';
 import { useCartQuote } from '../hooks/useCartQuote';
+import { useRemovals } from '../hooks/useRemovals';
 import { useSubmitOrder } from '../hooks/useSubmitOrder';
 
 const LINES = { rows: 3, height: 84 };
@@ -16,6 +26,7 @@ export function CartSheet(): ReactElement {
   const screens = useScreens();
   const notices = useCart(cart => cart.notices);
   const submission = useSubmitOrder();
+  const { remove, undo } = useRemovals();
 
   // The server can empty the cart a moment before its reply arrives.
   const withoutLines = submission.pending ? (
@@ -30,7 +41,22 @@ export function CartSheet(): ReactElement {
   );
 
   return (
-    <BottomSheet title="Cart" onClose={screens.back}>
+    <BottomSheet
+      title="Cart"
+      action={
+        undo && (
+          <Button
+            label="Undo removal"
+            icon={Undo2}
+            look="soft"
+            small
+            disabled={submission.pending}
+            onPress={undo}
+          />
+        )
+      }
+      onClose={screens.back}
+    >
       <Column gap="ms" style={styles.body}>
         <Notice
           mood="caution"
@@ -46,7 +72,7 @@ export function CartSheet(): ReactElement {
         <Loaded from={useCartQuote()} skeleton={LINES}>
           {quote =>
             quote.lines.length > 0 ? (
-              <CartContents quote={quote} submission={submission} />
+              <CartContents quote={quote} submission={submission} onRemove={remove} />
             ) : (
               withoutLines
             )

@@ -17,13 +17,13 @@ const nameOf = ({ id, removed }: CartEntry): string =>
   `${EDITS}${id}/${removed ? 'removed' : 'changed'}`;
 
 function entriesFor(cart: CartState): Map<string, unknown> {
-  const { unsynced, checkout, synced, seenPrices, submitRequestId, notices } = cart;
+  const { unsynced, checkout, placedOrderId, ...kept } = cart;
   const within = (folder: string, fields: object): [string, unknown][] =>
     Object.entries(fields).map(([field, value]) => [folder + field, value]);
   return new Map([
     ...Object.values(unsynced).map((edit): [string, unknown] => [nameOf(edit), edit]),
     ...within(CHECKOUT, checkout),
-    ...within(FIELDS, { synced, seenPrices, submitRequestId, notices }),
+    ...within(FIELDS, kept),
   ]);
 }
 

@@ -47,7 +47,6 @@ export function AddToCart(props: Props): ReactElement {
   const [count, setCount] = useState(
     entry && entry.qty % setSize === 0 ? entry.qty / setSize : (rules ?? ONE_COPY).minQty,
   );
-  const [tried, setTried] = useState(false);
   const [artworkProblem, setArtworkProblem] = useState<string | null>(null);
   useEffect(() => watchArtwork?.(() => setArtworkProblem(null)), [watchArtwork]);
 
@@ -61,13 +60,15 @@ export function AddToCart(props: Props): ReactElement {
     return `No number of copies suits ${countOf(setSize, 'row')}: ${allowed}. Add or remove rows`;
   }
   const problem = findProblem();
+  // What is wrong from the start, such as no stock, is said at once. A typed quantity waits for Add.
+  const [showsProblem, setShowsProblem] = useState(Boolean(problem));
   const cost =
     !problem && formatAmount(lineAmount(qty, unitPriceAt(item, qty + inCart), currency), currency);
 
   const save = (): void => {
     const artwork = chooseArtwork?.() ?? { personalisation: {}, dataRunId: null };
     const fault = typeof artwork === 'string' ? artwork : textProblem(artwork);
-    setTried(Boolean(problem));
+    setShowsProblem(Boolean(problem));
     setArtworkProblem(fault);
     if (problem || fault || typeof artwork === 'string') return;
     const selection = { itemId: item.id, itemName: item.name, qty, ...artwork };
@@ -98,7 +99,7 @@ export function AddToCart(props: Props): ReactElement {
           onChange={setCount}
         />
       </Row>
-      <FieldError message={artworkProblem ?? (tried || !rules ? problem : null)} />
+      <FieldError message={artworkProblem ?? (showsProblem || !rules ? problem : null)} />
       <Button
         label={dotted(entry ? 'Save to cart' : 'Add to cart', cost)}
         disabled={waiting}

@@ -6,6 +6,9 @@ import { Column, Pill, Row, Rule, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { stockWords } from './stockWords';
 
+/** A page's title can cut off a name longer than this. */
+const LONG_NAME = 44;
+
 export function ItemFacts({ item }: { item: Item }): ReactElement {
   const { currency } = useMembership().organisation;
   return (
@@ -13,6 +16,7 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
       <Txt kind="heading" role="heading" aria-level={2}>
         Details
       </Txt>
+      {item.name.length > LONG_NAME && <Txt>{item.name}</Txt>}
       {item.description ? <Txt ink="quiet">{item.description}</Txt> : null}
       <Rule />
       <Row gap="sm">

@@ -4,6 +4,7 @@ import type { Item } from '../../../../domain/catalog/item';
 import { formatUnitPrice } from '../../../../domain/money/format';
 import { formatTrim } from '../../../../domain/templates/trimWords';
 import { dotted } from '../../../../domain/words';
+import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Loaded, Page, Row, StateMessage, Txt } from '../../../common/ui';
 import { useCartEntries } from '../../../stores/cartStore';
@@ -19,6 +20,8 @@ import { useCatalogById } from '../hooks/useCatalog';
 function ItemPage({ item, lineId }: { item: Item; lineId?: string }): ReactElement {
   const { currency } = useMembership().organisation;
   const screens = useScreens();
+  const { narrow } = useLayout();
+  const price = formatUnitPrice(item.unitPrice, currency);
   const entry = useCartEntries().find(line => line.id === lineId && line.itemId === item.id);
   const trim = useItemTemplate(item).data?.source.design.trim;
   const onSaved = (): void => {
@@ -30,14 +33,21 @@ function ItemPage({ item, lineId }: { item: Item; lineId?: string }): ReactEleme
     <Page
       back
       title={item.name}
-      subtitle={dotted(item.sku, item.category, trim && formatTrim(trim))}
+      subtitle={dotted(
+        narrow && `${price} each`,
+        item.sku,
+        item.category,
+        trim && formatTrim(trim),
+      )}
       actions={
-        <Row gap="sm" align="baseline">
-          <Txt kind="title" ink="brandText">
-            {formatUnitPrice(item.unitPrice, currency)}
-          </Txt>
-          <Txt kind="small">each</Txt>
-        </Row>
+        !narrow && (
+          <Row gap="sm" align="baseline">
+            <Txt kind="title" ink="brandText">
+              {price}
+            </Txt>
+            <Txt kind="small">each</Txt>
+          </Row>
+        )
       }
     >
       {item.templateId ? (

@@ -16,10 +16,10 @@ interface Props {
 export function HomeTile({ icon, title, caption, mood, onPress }: Props): ReactElement {
   const { narrow } = useLayout();
   return (
-    <TapCard onPress={onPress} style={[styles.tile, !narrow && styles.inLine]}>
-      <IconTile icon={icon} mood={mood} />
-      <Column gap="none" grow={!narrow}>
-        <Txt kind="heading">{title}</Txt>
+    <TapCard onPress={onPress} style={[styles.tile, narrow && styles.tight]}>
+      <IconTile icon={icon} mood={mood} size={narrow ? 36 : undefined} />
+      <Column gap="none" grow>
+        <Txt kind={narrow ? 'strong' : 'heading'}>{title}</Txt>
         <Txt kind="small">{caption ?? '…'}</Txt>
       </Column>
     </TapCard>
@@ -29,13 +29,13 @@ export function HomeTile({ icon, title, caption, mood, onPress }: Props): ReactE
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
   const { wide, narrow } = useLayout();
   return (
-    <EvenGrid balanced columns={wide ? 4 : narrow ? 2 : 3}>
+    <EvenGrid balanced gap={narrow ? 'sm' : 'md'} columns={wide ? 4 : narrow ? 2 : 3}>
       {children}
     </EvenGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: space.ms },
-  inLine: { flexDirection: 'row', alignItems: 'center' },
+  tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  tight: { gap: space.sm, padding: space.ms, paddingRight: space.xs },
 });

@@ -2,22 +2,48 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
+import { invoiceStateOf } from '../../../../domain/invoices/invoice';
 import { countOf, countUpTo, formatCount } from '../../../../domain/words';
+import { useNow } from '../../../common/hooks/useNow';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { useCartEntries } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { useApprovalsDuty } from '../../approvals/hooks/useApprovals';
 import { useCatalog } from '../../catalog/hooks/useCatalog';
-import { InvoicesTile } from '../../invoices/components/InvoicesTile';
+import { useSoonestDue } from '../../invoices/hooks/useInvoices';
 import { useLatestOrders } from '../../orders/hooks/useOrders';
 import { HomeTile, TileGrid } from './HomeTile';
 
 /** Counting stops here, so that Home's reads do not grow with the business. */
 const MOST_COUNTED = 10;
+
+/** "3 unpaid", "10+ unpaid" or "None unpaid". */
+function counted({ length }: unknown[], state: string): string {
+  return `${length > 0 ? countUpTo(length, MOST_COUNTED) : 'None'} ${state}`;
+}
+
+function InvoicesTile(): ReactElement {
+  const { open } = useScreens();
+  const now = useNow();
+  const unpaid = useSoonestDue(MOST_COUNTED).data;
+  const overdue = unpaid?.filter(invoice => invoiceStateOf(invoice, now) === 'overdue') ?? [];
+  return (
+    <HomeTile
+      icon={ReceiptText}
+      title="Invoices"
+      caption={
+        overdue.length > 0 ? counted(overdue, 'overdue') : unpaid && counted(unpaid, 'unpaid')
+      }
+      mood={overdue.length > 0 ? 'caution' : 'brand'}
+      onPress={() => open('Invoices')}
+    />
+  );
+}
 
 function ShipmentsTile(): ReactElement {
   const { open } = useScreens();
@@ -26,7 +52,7 @@ function ShipmentsTile(): ReactElement {
     <HomeTile
       icon={Truck}
       title="Shipments"
-      caption={approved && `${countUpTo(approved.length, MOST_COUNTED)} to produce`}
+      caption={approved && counted(approved, 'to produce')}
       onPress={() => open('Shipments')}
     />
   );
@@ -50,14 +76,14 @@ export function HomeTiles(): ReactElement {
       <HomeTile
         icon={ShoppingCart}
         title="Cart"
-        caption={countOf(inCart, 'item')}
+        caption={inCart > 0 ? countOf(inCart, 'item') : 'Empty'}
         onPress={() => open('Cart')}
       />
       {approves && (
         <HomeTile
           icon={CircleCheck}
           title="Pending approvals"
-          caption={`${formatCount(waiting)} waiting`}
+          caption={`${waiting > 0 ? formatCount(waiting) : 'None'} waiting`}
           mood={waiting > 0 ? 'caution' : 'brand'}
           onPress={() => open('Approvals')}
         />
@@ -65,7 +91,7 @@ export function HomeTiles(): ReactElement {
       <HomeTile
         icon={Package}
         title="Orders"
-        caption={shipped && `${countUpTo(shipped.length, MOST_COUNTED)} on the way`}
+        caption={shipped && counted(shipped, 'on the way')}
         onPress={() => open('Orders')}
       />
       {isAdmin && <ShipmentsTile />}

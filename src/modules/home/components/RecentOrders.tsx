@@ -12,7 +12,10 @@ import { useToday } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { StatusPill } from '../../orders/components/StatusPill';
 
-function progressOf({ status, approvalStep, approvalChain, latestTracking, lines }: Order): string {
+function progressOf(order: Order): string {
+  const { status, cardState, approvalStep, approvalChain, latestTracking, lines } = order;
+  if (status === 'draft') return 'not placed yet';
+  if (cardState === 'due') return 'needs payment';
   if (status === 'pendingApproval') return `step ${approvalStep + 1} of ${approvalChain.length}`;
   if (status === 'shipped' && latestTracking) return latestTracking.carrier;
   return countOf(lines.length, 'item');

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { cancelOrderCall } from '../../../../domain/orders/contracts';
 import type { Order } from '../../../../domain/orders/order';
-import type { CardState } from '../../../../domain/payments/cardState';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import { announce, FormDialog, TextField, Txt } from '../../../common/ui';
 
@@ -10,21 +9,23 @@ export interface OrderDialogProps {
   onClose: () => void;
 }
 
-const CARD_EFFECTS: Partial<Record<CardState, string>> = {
-  held: 'The hold on the card is released.',
-  paid: 'What was paid is refunded.',
-};
-
-function wordsFor({
-  status,
-  cardState,
-}: Order): Record<'verb' | 'noun' | 'done' | 'effect', string> {
-  if (status === 'draft') {
-    return { verb: 'Discard', noun: 'draft', done: 'discarded', effect: 'Nothing is charged.' };
+function effectOf({ status, cardState }: Order): string {
+  if (status === 'draft') return 'Nothing is charged.';
+  if (status === 'pendingApproval') {
+    return `It is withdrawn from approval${cardState === 'held' ? ', and the hold on the card is released' : ''}.`;
   }
-  const card = (cardState && CARD_EFFECTS[cardState]) ?? '';
-  const effect = `Any stock and budget that it holds are given back. ${card}`.trim();
-  return { verb: 'Cancel', noun: 'order', done: 'cancelled', effect };
+  const money =
+    cardState === 'paid'
+      ? 'What was paid is refunded'
+      : 'Its invoice is voided, or refunded if paid';
+  return `Its stock and budget are given back. ${money}.`;
+}
+
+function wordsFor(order: Order): Record<'verb' | 'noun' | 'done' | 'effect', string> {
+  const effect = effectOf(order);
+  return order.status === 'draft'
+    ? { verb: 'Discard', noun: 'draft', done: 'discarded', effect }
+    : { verb: 'Cancel', noun: 'order', done: 'cancelled', effect };
 }
 
 export function CancelOrderDialog({ order, onClose }: OrderDialogProps): ReactElement {

@@ -1,4 +1,3 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { canManageOrder, type Order } from '../../../../domain/orders/order';
 import { canMove } from '../../../../domain/orders/status';
@@ -10,14 +9,13 @@ import { useHoldsStep } from '../../approvals/hooks/useApprovals';
 import { PayOrderButton } from '../../invoices/components/PayOrderButton';
 import { RetryDraftDialog } from '../../payments/components/RetryDraftDialog';
 import { FulfilmentActions } from '../../shipments/components/FulfilmentActions';
-import { useReorder } from '../hooks/useReorder';
 import { CancelOrderDialog } from './CancelOrderDialog';
+import { ReorderButton } from './ReorderButton';
 
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const { user } = useMembership();
   const screens = useScreens();
   const holdsStep = useHoldsStep();
-  const reorder = useReorder();
   const [open, setOpen] = useState<'cancel' | 'retry' | null>(null);
   const close = (): void => setOpen(null);
   const isDraft = order.status === 'draft';
@@ -33,19 +31,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           onPress={() => setOpen('cancel')}
         />
       )}
-      {manages && !order.campaign && (
-        <Button
-          label={order.status === 'rejected' ? 'Put back in cart' : 'Reorder'}
-          icon={RotateCcw}
-          look={user.role === 'admin' || isDraft || order.cardState === 'due' ? 'outline' : 'solid'}
-          grow
-          disabled={!reorder}
-          onPress={() => {
-            reorder?.(order);
-            screens.open('Cart');
-          }}
-        />
-      )}
+      {manages && !order.campaign && <ReorderButton order={order} />}
       {isDraft && order.userId === user.id && !order.campaign && (
         <Button
           label="Retry payment"

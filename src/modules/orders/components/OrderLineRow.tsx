@@ -28,7 +28,7 @@ export function OrderLineRow({ order, line }: { order: Order; line: OrderLine })
         after={
           <View style={narrow ? styles.stacked : styles.inLine}>
             <Txt kind="small">× {formatCount(line.qty)}</Txt>
-            <Txt kind="strong" style={styles.amount}>
+            <Txt kind="strong" style={!narrow && styles.amount}>
               {formatAmount(line.amount, order.currency)}
             </Txt>
           </View>
@@ -44,5 +44,5 @@ export function OrderLineRow({ order, line }: { order: Order; line: OrderLine })
 const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-end' },
   inLine: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
-  amount: { minWidth: 68, textAlign: 'right' },
+  amount: { minWidth: 84, textAlign: 'right' },
 });

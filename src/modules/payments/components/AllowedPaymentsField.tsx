@@ -5,7 +5,7 @@ import {
   type PaymentMethod,
 } from '../../../../domain/payments/paymentMethod';
 import type { Bound } from '../../../common/hooks/useFields';
-import { CheckField, Field, Notice } from '../../../common/ui';
+import { CheckField, Column, Field, Notice } from '../../../common/ui';
 import { useTakesCards } from '../hooks/useOfferedMethods';
 
 const HINTS: Record<PaymentMethod, string> = {
@@ -24,18 +24,20 @@ export function AllowedPaymentsField(field: Bound<PaymentMethod[]>): ReactElemen
     onChange(PAYMENT_METHODS.filter(each => (each === method ? allowed : value.includes(each))));
   return (
     <Field label="Allowed payments" error={error}>
-      {PAYMENT_METHODS.filter(
-        method => method !== 'card' || takesCards || value.includes(method),
-      ).map(method => (
-        <CheckField
-          key={method}
-          label={PAYMENT_METHOD_NAMES[method]}
-          hint={HINTS[method]}
-          value={value.includes(method)}
-          onChange={allowed => allow(method, allowed)}
-        />
-      ))}
-      <Notice mood="info" message={takesCards ? null : WITHOUT_CARDS} />
+      <Column gap="sm">
+        {PAYMENT_METHODS.filter(
+          method => method !== 'card' || takesCards || value.includes(method),
+        ).map(method => (
+          <CheckField
+            key={method}
+            label={PAYMENT_METHOD_NAMES[method]}
+            hint={HINTS[method]}
+            value={value.includes(method)}
+            onChange={allowed => allow(method, allowed)}
+          />
+        ))}
+        <Notice mood="info" message={takesCards ? null : WITHOUT_CARDS} />
+      </Column>
     </Field>
   );
 }

@@ -8,7 +8,8 @@ import { useCostCentres } from '../hooks/useCostCentres';
 const EMPTY = {
   icon: Landmark,
   title: 'No cost centres yet',
-  advice: 'Add the ones that orders may be charged to, and allow Cost centre under Settings.',
+  advice:
+    'Add the ones that orders may be charged to, and allow Cost centre under Branding and settings.',
 };
 
 export function CostCentresScreen(): ReactElement {
