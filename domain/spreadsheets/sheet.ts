@@ -62,6 +62,19 @@ export function isFormulaError(text: string): boolean {
   return /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/.test(text);
 }
 
+export function isTotalsLabel(text: string): boolean {
+  return /^(sum|(grand |sub-?)?totals?):?$/i.test(text);
+}
+
+/** A label such as "Total", then only figures and blanks, with a figure and a blank at least. */
+export function isTotalsRow({ cells }: SheetRow): boolean {
+  const [label = '', ...figures] = cells.filter(Boolean);
+  const isFigure = (text: string): boolean => /^\P{L}+$/u.test(text);
+  return (
+    isTotalsLabel(label) && cells.includes('') && figures.length > 0 && figures.every(isFigure)
+  );
+}
+
 export interface SheetQuestion {
   about: keyof SheetAnswers;
   choices: readonly { value: string; label: string }[];

@@ -2,17 +2,19 @@ import { describe, expect, test } from 'vitest';
 import { downloadPartCall } from '../../../domain/files/contracts';
 import { retryJobCall } from '../../../domain/jobs/job';
 import { saveLocationCall, saveStoreAttributeCall } from '../../../domain/locations/contracts';
+import { outlineListCall } from '../../../domain/personalisation/contracts';
 import {
   exportRecordsCall,
   listImportColumnsCall,
   listImportKindsCall,
   listRefusedRowsCall,
 } from '../../../domain/spreadsheets/contracts';
-import { SHEET_FORMATS } from '../../../domain/spreadsheets/table';
+import { amountCell, SHEET_FORMATS, type Cell } from '../../../domain/spreadsheets/table';
 import { chunkRef, readFile } from '../../../functions/src/files/fileStore';
 import { tableBytes } from '../../../functions/src/spreadsheets/writing/tableBytes';
 import type { Company } from '../../support/company';
 import { inProcessCompany, refusalOf } from '../../support/inProcess';
+import { uploadAs } from '../../support/personalised';
 import { previewFile, runImport, storesCsv } from '../../support/spreadsheets';
 
 async function importFile(...[company, ...file]: Parameters<typeof previewFile>) {
@@ -115,6 +117,24 @@ describe.concurrent('imports', () => {
       'changed',
       'Approvers: “Priya Brand” names several users',
     ]);
+  });
+
+  test('a list for printing is read as it is shown, and refused with a row of totals', async () => {
+    const company = await inProcessCompany();
+    const outline = async (...rows: Cell[][]) => {
+      const table = { name: 'Offers', headings: ['Product', 'Size', 'Price'], rows };
+      const sheet = await uploadAs(
+        company,
+        company.admin,
+        'offers.xlsx',
+        await tableBytes(table, 'xlsx'),
+      );
+      return company.call(company.admin, outlineListCall, { sheet });
+    };
+    const boots = ['Boots', 'M', amountCell(1_250_50, 'USD')];
+    expect((await outline(boots)).columns[2].example).toBe('1,250.50');
+    const refusal = await refusalOf(outline(boots, ['Total', null, 1250.5]));
+    expect(refusal.message).toContain('Row 3: It looks like a row of totals');
   });
 
   test('the preview says who could not order, and what could not be ordered', async () => {

@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { tidy } from '../../../domain/spreadsheets/cellText';
 import { matchColumns } from '../../../domain/spreadsheets/matchColumns';
-import { sheetQuestionIn } from '../../../domain/spreadsheets/sheet';
+import { isTotalsRow, sheetQuestionIn } from '../../../domain/spreadsheets/sheet';
 import { amountCell, SHEET_FORMATS } from '../../../domain/spreadsheets/table';
 import { parseSheet } from '../../../functions/src/spreadsheets/reading/parseSheet';
 import { tableBytes } from '../../../functions/src/spreadsheets/writing/tableBytes';
@@ -82,10 +82,61 @@ describe('CSV', () => {
 });
 
 describe('workbooks', () => {
-  test('cells are read as Excel shows them', async () => {
+  test('codes keep their zeros, and sums lose their binary noise', async () => {
     const row = [{ value: 42, format: '0000' }, true, 0.1 + 0.2];
     const { rows } = await read(await writeExcelFile([HEADINGS, row]).toBuffer());
     expect(rows).toMatchObject([{ cells: ['0042', 'TRUE', '0.3'], numeric: [2] }]);
+  });
+
+  test.each([
+    [12.5, '"$"#,##0.00', '12.5', '$12.50'],
+    [0.035, '0.00', '0.035', '0.04'],
+    [0.2, '0%', '0.2', '20%'],
+    [1299.5, '#,##0.00\\ [$€-407]', '1299.5', '1.299,50 €'],
+    [41011234, '00000\\-0000', '04101-1234', '04101-1234'],
+    [2075550101, '\\(###\\)\\ ###\\-####', '2075550101', '(207) 555-0101'],
+    [771234567890, '0.00E+00', '771234567890', '771234567890'],
+    [46460, 'd mmmm yyyy', '2027-03-14', '14 March 2027'],
+    [2, '0" <&>"', '2', '2 <&>'],
+  ])('%d formatted %s is %s in a record and %s in print', async (value, format, exact, shown) => {
+    const bytes = await writeExcelFile([HEADINGS, ['A1', 'Quay', { value, format }]]).toBuffer();
+    expect(await cellsOf(bytes)).toEqual([['A1', 'Quay', exact]]);
+    const { rows } = await parseSheet({ name: 'signs.xlsx', bytes }, [], 'shown');
+    expect(rows[0].cells).toEqual(['A1', 'Quay', shown]);
+  });
+
+  test.each([
+    [18, '9:00 AM'],
+    [2, '46460.38'],
+    [22, '2027-03-14 09:00'],
+  ])('Excel’s built-in format %d prints as %s', async (id, shown) => {
+    const row = ['A1', 'Quay', { value: 46460.375, format: '0.0' }];
+    const parts = unzipSync(await writeExcelFile([HEADINGS, row]).toBuffer());
+    const styles = strFromU8(parts['xl/styles.xml']).replace(
+      /(?<=<xf [^>]*numFmtId=")\d{3}/,
+      `${id}`,
+    );
+    const bytes = Buffer.from(zipSync({ ...parts, 'xl/styles.xml': strToU8(styles) }));
+    expect((await parseSheet({ name: 'hours.xlsx', bytes }, [], 'shown')).rows[0].cells[2]).toBe(
+      shown,
+    );
+  });
+
+  test('a merged cell fills each row that it spans, and a merged header is no row', async () => {
+    const down = (value: string, rowSpan: number) => ({ value, rowSpan });
+    const data = [
+      [down('Store code', 2), down('Name', 2), 'Price'],
+      [null, null, 'each'],
+      ['A1', down('Quay', 3), 1],
+      [null, null, null],
+      ['A2', null, 2],
+      ['A3', null, 3],
+    ];
+    expect(await cellsOf(await writeExcelFile(data, { sheet: 'Q&A' }).toBuffer())).toEqual([
+      ['A1', 'Quay', '1'],
+      ['A2', 'Quay', '2'],
+      ['A3', '', '3'],
+    ]);
   });
 
   test('a failed formula does not pass for an empty cell', async () => {
@@ -164,6 +215,14 @@ describe('exports', () => {
       { cells: ['-1234.5', '500', '2027-01-05'], numeric: [0, 1] },
     ]);
   });
+});
+
+test.each([
+  [['', 'Grand total:', '$1,320.25'], true],
+  [['Total', 'Whole grain cereal', '', '4.99'], false],
+  [['Total', '4.99'], false],
+])('%j is a row of totals: %s', (cells, expected) => {
+  expect(isTotalsRow({ number: 9, cells, numeric: [], problem: null })).toBe(expected);
 });
 
 test('headings match loosely, each field once, and a label beats an alias', () => {

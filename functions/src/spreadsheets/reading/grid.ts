@@ -8,6 +8,8 @@ export interface GridRow {
   number: number;
   cells: string[];
   numeric: number[];
+  /** The columns filled by a merged cell that starts in a row above. */
+  merged?: number[];
 }
 
 /** How far down the header may stand. */
@@ -20,6 +22,11 @@ export function tooManyRows(): Refusal {
 
 export function tooManyColumns(): Refusal {
   return new Refusal('overLimit', `A file can have at most ${LIMITS.sheetColumns} columns`);
+}
+
+/** 1 for "A", and 27 for "AA". */
+export function columnNumber(letters: string): number {
+  return [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
 }
 
 function filledCount({ cells }: GridRow): number {

@@ -3,6 +3,7 @@ import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
 import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
 import type { Sheet, SheetAnswers } from '../../../../domain/spreadsheets/sheet';
+import type { NumberReading } from './cellFormats';
 import { csvRows } from './csvRows';
 import { findHeader, tooManyColumns, tooManyRows, type GridRow } from './grid';
 import { workbookRows } from './workbookRows';
@@ -17,21 +18,26 @@ function columnLetters(column: number): string {
   return before + String.fromCharCode(65 + (column % 26));
 }
 
+/** The header again on a later page, or the lower half of one whose cells span two rows. */
+function repeats(header: GridRow, { cells, merged = [] }: GridRow): boolean {
+  const isHeading = (column: number): boolean => cells[column] === header.cells[column];
+  return merged.filter(isHeading).length > 1 || header.cells.every((_, at) => isHeading(at));
+}
+
 /** The content decides the format, whatever the file is called. */
 export async function parseSheet(
   { name, bytes, encoding, worksheet }: { name: string; bytes: Buffer } & SheetAnswers,
   expected: readonly ColumnTarget[] = [],
+  numbers: NumberReading = 'exact',
 ): Promise<Sheet> {
   const grid =
     bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE
-      ? await workbookRows(bytes, worksheet ?? null, expected)
+      ? await workbookRows(bytes, { worksheet, numbers }, expected)
       : csvRows(bytes, encoding ?? 'utf-8', expected);
 
   const header = findHeader(grid, expected)?.header;
   if (!header) throw new Refusal('invalid', 'This file is empty');
-  const repeatsHeader = (row: GridRow): boolean =>
-    header.cells.every((heading, column) => row.cells[column] === heading);
-  const rows = grid.filter(row => row.number > header.number && !repeatsHeader(row));
+  const rows = grid.filter(row => row.number > header.number && !repeats(header, row));
   if (rows.length === 0) throw new Refusal('invalid', 'This file has no rows under its headings');
   if (rows.length > LIMITS.importRows) throw tooManyRows();
 

@@ -1,16 +1,13 @@
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
-import { OPENING_ROWS, tooManyColumns, tooManyRows } from './grid';
+import { cellFormatter, type NumberReading } from './cellFormats';
+import { columnNumber, OPENING_ROWS, tooManyColumns, tooManyRows } from './grid';
+import { mergesBySheet } from './mergedCells';
 
 /** Leaves room for blank rows between the filled ones. */
 const LAST_ROW = 3 * LIMITS.importRows;
 const MOST_CELLS = (LIMITS.importRows + OPENING_ROWS) * LIMITS.sheetColumns;
-const VALUE_CELL = /<c(\s[^<>]*)>(?:<f[^<>]*>(?:[^<]*<\/f>)?)?<v>([^<]*)<\/v>/g;
-
-function attribute(tag: string, name: string): string | undefined {
-  return tag.split(` ${name}="`)[1]?.split('"')[0];
-}
 
 function unpack(bytes: Uint8Array): Unzipped {
   let unpacked = 0;
@@ -23,18 +20,6 @@ function unpack(bytes: Uint8Array): Unzipped {
       throw new Refusal('overLimit', `A workbook can be at most ${limit} MB when unpacked`);
     },
   });
-}
-
-/** For each cell style, the digits that it pads a number to: 4 for the format "0000". */
-function paddingByStyle(styles: string): number[] {
-  const widths = new Map(
-    (styles.match(/<numFmt\s[^<>]*>/g) ?? []).map(tag => {
-      const code = attribute(tag, 'formatCode') ?? '';
-      return [attribute(tag, 'numFmtId'), /^0{2,30}$/.test(code) ? code.length : 0];
-    }),
-  );
-  const cellStyles = styles.split('cellXfs')[1]?.match(/<xf\b[^<>]*>/g) ?? [];
-  return cellStyles.map(tag => widths.get(attribute(tag, 'numFmtId')) ?? 0);
 }
 
 /** Without what is only formatted, which can reach a million rows down. Cells keep their places. */
@@ -50,8 +35,7 @@ function filledPart(worksheet: string): string {
 function areaOf(worksheet: string): number {
   let [width, height] = [0, 0];
   for (const [, letters = '', row] of worksheet.matchAll(/\sr=["']([A-Z]+)(\d+)/g)) {
-    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
-    width = Math.max(width, column);
+    width = Math.max(width, columnNumber(letters));
     height = Math.max(height, Number(row));
   }
   if (width > LIMITS.sheetColumns) throw tooManyColumns();
@@ -59,22 +43,13 @@ function areaOf(worksheet: string): number {
   return width * height;
 }
 
-function asShown(worksheet: string, padding: number[]): string {
-  return worksheet.replace(VALUE_CELL, (cell, tag: string, value: string) => {
-    const type = attribute(tag, 't') ?? 'n';
-    const digits = type === 'n' && /^\d+$/.test(value) && padding[Number(attribute(tag, 's'))];
-    if (type !== 'e' && !digits) return cell;
-    return `<c r="${attribute(tag, 'r')}" t="str"><v>${value.padStart(digits || 0, '0')}</v>`;
-  });
-}
-
-/**
- * Does what read-excel-file leaves out. It applies the limits, and turns into text the cells that
- * would lose what the user sees: 42 shown as "0042", and "#N/A", which would pass for empty.
- */
-export function prepareWorkbook(bytes: Uint8Array): Buffer {
+/** Does what read-excel-file leaves out: limits, number formats and merged cells. */
+export function prepareWorkbook(
+  bytes: Uint8Array,
+  numbers: NumberReading,
+): { bytes: Buffer; merges: Map<string, string[]> } {
   const parts = unpack(bytes);
-  const padding = paddingByStyle(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  const formatCells = cellFormatter(parts, numbers);
   let cells = 0;
   for (const [name, part] of Object.entries(parts)) {
     const xml = strFromU8(part);
@@ -82,7 +57,7 @@ export function prepareWorkbook(bytes: Uint8Array): Buffer {
     const worksheet = filledPart(xml);
     cells += areaOf(worksheet);
     if (cells > MOST_CELLS) throw tooManyRows();
-    parts[name] = strToU8(asShown(worksheet, padding));
+    parts[name] = strToU8(formatCells(worksheet));
   }
-  return Buffer.from(zipSync(parts, { level: 0 }));
+  return { bytes: Buffer.from(zipSync(parts, { level: 0 })), merges: mergesBySheet(parts) };
 }

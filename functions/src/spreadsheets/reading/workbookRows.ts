@@ -3,7 +3,9 @@ import { Refusal } from '../../../../domain/calls/refusal';
 import { numberText, tidy } from '../../../../domain/spreadsheets/cellText';
 import type { ColumnTarget } from '../../../../domain/spreadsheets/matchColumns';
 import { askAboutSheet } from '../../../../domain/spreadsheets/sheet';
+import type { NumberReading } from './cellFormats';
 import { findHeader, type GridRow } from './grid';
+import { fillMerged } from './mergedCells';
 import { prepareWorkbook } from './prepareWorkbook';
 
 function textOf(value: unknown): string {
@@ -13,15 +15,6 @@ function textOf(value: unknown): string {
   if (!(value instanceof Date)) return '';
   if (Number.isNaN(value.getTime())) return '#VALUE!';
   return value.toISOString().slice(0, 16).replace('T00:00', '').replace('T', ' ');
-}
-
-async function worksheetsIn(bytes: Buffer): Promise<{ sheet: string; data: unknown[][] }[]> {
-  try {
-    return await readExcelFile(prepareWorkbook(bytes));
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw new Refusal('invalid', 'This workbook cannot be read. Save it again as .xlsx or CSV');
-  }
 }
 
 function gridOf(data: unknown[][]): GridRow[] {
@@ -34,15 +27,29 @@ function gridOf(data: unknown[][]): GridRow[] {
     .filter(row => row.cells.some(Boolean));
 }
 
+async function worksheetsIn(
+  file: Buffer,
+  numbers: NumberReading,
+): Promise<{ name: string; rows: GridRow[] }[]> {
+  try {
+    const { bytes, merges } = prepareWorkbook(file, numbers);
+    return (await readExcelFile(bytes)).map(({ sheet, data }) => ({
+      name: sheet,
+      rows: fillMerged(gridOf(data), merges.get(sheet) ?? []),
+    }));
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal('invalid', 'This workbook cannot be read. Save it again as .xlsx or CSV');
+  }
+}
+
 /** Reads the chosen sheet, the only one with anything in it, or the only one with known headings. */
 export async function workbookRows(
   bytes: Buffer,
-  worksheet: string | null,
+  { worksheet, numbers }: { worksheet?: string | null; numbers: NumberReading },
   expected: readonly ColumnTarget[],
 ): Promise<GridRow[]> {
-  const filled = (await worksheetsIn(bytes))
-    .map(({ sheet, data }) => ({ name: sheet, rows: gridOf(data) }))
-    .filter(({ rows }) => rows.length > 0);
+  const filled = (await worksheetsIn(bytes, numbers)).filter(({ rows }) => rows.length > 0);
   const chosen = filled.filter(({ name }) => name === worksheet);
   const fitting = filled.filter(({ rows }) => findHeader(rows, expected)?.known);
   const only = [chosen, filled, fitting].find(sheets => sheets.length === 1)?.[0];

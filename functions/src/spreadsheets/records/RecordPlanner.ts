@@ -6,6 +6,7 @@ import { editTargetOf, fold, type Editable } from '../../../../domain/records';
 import { cellText } from '../../../../domain/spreadsheets/cellText';
 import { unreadable } from '../../../../domain/spreadsheets/numbers';
 import { RecordIndex } from '../../../../domain/spreadsheets/RecordIndex';
+import { isTotalsLabel } from '../../../../domain/spreadsheets/sheet';
 import { dotted } from '../../../../domain/words';
 import { refusedRow, type MatchedRow, type PlannedRow } from '../importing/importKind';
 import { readRow, underHeading } from './readRow';
@@ -24,8 +25,6 @@ type Draft<T, Fields> = Planned<Fields> & { edit?: RecordEdit<T, Fields> };
 
 /** What Excel makes of a long code, such as a barcode, in a column that is not text. */
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
-
-const TOTAL_LINE = /^(sum|(grand |sub-?)?totals?):?$/i;
 
 /** Works out what one file's rows would do to the records that exist. */
 export class RecordPlanner<T extends Editable, Fields> {
@@ -87,7 +86,7 @@ export class RecordPlanner<T extends Editable, Fields> {
     const record = this.existing.find(text);
     if (record) return record;
 
-    if (TOTAL_LINE.test(text)) throw unreadable({ text }, 'looks like a row of totals');
+    if (isTotalsLabel(text)) throw unreadable({ text }, 'looks like a row of totals');
     if (ROUNDED_CODE.test(text)) {
       throw unreadable({ text }, 'was rounded by a spreadsheet. Format the column as text');
     }

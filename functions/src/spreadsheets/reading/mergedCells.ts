@@ -1,0 +1,42 @@
+import type { Unzipped } from 'fflate';
+import { columnNumber, type GridRow } from './grid';
+import { attribute, partOf, tagsIn } from './workbookXml';
+
+/** Ranges such as "C2:C9", by the name of their sheet. */
+export function mergesBySheet(parts: Unzipped): Map<string, string[]> {
+  const merges = new Map(
+    Object.keys(parts).map(path => [
+      path,
+      tagsIn(partOf(parts, path), 'mergeCell').map(tag => attribute(tag, 'ref')),
+    ]),
+  );
+  const paths = new Map(
+    tagsIn(partOf(parts, 'xl/_rels/workbook.xml.rels'), 'Relationship').map(tag => [
+      attribute(tag, 'Id'),
+      attribute(tag, 'Target').replace(/^(\/xl\/)?/, 'xl/'),
+    ]),
+  );
+  return new Map(
+    tagsIn(partOf(parts, 'xl/workbook.xml'), 'sheet').map(tag => [
+      attribute(tag, 'name'),
+      merges.get(paths.get(attribute(tag, 'r:id')) ?? '') ?? [],
+    ]),
+  );
+}
+
+/** A cell that spans several rows is stored in the first alone, but speaks for them all. */
+export function fillMerged(rows: GridRow[], merges: string[]): GridRow[] {
+  const places = new Map(rows.map((row, place) => [row.number, place]));
+  for (const merge of merges) {
+    const [, letters = '', first, last] = /^([A-Z]+)(\d+):[A-Z]+(\d+)$/.exec(merge) ?? [];
+    const column = columnNumber(letters) - 1;
+    for (let place = places.get(Number(first)) ?? rows.length; ; place++) {
+      const [above, row] = [rows[place], rows[place + 1]];
+      if (!above?.cells[column] || row?.cells[column] !== '' || row.number > Number(last)) break;
+      row.cells[column] = above.cells[column];
+      (row.merged ??= []).push(column);
+      if (above.numeric.includes(column)) row.numeric.push(column);
+    }
+  }
+  return rows;
+}
