@@ -195,8 +195,8 @@ test.describe('head office', { tag: '@admin' }, () => {
     await finished();
     await org.emailLogs.doc(id).update({ status: 'queued' });
     await org.jobs.doc(id).update({ status: 'running', leaseUntil: 0 });
-    await button(page, 'Back').click();
-    await button(screen(page), 'Background jobs').click();
+    await tab(page, 'Home').click();
+    await button(screen(page), 'See jobs').click();
     await expect(screen(page)).toContainText('Stalled');
     await photograph(page, 'jobs');
     await button(page, 'Retry').click();

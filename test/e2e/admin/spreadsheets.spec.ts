@@ -5,8 +5,8 @@ import { countOutcomes } from '../../../domain/spreadsheets/imports';
 import { stageRows } from '../../../functions/src/spreadsheets/importing/importStore';
 import { expect, test } from '../support/fixtures';
 import { button, chip, dialog, photograph, receivedMail, screen, signIn } from '../support/steps';
+import { group } from './recordSteps';
 
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const tile = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
 async function chooseFile(page: Page, name: string, content: string | Buffer) {

@@ -1,4 +1,3 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usageSheet } from '../../../../domain/reports/exports';
@@ -13,7 +12,7 @@ import {
 } from '../../../../domain/reports/usage';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Loaded, Row, StateMessage } from '../../../common/ui';
+import { Loaded, Row } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { useUsage } from '../hooks/useReports';
@@ -21,18 +20,9 @@ import { changeWords, formatMeasure } from '../services/figureWords';
 import type { ViewProps } from '../services/reportParams';
 import { ExportOnceLoaded } from './ExportOnceLoaded';
 import { FigureCard, FigureCards } from './FigureCards';
+import { NothingOrdered } from './NothingOrdered';
 import { UsageLeaders } from './UsageLeaders';
 import { UsageOverTime } from './UsageOverTime';
-
-export function NothingOrdered(): ReactElement {
-  return (
-    <StateMessage
-      icon={ChartColumn}
-      title="No orders in these dates"
-      advice="Orders count here as soon as they are approved. Try a longer range."
-    />
-  );
-}
 
 function comparison(usage: Usage, measure: Measure, currency: string): string {
   if (changeIn(usage, measure) === null) return 'None previously';

@@ -16,7 +16,7 @@ import { ExportButton } from '../../spreadsheets/components/ExportButton';
 import { GroupedTable } from '../components/GroupedTable';
 import type { TableColumn } from '../components/TableRow';
 import { statusCell } from '../components/trackingColumns';
-import { NothingOrdered } from '../components/UsageView';
+import { NothingOrdered } from '../components/NothingOrdered';
 import { useOrdersBehind, useRange } from '../hooks/useReports';
 import { readForExport } from '../services/readForExport';
 import { ordersBehindSchema, type OrdersBehindParams } from '../services/reportParams';

@@ -16,7 +16,7 @@ import { useMembership } from '../../../stores/membership';
 import { ExportOnceLoaded } from '../components/ExportOnceLoaded';
 import { FigureTable } from '../components/FigureTable';
 import type { TableColumn } from '../components/TableRow';
-import { NothingOrdered } from '../components/UsageView';
+import { NothingOrdered } from '../components/NothingOrdered';
 import { useRange, useUsage } from '../hooks/useReports';
 import { changeWords, formatMeasure } from '../services/figureWords';
 import { reportParamsSchema } from '../services/reportParams';
