@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import type { Organisation } from '../../domain/organisation/organisation';
-import { dayOf, type Day } from '../../domain/time/calendar';
+import { dayOf, monthOf, type Day, type Month } from '../../domain/time/calendar';
 import type { User } from '../../domain/users/user';
 import { useNow } from '../common/hooks/useNow';
 
@@ -21,4 +21,8 @@ export function useMembership(): Membership {
 /** Today where the organisation is, which may not be today on this device. */
 export function useToday(): Day {
   return dayOf(useNow(), useMembership().organisation.timeZone);
+}
+
+export function useThisMonth(): Month {
+  return monthOf(useNow(), useMembership().organisation.timeZone);
 }

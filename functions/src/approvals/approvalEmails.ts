@@ -8,7 +8,8 @@ import { found, readAll, rowsOf } from '../common/documents';
 import type { EmailWriter } from '../common/feature';
 import type { OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
-import { getOrder, orderLink, orderTables } from '../orders/orderEmails';
+import { orderLink, orderTables } from '../orders/orderEmails';
+import { getOrder } from '../orders/orderStore';
 import { activeAdmins } from '../users/admins';
 import { readHoldersDelegation } from './delegations';
 

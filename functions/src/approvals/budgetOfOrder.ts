@@ -4,7 +4,7 @@ import { readBudgetUse } from '../budgets/monthSpend';
 import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
 import { transact } from '../common/work';
-import { getOrder } from '../orders/orderEmails';
+import { getOrder } from '../orders/orderStore';
 import { mayReadOrder } from './delegations';
 
 export const budgetOfOrder: Handler<typeof budgetOfOrderCall> = async (call, { orderId }) => {

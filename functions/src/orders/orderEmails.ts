@@ -9,10 +9,9 @@ import { found } from '../common/documents';
 import { ofType, type EmailContent, type EmailWriter, type Reaction } from '../common/feature';
 import type { OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
+import { getOrder } from './orderStore';
 
-export async function getOrder({ org }: OrgContext, orderId: string): Promise<Order> {
-  return found(await org.orders.doc(orderId).get(), 'order');
-}
+export { getOrder };
 
 /** The email is about the activity's `refId` if it has one, and otherwise about the order. */
 export function emailOrdererOn(activityType: Activity['type'], type: EmailType): Reaction {

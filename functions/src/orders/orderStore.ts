@@ -3,10 +3,15 @@ import type { Order } from '../../../domain/orders/order';
 import { spendOf } from '../../../domain/orders/spend';
 import { addToMonth } from '../budgets/monthSpend';
 import { found } from '../common/documents';
-import type { Happening, Work } from '../common/work';
+import type { Happening, OrgContext, Work } from '../common/work';
 
 export async function readOrder({ tx, org }: Work, orderId: string): Promise<Order> {
   return found(await tx.get(org.orders.doc(orderId)), 'order');
+}
+
+/** Outside a transaction. */
+export async function getOrder({ org }: OrgContext, orderId: string): Promise<Order> {
+  return found(await org.orders.doc(orderId).get(), 'order');
 }
 
 /** The only writer of orders, so a department's totals follow whatever an order does. */

@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { dotted } from '../../../domain/words';
 import type { Bound } from '../hooks/useFields';
 import { useFirstShown } from '../hooks/useFirstShown';
@@ -31,8 +31,9 @@ interface Props<T, Filters> {
   list: Paged<T>;
   /** Shown when there are no rows and nothing is filtered. */
   empty: ReactNode;
-  row: (record: T, card: { chosen: boolean; onPress: () => void }) => ReactElement;
-  /** Without one, the list has the whole page. */
+  /** Each page that is read calls it for every row again, so it should draw a memoised component. */
+  row: (record: T, chosen: boolean) => ReactElement;
+  /** The same function each time. Without one, the list has the whole page. */
   detail?: (id: string) => ReactElement;
   actions?: ReactNode;
   /** Pinned under the list. */
@@ -51,6 +52,7 @@ export function FilteredListPage<
   const firstId = useFirstShown(list.pages.data?.rows);
   const shownId = chosenId ?? firstId;
   const detailOnly = !wide && detail !== undefined && chosenId !== undefined;
+  const shown = useMemo(() => shownId && detail?.(shownId), [shownId, detail]);
 
   const { status, ...inDialog } = filters;
   const narrowedBy = Object.values(inDialog).filter(Boolean).length;
@@ -78,12 +80,7 @@ export function FilteredListPage<
       empty={status || narrowedBy > 0 ? <NoMatches onClear={clear} /> : props.empty}
       rowHeight={100}
     >
-      {record =>
-        row(record, {
-          chosen: wide && record.id === shownId,
-          onPress: () => screens.select({ [idParam]: record.id }),
-        })
-      }
+      {record => row(record, wide && record.id === shownId)}
     </PagedList>
   );
 
@@ -98,7 +95,7 @@ export function FilteredListPage<
           onChange={chosen => filter({ status: chosen })}
         />
       )}
-      <SplitView showsDetail={detailOnly} list={rows} detail={shownId && detail?.(shownId)} />
+      <SplitView showsDetail={detailOnly} list={rows} detail={shown} />
       {props.children}
       {filtering && (
         <Dialog

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { delegateCall, type Delegation } from '../../../../domain/approvals/delegation';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import type { Bound } from '../../../common/hooks/useFields';
-import { announce, FormDialog, Txt } from '../../../common/ui';
-import { PeriodFields } from '../../../common/ui/fields/PeriodFields';
+import { announce, FormDialog, PeriodFields, Txt } from '../../../common/ui';
 import { useToday } from '../../../stores/membership';
 import { DeciderPicker } from './DeciderPicker';
 

@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { budgetRefusal } from '../../../../domain/budgets/budget';
 import { formatAmount } from '../../../../domain/money/format';
 import type { Order } from '../../../../domain/orders/order';
+import { formatMonthName } from '../../../../domain/time/format';
 import { Loaded, NameLine, Panel, Pill, Txt } from '../../../common/ui';
+import { useThisMonth } from '../../../stores/membership';
 import { BudgetMeter } from '../../budgets/components/BudgetMeter';
 import { useBudgetOfOrder } from '../hooks/useBudgetOfOrder';
 
@@ -19,6 +21,7 @@ export function BudgetEffectMark({ order }: { order: Order }): ReactElement | nu
 
 export function BudgetEffect({ order }: { order: Order }): ReactElement {
   const loadable = useBudgetOfOrder(order);
+  const fromEarlierMonth = order.month < useThisMonth();
   const money = (amount: number): string => formatAmount(amount, order.currency);
   return (
     <Loaded from={loadable} skeleton={{ rows: 1, height: 76 }}>
@@ -37,6 +40,11 @@ export function BudgetEffect({ order }: { order: Order }): ReactElement {
               )}
             </NameLine>
             <BudgetMeter budget={budget} coming={order.total} />
+            {fromEarlierMonth && (
+              <Txt kind="small">
+                It counts in {formatMonthName(order.month)}, when it was submitted.
+              </Txt>
+            )}
             {over && (
               <Txt kind="small" ink="danger">
                 {over.message}. The last approval is refused until it fits.

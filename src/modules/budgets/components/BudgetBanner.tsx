@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { describeRemaining } from '../../../../domain/budgets/budget';
 import { formatAmount } from '../../../../domain/money/format';
 import { Column, Loaded, Row, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
@@ -16,11 +15,11 @@ export function BudgetBanner({ departmentId }: { departmentId: string }): ReactE
       {budget => (
         <Row wrap style={styles.banner}>
           <Column gap="none" style={styles.figure}>
-            <Txt ink="onBrand">Budget remaining, {budget.period}</Txt>
+            <Txt ink="onBrand">
+              {(budget.remaining ?? 0) < 0 ? 'Over budget' : 'Budget remaining'}, {budget.period}
+            </Txt>
             <Txt kind="display" ink="onBrand" style={styles.amount}>
-              {budget.remaining !== null && budget.remaining >= 0
-                ? money(budget.remaining)
-                : describeRemaining(budget.remaining, currency)}
+              {budget.remaining === null ? 'No limit' : money(Math.abs(budget.remaining))}
             </Txt>
           </Column>
           <Column gap="ms" style={styles.use}>

@@ -1,11 +1,10 @@
 import { budgetUseOf, type BudgetUse } from '../../../../domain/budgets/budget';
 import { monthsOfPeriod, periodLabel } from '../../../../domain/budgets/periods';
 import type { Department } from '../../../../domain/departments/department';
-import { monthOf, type Month } from '../../../../domain/time/calendar';
+import type { Month } from '../../../../domain/time/calendar';
 import { useLive } from '../../../common/hooks/useLive';
-import { useNow } from '../../../common/hooks/useNow';
 import { together, type Loadable } from '../../../common/ui';
-import { useMembership } from '../../../stores/membership';
+import { useThisMonth } from '../../../stores/membership';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 import { watchSpend } from '../services/spendQueries';
 
@@ -20,7 +19,7 @@ export function useBudget(
   departmentId: string | null,
   inMonth?: Month,
 ): Loadable<DepartmentBudget> {
-  const thisMonth = monthOf(useNow(), useMembership().organisation.timeZone);
+  const thisMonth = useThisMonth();
   const month = inMonth ?? thisMonth;
   const record = useDepartment(departmentId);
   const department = record.data;

@@ -23,7 +23,7 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
         <Txt ink="quiet" grow>
           Stock
         </Txt>
-        {isLowStock(item) && <Pill label="Low stock" mood="caution" />}
+        {isLowStock(item) && item.stockOnHand > 0 && <Pill label="Low stock" mood="caution" />}
         <Txt kind="strong">{stockWords(item)}</Txt>
       </Row>
       {item.priceBreaks.map(({ fromQty, unitPrice }) => (

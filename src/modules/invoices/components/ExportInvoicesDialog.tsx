@@ -6,8 +6,7 @@ import {
 } from '../../../../domain/invoices/contracts';
 import type { Day } from '../../../../domain/time/calendar';
 import { callServer } from '../../../common/api/callServer';
-import { ChoiceField, Dialog, optionsOf } from '../../../common/ui';
-import { PeriodFields } from '../../../common/ui/fields/PeriodFields';
+import { ChoiceField, Dialog, optionsOf, PeriodFields } from '../../../common/ui';
 import { useToday } from '../../../stores/membership';
 import { ExportButton } from '../../spreadsheets/components/ExportButton';
 

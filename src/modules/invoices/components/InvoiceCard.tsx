@@ -1,11 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Invoice } from '../../../../domain/invoices/invoice';
 import { formatAmount } from '../../../../domain/money/format';
 import { formatRecentDay, formatShortDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
+import { useScreens } from '../../../common/hooks/useScreens';
 import { Column, Row, TapCard, Txt } from '../../../common/ui';
 import { useMembership, useToday } from '../../../stores/membership';
 import { space, useTheme } from '../../../theme';
@@ -14,12 +15,13 @@ import { InvoicePill } from './InvoicePill';
 interface Props {
   invoice: Invoice;
   chosen: boolean;
-  /** The card is a tick box, for choosing unpaid invoices. */
-  tickable?: boolean;
-  onPress: () => void;
+  /** With it the card is a tick box, for choosing unpaid invoices. */
+  onTick?: (invoiceId: string) => void;
 }
 
-export function InvoiceCard({ invoice, chosen, tickable, onPress }: Props): ReactElement {
+export const InvoiceCard = memo(function InvoiceCard(props: Props): ReactElement {
+  const { invoice, chosen, onTick } = props;
+  const screens = useScreens();
   const { user } = useMembership();
   const today = useToday();
   const theme = useTheme();
@@ -30,13 +32,13 @@ export function InvoiceCard({ invoice, chosen, tickable, onPress }: Props): Reac
   return (
     <TapCard
       chosen={chosen}
-      onPress={onPress}
-      role={tickable ? 'checkbox' : 'button'}
-      aria-checked={tickable ? chosen : undefined}
-      disabled={tickable && !unpaid}
+      onPress={() => (onTick ? onTick(invoice.id) : screens.select({ invoiceId: invoice.id }))}
+      role={onTick ? 'checkbox' : 'button'}
+      aria-checked={onTick ? chosen : undefined}
+      disabled={onTick && !unpaid}
       style={styles.card}
     >
-      {tickable && <Tick size={24} color={chosen ? theme.brandText : theme.quiet} />}
+      {onTick && <Tick size={24} color={chosen ? theme.brandText : theme.quiet} />}
       <Column gap="xs" grow>
         <Row>
           <Txt kind="strong" grow>
@@ -62,7 +64,7 @@ export function InvoiceCard({ invoice, chosen, tickable, onPress }: Props): Reac
       </Column>
     </TapCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.ms },

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { PeriodFields } from '../../../common/ui/fields/PeriodFields';
-import type { BindFilter } from '../../../common/ui/FilteredListPage';
+import { PeriodFields, type BindFilter } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { DepartmentPicker } from '../../departments/components/DepartmentPicker';
 import { CostCentrePicker } from '../../payments/components/CostCentrePicker';

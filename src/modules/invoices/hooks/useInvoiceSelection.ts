@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import xor from 'lodash/xor';
+import { useCallback, useState } from 'react';
 import type { Invoice } from '../../../../domain/invoices/invoice';
 import { LIMITS } from '../../../../domain/limits';
 
@@ -8,24 +9,20 @@ export interface InvoiceSelection {
   selected: Invoice[];
   start: () => void;
   stop: () => void;
-  toggle: (invoice: Invoice) => void;
+  toggle: (invoiceId: string) => void;
   selectShown: () => void;
 }
 
 export function useInvoiceSelection(listed: Invoice[] = []): InvoiceSelection {
-  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const [ids, setIds] = useState<string[] | null>(null);
+  const toggle = useCallback((id: string) => setIds(ticked => xor(ticked, [id])), []);
   const unpaid = listed.filter(invoice => invoice.status === 'unpaid');
   return {
     selecting: ids !== null,
-    selected: unpaid.filter(invoice => ids?.has(invoice.id)),
-    start: () => setIds(new Set()),
+    selected: unpaid.filter(invoice => ids?.includes(invoice.id)),
+    start: () => setIds([]),
     stop: () => setIds(null),
-    toggle({ id }) {
-      const changed = new Set(ids);
-      if (!changed.delete(id)) changed.add(id);
-      setIds(changed);
-    },
-    selectShown: () =>
-      setIds(new Set(unpaid.slice(0, LIMITS.invoicesSettledAtOnce).map(({ id }) => id))),
+    toggle,
+    selectShown: () => setIds(unpaid.slice(0, LIMITS.invoicesSettledAtOnce).map(({ id }) => id)),
   };
 }

@@ -4,8 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
 import { INVOICE_STATE_NAMES } from '../../../../domain/invoices/invoice';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Button, optionsOf, StateMessage } from '../../../common/ui';
-import { FilteredListPage } from '../../../common/ui/FilteredListPage';
+import { Button, FilteredListPage, optionsOf, StateMessage } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { ExportInvoicesDialog } from '../components/ExportInvoicesDialog';
 import { InvoiceCard } from '../components/InvoiceCard';
@@ -15,6 +14,10 @@ import { SelectionBar } from '../components/SelectionBar';
 import { useInvoiceList } from '../hooks/useInvoices';
 import { useInvoiceSelection } from '../hooks/useInvoiceSelection';
 import { invoiceFiltersSchema, LISTED_STATES } from '../services/invoiceFilters';
+
+const STATUSES = optionsOf(INVOICE_STATE_NAMES, LISTED_STATES);
+
+const detailOf = (invoiceId: string): ReactElement => <InvoiceDetail invoiceId={invoiceId} />;
 
 export function InvoiceListScreen({
   invoiceId,
@@ -43,7 +46,7 @@ export function InvoiceListScreen({
       idParam="invoiceId"
       chosenId={invoiceId}
       filters={filters}
-      statuses={optionsOf(INVOICE_STATE_NAMES, LISTED_STATES)}
+      statuses={STATUSES}
       filterFields={bind => <InvoiceFilterFields status={filters.status} bind={bind} />}
       actions={isAdmin && adminActions}
       list={list}
@@ -55,19 +58,14 @@ export function InvoiceListScreen({
           action={{ label: 'See orders', onPress: () => screens.open('Orders') }}
         />
       }
-      row={(invoice, card) =>
+      row={(invoice, chosen) =>
         selecting ? (
-          <InvoiceCard
-            invoice={invoice}
-            tickable
-            chosen={selected.includes(invoice)}
-            onPress={() => toggle(invoice)}
-          />
+          <InvoiceCard invoice={invoice} chosen={selected.includes(invoice)} onTick={toggle} />
         ) : (
-          <InvoiceCard invoice={invoice} {...card} />
+          <InvoiceCard invoice={invoice} chosen={chosen} />
         )
       }
-      detail={selecting ? undefined : id => <InvoiceDetail invoiceId={id} />}
+      detail={selecting ? undefined : detailOf}
     >
       {selecting && <SelectionBar selection={selection} />}
       {exporting && <ExportInvoicesDialog onClose={() => setExporting(false)} />}

@@ -12,11 +12,3 @@ export const orderFiltersSchema = z.object({
 });
 
 export type OrderFilters = z.infer<typeof orderFiltersSchema>;
-
-export const NO_FILTERS: OrderFilters = {
-  status: undefined,
-  from: undefined,
-  to: undefined,
-  departmentId: undefined,
-  locationId: undefined,
-};
