@@ -28,3 +28,8 @@ body {
 :is(input:not([type='checkbox']), textarea):focus-visible {
   outline: none !important;
 }
+
+/* The other tabs lie under the one showing, and would be drawn with each of its frames. */
+[inert] {
+  content-visibility: hidden;
+}
