@@ -1,10 +1,13 @@
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import type { Item } from '../catalog/item';
 import { roundUpToStep } from '../catalog/quantity';
 import type { Address, Location } from '../locations/location';
 import type { StoreAttribute } from '../locations/storeAttributes';
 import { formatCount } from '../words';
 import type { CampaignFields, CampaignLine, StoreChoice } from './campaign';
-import { attributeName, attributeOf, unansweredBy } from './condition';
+import { attributeName, attributeOf, profileTestOf } from './condition';
 
 export type Store = Address & Pick<Location, 'id' | 'departmentId' | 'attributes'>;
 
@@ -53,68 +56,81 @@ export function chooseStores(
   const added = new Set(choice.addedIds);
   const leftOut = new Set(choice.leftOutIds);
   const departments = new Set<string | null>(choice.departmentIds);
+  const test = profileTestOf(choice.conditions);
   return stores.flatMap(store => {
     if (leftOut.has(store.id)) return [];
     if (added.has(store.id)) return [{ store, missing: [] }];
     if (!choice.byRule || (departments.size > 0 && !departments.has(store.departmentId))) return [];
-    const missing = unansweredBy(store.attributes, choice.conditions);
+    const missing = test(store.attributes);
     return missing ? [{ store, missing }] : [];
   });
 }
 
-function askedByRule(line: CampaignLine, store: Store): { wanted: number; missing: string[] } {
-  const missing = unansweredBy(store.attributes, line.conditions);
-  if (!missing) return { wanted: 0, missing: [] };
-  const { each, perAttributeId, spares } = line.quantity;
-  let wanted = each;
-  if (perAttributeId !== null) {
-    const count = attributeOf(store.attributes, perAttributeId);
-    if (typeof count === 'number') wanted = each * count + spares;
-    else missing.push(perAttributeId);
-  }
-  return { wanted: missing.length > 0 ? 0 : wanted, missing };
-}
+type ShareOf = (store: Store) => Share;
 
-export function shareOf(line: CampaignLine, store: Store, estate: Omit<Estate, 'stores'>): Share {
-  const override = Object.hasOwn(line.overrides, store.id) ? line.overrides[store.id] : undefined;
-  const { wanted, missing } =
-    override === undefined ? askedByRule(line, store) : { wanted: override, missing: [] };
-  const item = estate.items.get(line.itemId);
-  return {
+export function sharesOfLine(line: CampaignLine, { attributes, items }: Estate): ShareOf {
+  const item = items.get(line.itemId);
+  const test = profileTestOf(line.conditions);
+  const { each, perAttributeId, spares } = line.quantity;
+  const overrides = new Map(Object.entries(line.overrides));
+  const share = (wanted: number, byHand = false, problem: string | null = null): Share => ({
     wanted,
     qty: wanted > 0 && item ? roundUpToStep(item, wanted) : wanted,
-    byHand: override !== undefined,
-    problem: notFilledIn(missing, estate.attributes),
+    byHand,
+    problem,
+  });
+
+  return store => {
+    const override = overrides.get(store.id);
+    if (override !== undefined) return share(override, true);
+    const missing = test(store.attributes);
+    if (!missing) return share(0);
+    let wanted = each;
+    if (perAttributeId !== null) {
+      const count = attributeOf(store.attributes, perAttributeId);
+      if (typeof count === 'number') wanted = each * count + spares;
+      else missing.push(perAttributeId);
+    }
+    return missing.length > 0 ? share(0, false, notFilledIn(missing, attributes)) : share(wanted);
   };
 }
 
-/** As in a store's own order, the maximum applies to an item's sum over its lines. */
-function sharesOf(lines: CampaignLine[], store: Store, estate: Estate): Share[] {
-  const sums = new Map<string, number>();
-  const shares = lines.map(line => {
-    const share = shareOf(line, store, estate);
-    sums.set(line.itemId, (sums.get(line.itemId) ?? 0) + share.qty);
-    return share;
-  });
-  lines.forEach(({ itemId }, at) => {
-    const [item, share, sum = 0] = [estate.items.get(itemId), shares[at], sums.get(itemId)];
-    if (!item || !share?.qty || sum <= item.maxQtyPerOrder) return;
+/** As in a store's own order, the maximum applies to an item's sum over all of its lines. */
+function heldToMaximum(item: Item, shareOf: ShareOf, allLines: ShareOf[]): ShareOf {
+  return store => {
+    const share = shareOf(store);
+    const sum = allLines.length > 1 ? sumBy(allLines, other => other(store).qty) : share.qty;
+    if (share.qty === 0 || sum <= item.maxQtyPerOrder) return share;
     const most = formatCount(item.maxQtyPerOrder);
-    share.problem = `${item.name}: ${formatCount(sum)} is over the maximum of ${most}`;
-  });
-  return shares;
+    const problem = `${item.name}: ${formatCount(sum)} is over the maximum of ${most}`;
+    return { ...share, problem };
+  };
 }
 
-/** Works out what each store gets. The grid and the server both call this. */
-export function allocate(
-  { stores, lines }: Pick<CampaignFields, 'stores' | 'lines'>,
-  estate: Estate,
-): StoreRow[] {
-  return chooseStores(stores, estate.stores).map(({ store, missing }) => {
-    const shares = sharesOf(lines, store, estate);
-    const found = [notFilledIn(missing, estate.attributes), ...shares.map(each => each.problem)];
-    return { store, shares, problems: [...new Set(found.filter(problem => problem !== null))] };
-  });
+type Plan = Pick<CampaignFields, 'stores' | 'lines'>;
+
+/** Allocates plan after plan, working out only the lines and stores that it has not met before. */
+export function allocatorFor(estate: Estate): (plan: Plan) => StoreRow[] {
+  const remembered = memoize((line: CampaignLine) => memoize(sharesOfLine(line, estate)));
+  remembered.cache = new WeakMap();
+
+  return ({ stores, lines }) => {
+    const columns = lines.map((line): ShareOf => {
+      const item = estate.items.get(line.itemId);
+      const ofItem = lines.filter(({ itemId }) => itemId === line.itemId).map(remembered);
+      return item ? heldToMaximum(item, remembered(line), ofItem) : remembered(line);
+    });
+    return chooseStores(stores, estate.stores).map(({ store, missing }) => {
+      const shares = columns.map(shareOf => shareOf(store));
+      const found = [notFilledIn(missing, estate.attributes), ...shares.map(each => each.problem)];
+      return { store, shares, problems: uniq(found.filter(problem => problem !== null)) };
+    });
+  };
+}
+
+/** Works out what each store gets. The grid and the server share this. */
+export function allocate(plan: Plan, estate: Estate): StoreRow[] {
+  return allocatorFor(estate)(plan);
 }
 
 export function quantityAt({ shares }: Pick<StoreRow, 'shares'>, lineIndex: number): number {

@@ -55,7 +55,7 @@ const quantityRuleSchema = z.object({
 });
 export type QuantityRule = z.infer<typeof quantityRuleSchema>;
 
-export const campaignLineSchema = selectionSchema
+const campaignLineSchema = selectionSchema
   .pick({ itemId: true, itemName: true, personalisation: true })
   .extend({
     id: idField,

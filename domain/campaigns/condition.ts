@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import * as z from 'zod';
 import { idField, nameField } from '../fields';
 import { LIMITS } from '../limits';
@@ -65,14 +66,23 @@ function holds({ comparison, values }: Condition, actual: AttributeValue): boole
  * Null if a store fails one of the conditions. Otherwise the ids of the attributes that it would
  * need before anyone could tell, so an empty list means that it meets them all.
  */
-export function unansweredBy(profile: AttributeValues, conditions: Condition[]): string[] | null {
-  const missing: string[] = [];
-  for (const condition of conditions) {
-    const actual = attributeOf(profile, condition.attributeId);
-    if (actual === undefined) missing.push(condition.attributeId);
-    else if (!holds(condition, actual)) return null;
-  }
-  return missing;
+type ProfileTest = (profile: AttributeValues) => string[] | null;
+
+export function profileTestOf(conditions: Condition[]): ProfileTest {
+  // Folding text is slow, and stores share a few values between them.
+  const tests = conditions.map(condition => ({
+    attributeId: condition.attributeId,
+    passes: memoize((actual: AttributeValue) => holds(condition, actual)),
+  }));
+  return profile => {
+    const missing: string[] = [];
+    for (const { attributeId, passes } of tests) {
+      const actual = attributeOf(profile, attributeId);
+      if (actual === undefined) missing.push(attributeId);
+      else if (!passes(actual)) return null;
+    }
+    return missing;
+  };
 }
 
 export function attributeName(attributes: StoreAttribute[], id: string): string {

@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import type { Selection } from '../cart/cartEntry';
 import { quoteCart, type Quote, type QuotedLine } from '../cart/quote';
@@ -35,24 +36,20 @@ export function quoteLines(
 
 /** Leaves out the lines that no store gets, and the stores that get nothing. */
 export function priceAllocation(
-  planned: CampaignLine[],
+  planned: Pick<CampaignLine, 'id' | 'itemId' | 'itemName'>[],
   rows: StoreRow[],
   items: ReadonlyMap<string, Item>,
   settings: PricingSettings,
 ): CampaignQuote {
   const receiving = rows.filter(getsAnything);
+  const columns = planned.map((_, at) => receiving.map(row => quantityAt(row, at)));
   const summed = planned.map(({ id, itemId, itemName }, at) => {
-    const qty = sumBy(receiving, row => quantityAt(row, at));
+    const qty = sum(columns[at]);
     return { id, itemId, itemName, qty, personalisation: {}, dataRunId: null };
   });
   const lines = quoteLines(summed, items, settings);
 
-  const parts = lines.map(({ amount }, at) =>
-    apportion(
-      amount,
-      receiving.map(row => quantityAt(row, at)),
-    ),
-  );
+  const parts = lines.map(({ amount }, at) => apportion(amount, columns[at] ?? []));
   const goods = receiving.map((_, at) => sumBy(parts, part => part[at] ?? 0));
   const totals = totalsOf(goods, settings);
   const taxable = goods.map(amount => amount + shippingFor(amount, settings));

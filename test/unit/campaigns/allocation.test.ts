@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import sum from 'lodash/sum';
 import { describe, expect, test } from 'vitest';
-import { allocate, inStoreOrder, quantityAt } from '../../../domain/campaigns/allocate';
+import {
+  allocate,
+  allocatorFor,
+  inStoreOrder,
+  quantityAt,
+} from '../../../domain/campaigns/allocate';
 import { EVERY_STORE } from '../../../domain/campaigns/campaign';
 import { priceAllocation } from '../../../domain/campaigns/price';
 import { allocationRefusal } from '../../../domain/campaigns/problems';
@@ -229,6 +234,26 @@ describe('for any campaign', () => {
             expect(qty).toBe(least);
             expect(problem === null).toBe(qty === 0 || quantityProblem(item, qty) === null);
           });
+        }
+      }),
+    );
+  });
+
+  test('the grid’s allocator gives, edit after edit, what the server works out afresh', () => {
+    fc.assert(
+      fc.property(campaigns(12), ({ stores, items, lines }) => {
+        const byId = new Map<string, any>(items.map(item => [item.id, item]));
+        const estate = { stores, attributes: ATTRIBUTES, items: byId };
+        const [first, ...others] = lines;
+        const wide = { ...EVERY_STORE, conditions: [where('windows', 'atLeast', 4)] };
+        const inGrid = allocatorFor(estate);
+        for (const plan of [
+          { stores: wide, lines },
+          { stores: EVERY_STORE, lines: [...lines, { ...first, id: 'again' }] },
+          { stores: EVERY_STORE, lines },
+          { stores: EVERY_STORE, lines: [{ ...first, overrides: { s0: 3 } }, ...others] },
+        ]) {
+          expect(inGrid(plan)).toEqual(allocate(plan, estate));
         }
       }),
     );

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { chooseStores, type Estate } from '../../../../domain/campaigns/allocate';
 import type { CampaignFields } from '../../../../domain/campaigns/campaign';
+import { useSettled } from '../../../common/hooks/useSettled';
 import { useStorePreflight, type StorePreflightOptions } from '../hooks/useStoreArtwork';
 
 function LineCheck(options: StorePreflightOptions): null {
@@ -19,6 +20,8 @@ export function ArtworkChecks({ fields, estate, onFound }: Props): ReactNode {
     () => chooseStores(fields.stores, estate.stores).map(({ store }) => store),
     [fields.stores, estate.stores],
   );
+  // While someone is typing, the grid comes first.
+  const editing = useSettled(fields) !== fields;
   return fields.lines.map(({ id, itemId, personalisation }) => {
     const item = estate.items.get(itemId);
     return item?.templateId ? (
@@ -28,6 +31,7 @@ export function ArtworkChecks({ fields, estate, onFound }: Props): ReactNode {
         item={item}
         shared={personalisation}
         stores={stores}
+        paused={editing}
         onFound={onFound}
       />
     ) : null;

@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import type { Estate } from '../../../../domain/campaigns/allocate';
 import { formatDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
+import { useLeaveGuard } from '../../../common/hooks/useLeaveGuard';
 import {
   Button,
   Column,
@@ -15,15 +15,19 @@ import {
   Page,
   Panel,
   Row,
+  Segments,
 } from '../../../common/ui';
 import { space } from '../../../theme';
-import { Segments } from '../../../common/ui/Segments';
-import { useLeaveGuard } from '../../../common/hooks/useLeaveGuard';
 import type { CampaignDraft } from '../hooks/useCampaignDraft';
 import { useOutcome } from '../hooks/useOutcome';
-import type { ArtworkFindings, FindingsByLine } from '../services/artworkFindings';
+import {
+  withFindings,
+  type ArtworkFindings,
+  type FindingsByLine,
+} from '../services/artworkFindings';
 import { ArtworkChecks } from './ArtworkChecks';
 import { CampaignFigures } from './CampaignFigures';
+import { DraftActions } from './DraftActions';
 import { DraftGrid } from './grid/DraftGrid';
 import { DetailsSection } from './plan/DetailsSection';
 import { ItemsSection } from './plan/ItemsSection';
@@ -33,6 +37,12 @@ import { SubmitCampaignDialog } from './SubmitCampaignDialog';
 const PARTS = { details: 'Details', stores: 'Stores', items: 'Items', grid: 'Grid' };
 type Part = keyof typeof PARTS;
 
+/** Apart from the editor, because the navigator redraws whoever starts to hold it. */
+function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
+  const question = useLeaveGuard(unsaved);
+  return question && <DiscardDialog {...question} />;
+}
+
 interface Props {
   draft: CampaignDraft;
   estate: Estate;
@@ -40,38 +50,27 @@ interface Props {
 
 /** The plan beside its grid, or where only one fits, each in turn. */
 export function CampaignEditor({ draft, estate }: Props): ReactElement {
-  const { fields, dirty } = draft;
+  const { fields, dirty, saving, save } = draft;
   const { wide, narrow } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [chosenPart, setPart] = useState<Part>(fields.lines.length > 0 ? 'grid' : 'stores');
   const part = !narrow && chosenPart === 'grid' ? 'items' : chosenPart;
   const [openLineId, setOpenLineId] = useState<string | null>(null);
   const [submitting, setSubmitting] = useState(false);
+  const review = useCallback(() => setSubmitting(true), []);
   const [findings, setFindings] = useState<FindingsByLine>(new Map());
   const noteFindings = useCallback(
-    (lineId: string, found: ArtworkFindings) => setFindings(all => new Map(all).set(lineId, found)),
+    (lineId: string, found: ArtworkFindings) =>
+      setFindings(all => withFindings(all, lineId, found)),
     [],
   );
   const outcome = useOutcome(fields, estate, findings);
-  const leaving = useLeaveGuard(dirty);
   const work = { draft, estate, outcome };
 
   const options = optionsOf(PARTS).filter(({ value }) => narrow || value !== 'grid');
   const parts = <Segments label="Part" options={options} value={part} onChange={setPart} />;
   const figures = <CampaignFigures outcome={outcome} departmentId={fields.departmentId} />;
-  const actions = (
-    <Row gap="sm">
-      <Button
-        label="Save draft"
-        look="outline"
-        online
-        disabled={!dirty}
-        pending={draft.saving}
-        onPress={() => void draft.save().catch(noop)}
-      />
-      <Button label="Review and submit" grow={narrow} online onPress={() => setSubmitting(true)} />
-    </Row>
-  );
+  const actions = <DraftActions dirty={dirty} saving={saving} save={save} onReview={review} />;
 
   return (
     <Page
@@ -131,7 +130,7 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
           onClose={() => setSubmitting(false)}
         />
       )}
-      {leaving && <DiscardDialog {...leaving} />}
+      <LeaveGuard unsaved={dirty} />
     </Page>
   );
 }

@@ -2,9 +2,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import type { Order } from '../../../../domain/orders/order';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Txt } from '../../../common/ui';
+import { LinkCard, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
-import { LinkCard } from '../../../common/ui/LinkCard';
 
 /** From a campaign's order to what each store gets. */
 export function CampaignLink({ order }: { order: Order }): ReactElement | null {

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { allocate, type Estate, type StoreRow } from '../../../../domain/campaigns/allocate';
+import { allocatorFor, type Estate, type StoreRow } from '../../../../domain/campaigns/allocate';
 import type { CampaignFields, CampaignLine } from '../../../../domain/campaigns/campaign';
 import { priceAllocation, type CampaignQuote } from '../../../../domain/campaigns/price';
 import { allocationRefusal } from '../../../../domain/campaigns/problems';
@@ -26,8 +26,9 @@ export function useOutcome(
   findings: FindingsByLine,
 ): Outcome {
   const { organisation } = useMembership();
+  const allocate = useMemo(() => allocatorFor(estate), [estate]);
   return useMemo(() => {
-    const rows = withArtworkProblems(allocate({ stores, lines }, estate), lines, findings);
+    const rows = withArtworkProblems(allocate({ stores, lines }), lines, findings);
     const quote = priceAllocation(lines, rows, estate.items, organisation);
     const grid = draftGrid(lines, rows, quote, organisation.currency);
 
@@ -50,5 +51,5 @@ export function useOutcome(
           ? `${grid.columns[at]?.name}: ${lineProblems[at]}`
           : (allocationRefusal(rows, quote)?.message ?? null),
     };
-  }, [stores, lines, estate, findings, organisation]);
+  }, [stores, lines, allocate, estate.items, findings, organisation]);
 }

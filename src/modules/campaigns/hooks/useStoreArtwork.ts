@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 import { useEffect, useMemo } from 'react';
 import type { Store } from '../../../../domain/campaigns/allocate';
 import { artworkValuesFor, isFilledByStore } from '../../../../domain/campaigns/storeArtwork';
@@ -9,7 +11,7 @@ import {
 } from '../../../../domain/personalisation/values';
 import { useItemTemplate, useOwnArtwork } from '../../personalisation/hooks/useLineArtwork';
 import type { Artwork } from '../../templates/hooks/useArtwork';
-import type { ArtworkFindings } from '../services/artworkFindings';
+import { NO_FINDINGS, type ArtworkFindings } from '../services/artworkFindings';
 
 /** How long preflight may hold up the screen at a time. */
 const SLICE_MS = 8;
@@ -20,28 +22,26 @@ export function useSharedArtwork(item: Item, shared: Personalisation): Artwork |
 }
 
 interface Preflight {
-  wording: string | null;
+  /** Null when the wording that every store shares can be printed. */
+  wordingProblem: () => string | null;
   /** Blank when the store's copy can be printed. */
   reasonFor: (store: Store) => string;
 }
 
 function preflightOf(artwork: Artwork, shared: Personalisation): Preflight {
   const { fields } = artwork.inputs.template;
-  const sharedKeys = fields.filter(field => !isFilledByStore(field)).map(field => field.key);
-  const sharedFaults = artwork
-    .layOut(shared)
-    .problems.filter(({ fieldKey }) => fieldKey !== null && sharedKeys.includes(fieldKey));
-  const known = new Map<string, string>();
+  const isShared = (key: string | null): boolean =>
+    fields.some(field => field.key === key && !isFilledByStore(field));
+  const reasonForValues = memoize(
+    (values: Personalisation) => reasonsFor(fields, artwork.layOut(values).problems).join('; '),
+    values => JSON.stringify(values),
+  );
   return {
-    wording: reasonsFor(fields, sharedFaults)[0] ?? null,
-    reasonFor(store) {
-      const values = artworkValuesFor(store, fields, shared);
-      const key = JSON.stringify(values);
-      const reason =
-        known.get(key) ?? reasonsFor(fields, artwork.layOut(values).problems).join('; ');
-      known.set(key, reason);
-      return reason;
-    },
+    wordingProblem: once(() => {
+      const faults = artwork.layOut(shared).problems.filter(({ fieldKey }) => isShared(fieldKey));
+      return reasonsFor(fields, faults)[0] ?? null;
+    }),
+    reasonFor: memoize((store: Store) => reasonForValues(artworkValuesFor(store, fields, shared))),
   };
 }
 
@@ -50,22 +50,25 @@ export interface StorePreflightOptions {
   item: Item;
   shared: Personalisation;
   stores: Store[];
+  paused: boolean;
   onFound: (lineId: string, findings: ArtworkFindings) => void;
 }
 
 /** Lays out each store's copy between frames. Submitting has the server check them again. */
 export function useStorePreflight(options: StorePreflightOptions): void {
-  const { lineId, item, shared, stores, onFound } = options;
+  const { lineId, item, shared, stores, paused, onFound } = options;
   const artwork = useSharedArtwork(item, shared);
   const preflight = useMemo(() => artwork && preflightOf(artwork, shared), [artwork, shared]);
 
   useEffect(() => {
-    if (!preflight) return;
-    const { wording, reasonFor } = preflight;
-    const waiting = wording ? [] : [...stores];
+    if (!preflight || paused) return;
+    const { wordingProblem, reasonFor } = preflight;
+    const waiting = [...stores];
     const failing = new Map<string, string>();
     const step = (): void => {
       const until = Date.now() + SLICE_MS;
+      const wording = wordingProblem();
+      if (wording) return onFound(lineId, { wording, failing });
       for (let store; Date.now() < until && (store = waiting.pop());) {
         const reason = reasonFor(store);
         if (reason) failing.set(store.id, reason);
@@ -75,11 +78,8 @@ export function useStorePreflight(options: StorePreflightOptions): void {
     };
     let timer = setTimeout(step, 0);
     return () => clearTimeout(timer);
-  }, [preflight, stores, lineId, onFound]);
+  }, [preflight, stores, paused, lineId, onFound]);
 
   // What was found for other wording, or another design, no longer holds.
-  useEffect(
-    () => () => onFound(lineId, { wording: null, failing: new Map() }),
-    [preflight, lineId, onFound],
-  );
+  useEffect(() => () => onFound(lineId, NO_FINDINGS), [preflight, lineId, onFound]);
 }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type { StoreRow } from '../../../../domain/campaigns/allocate';
 import type { CampaignLine } from '../../../../domain/campaigns/campaign';
 
@@ -10,6 +11,19 @@ export interface ArtworkFindings {
 }
 
 export type FindingsByLine = ReadonlyMap<string, ArtworkFindings>;
+
+export const NO_FINDINGS: ArtworkFindings = { wording: null, failing: new Map() };
+
+/** The same map when nothing is new, so that a check that ends as before redraws nothing. */
+export function withFindings(
+  all: FindingsByLine,
+  lineId: string,
+  found: ArtworkFindings,
+): FindingsByLine {
+  const known = all.get(lineId) ?? NO_FINDINGS;
+  const same = known.wording === found.wording && isEqual([...known.failing], [...found.failing]);
+  return same ? all : new Map(all).set(lineId, found);
+}
 
 export function withArtworkProblems(
   rows: StoreRow[],

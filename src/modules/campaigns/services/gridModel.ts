@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type { StoreRow } from '../../../../domain/campaigns/allocate';
 import type { CampaignLine } from '../../../../domain/campaigns/campaign';
 import type { CampaignQuote } from '../../../../domain/campaigns/price';
@@ -69,7 +70,9 @@ export function frozenGrid(order: Order, destinations: Destination[]): GridModel
 
 export function storeMatcher(typed: string): (store: Address) => boolean {
   const words = fold(typed).split(' ').filter(Boolean);
-  return store => words.every(word => fold(locationLabel(store)).includes(word));
+  return memoize((store: Address) =>
+    words.every(word => fold(locationLabel(store)).includes(word)),
+  );
 }
 
 export function gridTable(name: string, { columns, rows, values, currency }: GridModel): Table {

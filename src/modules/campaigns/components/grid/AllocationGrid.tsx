@@ -20,6 +20,9 @@ import {
   type ColumnWindow,
 } from './measures';
 
+/** A rule change redraws every row that is mounted, so few are kept beyond those in view. */
+const DRAW_DISTANCE = 100;
+
 const StoreSearch = memo(SearchBox);
 
 /** As many columns as fit, turned so that the one being worked on is among them. */
@@ -63,10 +66,8 @@ export function AllocationGrid(props: Props): ReactElement {
   const [width, setWidth] = useState(0);
   const focus = columns.findIndex(column => column.id === focusedLineId);
   const [shown, turnTo] = useColumnWindow(width, columns.length, focus);
-  const found = useMemo(() => {
-    const matches = storeMatcher(search);
-    return rows.filter(row => matches(row.store));
-  }, [rows, search]);
+  const matches = useMemo(() => storeMatcher(search), [search]);
+  const found = useMemo(() => rows.filter(row => matches(row.store)), [rows, matches]);
   const end = shown.first + shown.count;
 
   return (
@@ -109,6 +110,7 @@ export function AllocationGrid(props: Props): ReactElement {
               renderItem={({ item }) => (
                 <GridRow row={item} grid={grid} shown={shown} actions={actions} />
               )}
+              drawDistance={DRAW_DISTANCE}
               role="rowgroup"
               tabIndex={actions ? undefined : 0}
               keyboardShouldPersistTaps="handled"

@@ -65,11 +65,19 @@ const ShareCell = memo(function ShareCell(props: ShareCellProps): ReactElement {
         onPress={actions && (() => actions.openShare(store.id, lineId))}
         style={styles.share}
       >
-        <View style={[styles.figure, byHand && styles.byHand, problem !== null && styles.troubled]}>
-          <Txt kind={byHand || problem ? 'strong' : 'body'} ink={ink} style={styles.digits}>
-            {qty > 0 ? formatCount(qty) : nothing}
-          </Txt>
-        </View>
+        <Txt
+          kind={byHand || problem ? 'strong' : 'body'}
+          ink={ink}
+          centred
+          style={[
+            styles.figure,
+            styles.digits,
+            byHand && styles.byHand,
+            problem !== null && styles.troubled,
+          ]}
+        >
+          {qty > 0 ? formatCount(qty) : nothing}
+        </Txt>
       </Target>
     </View>
   );
@@ -127,7 +135,7 @@ const useStyles = makeStyles(theme => ({
   storeColumn: { flex: 1, minWidth: 0 },
   store: { minHeight: SMALLEST_TARGET + 2, justifyContent: 'center' },
   share: { minHeight: SMALLEST_TARGET, alignItems: 'center', justifyContent: 'center' },
-  figure: { minWidth: 44, alignItems: 'center', padding: 6, borderRadius: corner.sm },
+  figure: { minWidth: 44, padding: 6, borderRadius: corner.sm },
   byHand: { backgroundColor: theme.brandTint },
   troubled: { backgroundColor: theme.dangerTint },
   digits: { fontVariant: ['tabular-nums'] },

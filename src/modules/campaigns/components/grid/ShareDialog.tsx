@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
-import { shareOf, type Estate, type Store } from '../../../../../domain/campaigns/allocate';
+import {
+  sharesOfLine,
+  type Estate,
+  type Share,
+  type Store,
+} from '../../../../../domain/campaigns/allocate';
 import { countField, type CampaignLine } from '../../../../../domain/campaigns/campaign';
 import { describeQuantityRules } from '../../../../../domain/catalog/quantity';
 import { locationLabel } from '../../../../../domain/locations/location';
@@ -20,10 +25,10 @@ interface Props {
 /** Sets one cell by hand. */
 export function ShareDialog({ store, line, estate, onChange, onClose }: Props): ReactElement {
   const item = estate.items.get(line.itemId);
-  const current = shareOf(line, store, estate);
-  const byRule = shareOf(withOverride(line, store.id, null), store, estate);
-  const rounded = (qty: number): number =>
-    shareOf(withOverride(line, store.id, qty), store, estate).qty;
+  const shareUnder = (rules: CampaignLine): Share => sharesOfLine(rules, estate)(store);
+  const current = shareUnder(line);
+  const byRule = shareUnder(withOverride(line, store.id, null));
+  const rounded = (qty: number): number => shareUnder(withOverride(line, store.id, qty)).qty;
   const most = item?.maxQtyPerOrder ?? Infinity;
   const qtyField = countField.refine(
     qty => rounded(qty) <= most,

@@ -4,8 +4,7 @@ import { countField, type QuantityRule } from '../../../../../domain/campaigns/c
 import { quantityField } from '../../../../../domain/fields';
 import type { StoreAttribute } from '../../../../../domain/locations/storeAttributes';
 import type { Bound } from '../../../../common/hooks/useFields';
-import { Column, NumberField, Row } from '../../../../common/ui';
-import { ListPicker } from '../../../../common/ui/fields/ListPicker';
+import { Column, ListPicker, NumberField, Row } from '../../../../common/ui';
 
 /** Passes on only what its schema allows, so the grid keeps the last good number meanwhile. */
 function RuleNumber(props: Bound<number> & { label: string; schema: z.ZodType }): ReactElement {
