@@ -5,7 +5,9 @@ import type { OrgContext } from '../common/work';
 import { readUpload } from '../files/upload';
 import { readOwnFiles, UNORDERED_LIFE } from './personalFiles';
 
-const storeImage = onDemand(async () => (await import('../templates/storeImage')).storeImage);
+const storePrintImage = onDemand(
+  async () => (await import('../templates/storePrintImage')).storePrintImage,
+);
 
 /** One that is left out fails preflight at its field. */
 export async function readOwnPhotos(
@@ -20,7 +22,7 @@ export async function readOwnPhotos(
 export const acceptPhoto: Handler<typeof acceptPhotoCall> = async (call, { fileId }) => {
   const { file, bytes } = await readUpload(call, fileId);
   const ownership = { access: 'owner', ownerId: call.user.id, lifeMs: UNORDERED_LIFE } as const;
-  return storeImage(call, { name: file.name, ...ownership }, bytes);
+  return storePrintImage(call, { name: file.name, ...ownership }, bytes);
 };
 
 export const ownPhoto: Handler<typeof ownPhotoCall> = async (call, { fileId }) =>

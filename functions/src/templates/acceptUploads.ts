@@ -9,7 +9,7 @@ import { readUpload } from '../files/upload';
 import { inspectFont } from '../fonts/inspectFont';
 import { inspectProfile } from '../pdf/colourProfiles';
 import { storeAsset, UNTIL_USED } from './assets';
-import { storeImage } from './storeImage';
+import { storePrintImage } from './storePrintImage';
 
 export const acceptFont: Handler<typeof acceptFontCall> = async (call, input) => {
   const { file, bytes } = await readUpload(call, input.fileId);
@@ -28,5 +28,5 @@ export const acceptProfile: Handler<typeof acceptProfileCall> = async (call, inp
 
 export const acceptTemplateImage: Handler<typeof acceptTemplateImageCall> = async (call, input) => {
   const { file, bytes } = await readUpload(call, input.fileId);
-  return storeImage(call, { ...UNTIL_USED, name: file.name }, bytes);
+  return storePrintImage(call, { ...UNTIL_USED, name: file.name }, bytes);
 };

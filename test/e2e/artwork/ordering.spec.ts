@@ -1,4 +1,6 @@
+import type { Route } from '@playwright/test';
 import { STARTER_IDS } from '../../../domain/templates/starterIds';
+import { PHONE } from '../../support/browser';
 import { pdfRaster } from '../../support/pdfReader';
 import { addCard, withPortrait } from '../../support/personalised';
 import { flag } from '../../support/pictures';
@@ -83,11 +85,16 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     await expect(screen(page).getByRole('alert')).toHaveCount(0);
     expect(await proof(page).innerHTML()).not.toBe(drawnFirst);
 
+    // Added before its photo has arrived, the card would print without one.
+    const checking = new Promise<Route>(hold => page.route('**/media', hold, { times: 1 }));
     await giveFile(
       button(page, 'Choose a photo'),
       'me.jpg',
       await flag(200, 600).jpeg().toBuffer(),
     );
+    const check = await checking;
+    await expect(button(page, 'Add to cart')).toBeDisabled();
+    await check.continue();
     await button(page, 'Crop').click();
     await button(dialog(page), 'Zoom in').click();
     await button(dialog(page), 'Zoom in').click();
@@ -154,6 +161,19 @@ test.describe('ordering from a template', { tag: '@artwork' }, () => {
     await button(orderDetail(page), 'Reorder').click();
     await expect(dialog(page)).toContainText('Maya Okafor · Field guide');
     await expect(dialog(page)).toContainText('the design has changed');
+  });
+
+  test('a proof that did not load can be retried on a phone', async ({ page, company }) => {
+    const card = await addCard(company);
+    await page.setViewportSize(PHONE);
+    await page.route('**/actions', route =>
+      route.request().postData()?.includes('downloadPart') ? route.abort() : route.continue(),
+    );
+    await signIn(page, company.rep, `/catalog/${card.id}`);
+    await expect(button(page, 'Retry')).toBeInViewport({ ratio: 0.99 });
+    await page.unrouteAll({ behavior: 'wait' });
+    await button(page, 'Retry').click();
+    await expect(proof(page)).toHaveAccessibleName(/Maya Rep/);
   });
 
   test('a spreadsheet’s failing rows are named, and the rest print in order', async ({

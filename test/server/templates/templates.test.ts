@@ -11,7 +11,7 @@ import {
 } from '../../../domain/templates/contracts';
 import { TRIM_PRESETS } from '../../../domain/templates/trim';
 import { defaultFontBytes } from '../../../functions/src/fonts/defaultFonts';
-import { storeImage } from '../../../functions/src/templates/storeImage';
+import { storePrintImage } from '../../../functions/src/templates/storePrintImage';
 import { blankDesign } from '../../../src/modules/templates/services/designEdits';
 import { refusalOf } from '../../support/inProcess';
 import { designersPdf } from '../../support/pdfSamples';
@@ -106,7 +106,7 @@ test.concurrent(
     const company = await studio();
     const sideways = await flag(600, 400).withMetadata({ orientation: 6 }).jpeg().toBuffer();
     const raw = await company.uploaded(sideways);
-    const personal = await storeImage(
+    const personal = await storePrintImage(
       company.context,
       { name: 'me.jpg', access: 'owner', ownerId: company.rep.id },
       sideways,

@@ -43,7 +43,7 @@ function ArtworkField({ form, field, prefilled }: FieldProps): ReactElement {
   const captions = { label, aside: asideOf(field, value, prefilled), error: useFault(form, field) };
   const bound = { ...captions, value, onChange: (changed: string) => form.change(key, changed) };
 
-  if (type === 'image') return <PhotoField {...bound} fieldKey={key} artwork={form.artwork.data} />;
+  if (type === 'image') return <PhotoField {...bound} fieldKey={key} form={form} />;
   if (type === 'choice') {
     const options = (required ? choices : ['', ...choices]).map(choice => ({
       value: choice,

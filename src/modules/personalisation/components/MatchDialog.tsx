@@ -53,7 +53,7 @@ export function MatchDialog(props: Props): ReactElement {
       title="Match columns"
       width={640}
       submitLabel={`Check ${countOf(choice.rowCount, 'row')}`}
-      form={{ submit, pending, dirty, problem: refusal?.message }}
+      form={{ submit, pending: pending || form.uploading, dirty, problem: refusal?.message }}
       onClose={onClose}
     >
       <Txt ink="quiet">Say which field each column of {choice.name} fills.</Txt>

@@ -98,7 +98,7 @@ export function PersonaliseItem({
 
   const waiting = dataRunId
     ? !(check.finished && rows.data) && !check.error && !rows.error
-    : !form.artwork.data && !form.artwork.error;
+    : form.uploading || (!form.artwork.data && !form.artwork.error);
   const columns = columnTargetsOf(fields).map(({ label }) => label);
   const share = <ShareProof of={() => ({ itemId: item.id, values: valuesAt(shown.row) })} />;
   return (

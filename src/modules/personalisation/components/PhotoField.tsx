@@ -1,26 +1,31 @@
 import Crop from 'lucide-react-native/icons/crop';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { elementsOf } from '../../../../domain/templates/artworkSource';
 import { formatPhotoValue, parsePhotoValue } from '../../../../domain/templates/photoValue';
 import { fieldKeysOf } from '../../../../domain/templates/template';
 import type { Bound } from '../../../common/hooks/useFields';
 import { Button, Field, IconButton, ProgressBar, Row, type FieldProps } from '../../../common/ui';
-import type { Artwork } from '../../templates/hooks/useArtwork';
+import type { ArtworkForm } from '../hooks/useArtworkForm';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { CropDialog } from './CropDialog';
 
 interface Props extends FieldProps, Bound<string> {
   fieldKey: string;
-  artwork: Artwork | undefined;
+  form: ArtworkForm;
 }
 
-export function PhotoField({ fieldKey, artwork, value, onChange, ...field }: Props): ReactElement {
+export function PhotoField({ fieldKey, form, value, onChange, ...field }: Props): ReactElement {
   const [cropping, setCropping] = useState(false);
   const upload = usePhotoUpload(({ fileId }) =>
     onChange(formatPhotoValue({ fileId, x: 0.5, y: 0.5, zoom: 1 })),
   );
+  const uploading = upload.progress !== null;
+  const { noteUpload } = form;
+  useEffect(() => (uploading ? noteUpload() : undefined), [uploading, noteUpload]);
+
+  const artwork = form.artwork.data;
   const photo = parsePhotoValue(value);
   const pixels = photo && artwork?.inputs.images.get(photo.fileId);
   const frame =
@@ -46,7 +51,7 @@ export function PhotoField({ fieldKey, artwork, value, onChange, ...field }: Pro
           small
           grow
           online
-          pending={upload.progress !== null}
+          pending={uploading}
           onPress={upload.pick}
         />
         {value !== '' && (

@@ -108,7 +108,7 @@ function Proof(props: Props & { artwork: Artwork }): ReactElement {
               </View>
             )}
             <Txt kind="small" grow numberOfLines={2}>
-              {caption ?? 'Dashed line is the trim'}
+              {caption ?? (narrow ? 'Cut at the dashes' : 'Dashed line is the trim')}
             </Txt>
           </Row>
           <ZoomButtons {...viewport} />

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Layout, Values } from '../../../../artwork/types';
@@ -29,6 +29,10 @@ export interface ArtworkForm {
   artwork: Loadable<Artwork>;
   change: (key: string, value: string) => void;
   dirty: boolean;
+  /** A chosen photo is not yet among the values. */
+  uploading: boolean;
+  /** Returns a function to call when the upload ends. */
+  noteUpload: () => () => void;
 }
 
 /** The proof and every field ask about the same values, which are laid out once. */
@@ -69,6 +73,11 @@ export function useArtworkForm(source: ArtworkSource, initial: Personalisation):
   const dirty = useStore(store, ({ entered }) =>
     Object.entries(entered).some(([key, value]) => value.trim() !== valueOf(untouched, key)),
   );
+  const [uploads, setUploads] = useState(0);
+  const noteUpload = useCallback(() => {
+    setUploads(count => count + 1);
+    return () => setUploads(count => count - 1);
+  }, []);
   const { data: loaded, error, refetch } = useOwnArtwork(source, photoIds);
   const data = useMemo(() => loaded && sharingLayouts(loaded), [loaded]);
   return {
@@ -81,5 +90,7 @@ export function useArtworkForm(source: ArtworkSource, initial: Personalisation):
         focusedKey: key,
       })),
     dirty,
+    uploading: uploads > 0,
+    noteUpload,
   };
 }

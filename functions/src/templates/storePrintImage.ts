@@ -17,7 +17,7 @@ const LARGEST_LOSSLESS = 3 * MB;
 const LOSSY_SIGNATURE = /^(\xff\xd8|.{4}ftyp)/s;
 
 /** Checks an uploaded picture, and stores an upright copy for print and a small one for screens. */
-export async function storeImage(
+export async function storePrintImage(
   context: OrgContext,
   file: Omit<NewFile, 'contentType' | 'id'>,
   uploaded: Buffer,
