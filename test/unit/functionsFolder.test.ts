@@ -5,9 +5,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build } from 'esbuild';
 import mapValues from 'lodash/mapValues';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { bundleOptions, writeLockfile } from '../../functions/build';
 import { dependencies } from '../../functions/package.json';
+import { createFunctions } from '../../functions/src/createFunctions';
 import { isTooling } from '../support/isTooling';
 
 function scratchFolder() {
@@ -73,4 +74,12 @@ test('the functions hold no tooling, and start outside the checkout without heav
       /node_modules\/(sharp|heic|@cantoo|@hyzyla|fontkit|nodemailer|\w+-excel)/.test(file),
     ),
   ).toEqual([]);
+});
+
+test('the steps for restoring a backup replace every trigger', () => {
+  const triggers = Object.entries<any>(createFunctions(vi.fn()))
+    .filter(([, { __endpoint }]) => __endpoint.eventTrigger)
+    .map(([name]) => name);
+  const command = `firebase functions:delete ${triggers.join(' ')}\n`;
+  expect(readFileSync('docs/deployment.md', 'utf8')).toContain(command);
 });
