@@ -1,13 +1,20 @@
+import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 import { LOOPBACK, type Ports } from '../addresses';
 import { ROOT } from './settings';
 
-/** The product's own bundler settings, with the dev entry's page in place of the product's. */
+const DEV_ENTRY_FOLDER = path.join(ROOT, 'dev/web');
+
+/** The product's page loads the `main.ts` beside it, which here is the dev entry. */
+function copyPage() {
+  copyFileSync(path.join(ROOT, 'web/index.html'), path.join(DEV_ENTRY_FOLDER, 'index.html'));
+}
+
 function viteSettings(ports: Ports, outDir?: string) {
   const address = { host: LOOPBACK, port: ports.app, strictPort: true };
   return {
     configFile: path.join(ROOT, 'web/vite.config.mts'),
-    root: path.join(ROOT, 'dev/web'),
+    root: DEV_ENTRY_FOLDER,
     logLevel: 'error' as const,
     server: address,
     preview: address,
@@ -17,6 +24,7 @@ function viteSettings(ports: Ports, outDir?: string) {
 
 export async function serveWithReload(ports: Ports) {
   const { createServer } = await import('vite');
+  copyPage();
   const server = await createServer(viteSettings(ports));
   await server.listen();
   return () => server.close();
@@ -24,6 +32,7 @@ export async function serveWithReload(ports: Ports) {
 
 export async function serveProductionBuild(ports: Ports, folder: string) {
   const { build, preview } = await import('vite');
+  copyPage();
   const settings = viteSettings(ports, path.join(folder, 'web'));
   await build(settings);
   const server = await preview(settings);

@@ -29,16 +29,18 @@ test.each(ENDPOINTS)('%s says why it refuses', async endpoint => {
   const { contract } = USE_CASES.find(
     each => each.contract.endpoint === endpoint && each.contract.roles !== 'anyone',
   )!;
-  const errorFor = async (data: unknown) =>
+  const refusalTo = async (data: unknown) =>
     (await postJson(`${functionsUrl(ports)}/${endpoint}`, { data })).error;
   const statusWith = async (token?: string) =>
     (await callOverHttp(token, contract, {})).error.status;
 
-  expect(await errorFor('text')).toMatchObject({
+  expect(await refusalTo('text')).toMatchObject({
     status: 'INVALID_ARGUMENT',
     details: { code: 'invalid' },
   });
-  expect((await errorFor({ call: 'nothing', requestId: 'r', input: {} })).status).toBe('NOT_FOUND');
+  expect((await refusalTo({ call: 'nothing', requestId: 'r', input: {} })).status).toBe(
+    'NOT_FOUND',
+  );
   expect(await statusWith()).toBe('UNAUTHENTICATED');
   expect(await statusWith(tokenOfDemotedAdmin)).toBe('PERMISSION_DENIED');
 });
