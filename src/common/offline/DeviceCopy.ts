@@ -56,7 +56,7 @@ export class DeviceCopy {
   async namesStartingWith(start: string): Promise<string[]> {
     await this.removals;
     const keys = await this.storage.getAllKeys().catch(() => []);
-    const stored = keys.filter(key => key.startsWith(this.keyOf('head', start)));
+    const stored = keys.filter(key => key.startsWith(this.storageKeyOf('head', start)));
     const unwritten = [...this.unwritten.keys()].filter(name => name.startsWith(start));
     return [...new Set([...stored.map(key => this.nameOf(key)), ...unwritten])];
   }
@@ -66,9 +66,12 @@ export class DeviceCopy {
     const names = await this.namesStartingWith(start);
     if (names.length <= most) return;
     const heads = await this.storage
-      .getMany(names.map(name => this.keyOf('head', name)))
+      .getMany(names.map(name => this.storageKeyOf('head', name)))
       .catch(() => undefined);
-    const byAge = sortBy(names, name => readHead(heads?.[this.keyOf('head', name)])?.savedAt ?? 0);
+    const byAge = sortBy(
+      names,
+      name => readHead(heads?.[this.storageKeyOf('head', name)])?.savedAt ?? 0,
+    );
     const oldest = new Set(byAge.slice(0, -most));
     await this.remove(name => oldest.has(name) && !this.unwritten.has(name));
   }
@@ -88,7 +91,7 @@ export class DeviceCopy {
     return this.changes;
   }
 
-  private keyOf(part: number | 'head', name: string): string {
+  private storageKeyOf(part: number | 'head', name: string): string {
     return `${this.prefix}${part}/${name}`;
   }
 
@@ -104,10 +107,13 @@ export class DeviceCopy {
 
   private async readStored(name: string): Promise<string | undefined> {
     // Nearly every entry has one part, and so takes one trip to storage.
-    const first = await this.storage.getMany([this.keyOf('head', name), this.keyOf(0, name)]);
-    const head = readHead(first[this.keyOf('head', name)]);
+    const first = await this.storage.getMany([
+      this.storageKeyOf('head', name),
+      this.storageKeyOf(0, name),
+    ]);
+    const head = readHead(first[this.storageKeyOf('head', name)]);
     if (!head) return undefined;
-    const keys = range(head.parts).map(part => this.keyOf(part, name));
+    const keys = range(head.parts).map(part => this.storageKeyOf(part, name));
     const rest = head.parts > 1 ? await this.storage.getMany(keys.slice(1)) : {};
     const text = keys.map(key => first[key] ?? rest[key]).join('');
     if (checksumOf(text) !== head.checksum) return void this.checksums.delete(name);
@@ -141,12 +147,12 @@ export class DeviceCopy {
   private async store(name: string, text: string): Promise<number> {
     const { head, parts } = splitEntry(text, Date.now());
     if (this.checksums.get(name) === head.checksum) return 0;
-    const entries = parts.map((part, index) => [this.keyOf(index, name), part] as const);
-    const headKey = this.keyOf('head', name);
+    const entries = parts.map((part, index) => [this.storageKeyOf(index, name), part] as const);
+    const headKey = this.storageKeyOf('head', name);
     const partsBefore = readHead(await this.storage.getItem(headKey))?.parts ?? 0;
     await this.storage.setMany({ ...Object.fromEntries(entries), [headKey]: JSON.stringify(head) });
     this.checksums.set(name, head.checksum);
-    const spare = range(parts.length, partsBefore, 1).map(part => this.keyOf(part, name));
+    const spare = range(parts.length, partsBefore, 1).map(part => this.storageKeyOf(part, name));
     if (spare.length > 0) await this.storage.removeMany(spare);
     return parts.length;
   }
