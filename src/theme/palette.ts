@@ -60,37 +60,35 @@ export type Mood = 'neutral' | 'brand' | 'good' | 'caution' | 'danger' | 'info';
 const VISIBLE_CONTRAST = 2;
 /** A fill any closer to its ground would leave a button without a shape. */
 const SHAPE_CONTRAST = 1.15;
-const TINT_SHARES = [0.13, 0.2, 0.3, 0.4, 0.5];
+const TINT_SHARES = [0.13, 0.2, 0.3, 0.4, 0.5, 0.7];
 
 function isNearBlack(colour: string): boolean {
   const { r, g, b } = colord(colour).toRgb();
   return Math.max(r, g, b) < 56;
 }
 
-function lightFills(primary: string): Pick<Palette, 'brand' | 'brandTint'> {
-  const brand = standingOut(primary, [LIGHT.card, LIGHT.page], SHAPE_CONTRAST);
+/** The faintest tint that still has a shape, which takes more of a pale colour. */
+function lightTintOf(brand: string): string {
   const tints = TINT_SHARES.map(share => blend(LIGHT.card, brand, share));
-  const faintest = tints.find(tint => colord(tint).contrast(LIGHT.card) >= SHAPE_CONTRAST);
-  return { brand, brandTint: faintest ?? blend(LIGHT.card, brand, 0.6) };
-}
-
-function darkFills(primary: string): Pick<Palette, 'brand' | 'brandTint'> {
-  // Merely lightened, black is the grey of a disabled button.
-  const brand = isNearBlack(primary)
-    ? DARK.text
-    : standingOut(primary, [DARK.card, DARK.page], VISIBLE_CONTRAST);
-  return { brand, brandTint: blend(DARK.card, brand, 0.2) };
+  return tints.find(tint => colord(tint).contrast(LIGHT.card) >= SHAPE_CONTRAST) ?? brand;
 }
 
 export function paletteFor({ primaryColor, accentColor }: BrandColours, dark: boolean): Palette {
   const base = dark ? DARK : LIGHT;
-  const { brand, brandTint } = dark ? darkFills(primaryColor) : lightFills(primaryColor);
+  // Merely lightened, black would be the grey of a disabled button.
+  const primary = dark && isNearBlack(primaryColor) ? base.text : primaryColor;
+  const brand = standingOut(
+    primary,
+    [base.card, base.page],
+    dark ? VISIBLE_CONTRAST : SHAPE_CONTRAST,
+  );
+  const brandTint = dark ? blend(base.card, brand, 0.2) : lightTintOf(brand);
   return {
     ...base,
     brand,
     onBrand: inkOn(brand),
     brandTint,
-    brandText: standingOut(primaryColor, [base.card, base.page, base.well, brandTint]),
+    brandText: standingOut(primary, [base.card, base.page, base.well, brandTint]),
     accent: standingOut(accentColor, [base.card, base.well], VISIBLE_CONTRAST),
     accentOnBrand: standingOut(accentColor, [brand], VISIBLE_CONTRAST),
   };

@@ -12,6 +12,8 @@ interface BoxProps extends ViewProps {
 
 const GAPS = StyleSheet.create(mapValues(space, gap => ({ rowGap: gap, columnGap: gap })));
 const GROW = { flex: 1, minWidth: 0 } as const;
+// Inside another row it would grow as wide as its content, and never wrap.
+const WRAP = { flexWrap: 'wrap', maxWidth: '100%' } as const;
 
 export function Column({ gap = 'md', grow, style, ...view }: BoxProps): ReactElement {
   return <View {...view} style={[gap !== 'none' && GAPS[gap], grow && GROW, style]} />;
@@ -23,12 +25,11 @@ interface RowProps extends BoxProps {
 }
 
 export function Row({ gap = 'ms', align = 'center', wrap, style, ...box }: RowProps): ReactElement {
-  const flexWrap = wrap ? 'wrap' : 'nowrap';
   return (
     <Column
       {...box}
       gap={gap}
-      style={[{ flexDirection: 'row', alignItems: align, flexWrap }, style]}
+      style={[{ flexDirection: 'row', alignItems: align }, wrap && WRAP, style]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { LANDSCAPE, PHONE, PORTRAIT } from '../../support/browser';
+import { accessFaults } from './accessFaults';
 import { layoutFaults } from './layoutFaults';
 
 const SIZES = { landscape: LANDSCAPE, portrait: PORTRAIT, phone: PHONE };
@@ -25,28 +26,6 @@ async function comeToRest() {
   watcher.disconnect();
 }
 
-/** Runs in the page. */
-async function accessFaults(coloursOnly: boolean) {
-  const { violations } = await (window as unknown as { axe: typeof axe }).axe.run(
-    { exclude: ['[aria-hidden=true]:has(main)'] },
-    {
-      runOnly: coloursOnly
-        ? ['color-contrast']
-        : ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-      resultTypes: ['violations'],
-      selectors: false,
-    },
-  );
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) =>
-      `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`.replace(
-        /\s+/g,
-        ' ',
-      ),
-    ),
-  );
-}
-
 export async function faultsInView(page: Page, { coloursOnly = false } = {}) {
   await expect(page.locator('[aria-label=Loading]:visible')).toHaveCount(0);
   await page.evaluate(comeToRest);
@@ -56,7 +35,9 @@ export async function faultsInView(page: Page, { coloursOnly = false } = {}) {
   ];
 }
 
-export const loadAxe = (page: Page) => page.evaluate(axe.source);
+export async function loadAxe(page: Page) {
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+}
 
 /** What is wrong with what the page shows, at each size in light and dark. */
 export async function inspect(page: Page, name: string) {

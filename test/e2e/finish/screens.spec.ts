@@ -1,8 +1,9 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { signIn } from '../support/steps';
+import { emptyCompany } from './emptyCompany';
 import { faultsAt } from './faultsAt';
 import { ROUTE_TITLES } from './routes';
-import { SIGNED_OUT_TOUR, TOURS, type Visit } from './tours';
+import { FIRST_DAY_TOUR, ROLE_TOURS, SIGNED_OUT_TOUR, TOURS, type Visit } from './tours';
 import { wordyCompany, type WordyCompany } from './wordyCompany';
 
 const test = base.extend<object, { office: { page: Page; made: WordyCompany } }>({
@@ -42,4 +43,16 @@ test.describe('at every size, in light and dark', { tag: '@finish' }, () => {
     test(`the screens for ${area} have no faults`, ({ office }) =>
       takeTour(office.page, visits, office.made));
   }
+
+  for (const role of ['orderer', 'approver'] as const) {
+    test(`an ${role}'s own screens have no faults`, async ({ page, office: { made } }) => {
+      await signIn(page, made[role]);
+      await takeTour(page, ROLE_TOURS[role], made);
+    });
+  }
+
+  test('the screens of an empty company have no faults', async ({ page }) => {
+    await signIn(page, (await emptyCompany()).admin);
+    await takeTour(page, FIRST_DAY_TOUR);
+  });
 });

@@ -118,3 +118,41 @@ export const TOURS: Record<string, Visit[]> = {
     visit('Jobs', '/admin/jobs', 'Failed'),
   ],
 };
+
+/** What differs from an admin's screens. */
+export const ROLE_TOURS = {
+  orderer: [
+    visit('Home', '/', BANNER, { name: 'Home of an orderer' }),
+    visit('Orders', ({ pending }) => `/orders/${pending.id}`, BANNER, {
+      name: 'Own pending order',
+      dialogs: ['Cancel order'],
+    }),
+    visit('Orders', ({ shipped }) => `/orders/${shipped.id}`, 'ten cartons', {
+      name: 'Own shipped order',
+      dialogs: ['Report a problem'],
+    }),
+    visit('Invoices', ({ invoice }) => `/invoices/${invoice.id}`, BANNER, {
+      name: 'Own invoice',
+      dialogs: ['Pay by card'],
+    }),
+    visit('Users', '/admin/users', 'No access', { name: 'No access' }),
+  ],
+  approver: [
+    visit('Home', '/', '1 waiting', { name: 'Home of an approver' }),
+    visit('Approvals', '/approvals', BANNER, {
+      name: 'Own approvals',
+      dialogs: ['Adjust', 'Name a delegate'],
+    }),
+  ],
+};
+
+export const FIRST_DAY_TOUR = [
+  visit('Home', '/', 'No orders yet'),
+  visit('Catalog', '/catalog', 'No items available to you'),
+  visit('Cart', '/cart', 'Your cart is empty'),
+  visit('Approvals', '/approvals', 'Nothing to approve'),
+  visit('Orders', '/orders', 'No orders yet'),
+  visit('Invoices', '/invoices', 'No invoices'),
+  visit('Reports', '/reports', 'No orders in these dates'),
+  visit('Departments', '/admin/departments', 'No departments yet'),
+].map(each => ({ ...each, name: `Empty ${each.route}` }));

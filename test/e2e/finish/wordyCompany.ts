@@ -136,6 +136,7 @@ export function addFailedJob(company: Company, title: string) {
 export async function wordyCompany() {
   const company = await createCompany(connectToEmulators(ports), {
     settings: { ...PALE_BRAND, shippingFee: 12_00, allowedPayments: [...PAYMENT_METHODS] },
+    department: { budgetAmount: 9_750_000_00 },
   });
   await company.org.ref.update({ logoUrl: await addPicture(company, 'logo', '#d8c23a') });
   const { orderer, admin } = await addPeopleAndPlaces(company);
@@ -143,6 +144,7 @@ export async function wordyCompany() {
   const { banner, card, wanted } = await addItems(company);
   const orders = await addOrders(company, orderer, wanted);
   const campaign = await addCampaigns(company, banner);
+  await company.submit(company.rep, [[banner, 120]]);
 
   const { lines } = await company.cartInput(admin, wanted);
   await Promise.all([
@@ -169,7 +171,16 @@ export async function wordyCompany() {
     (await company.all('invoices')).find(({ orderId }) => orderId === orders.shipped.id);
   await expect.poll(findInvoice, { timeout: 60_000 }).toBeDefined();
   const { link: passwordLink } = await receivedMail(orderer, /^Reset your password$/);
-  return { admin, banner, card, campaign, passwordLink, invoice: await findInvoice(), ...orders };
+  const people = { admin, orderer, approver: company.manager };
+  return {
+    ...people,
+    banner,
+    card,
+    campaign,
+    passwordLink,
+    invoice: await findInvoice(),
+    ...orders,
+  };
 }
 
 export type WordyCompany = Awaited<ReturnType<typeof wordyCompany>>;

@@ -1,8 +1,8 @@
 import { Input, InputField } from '@gluestack-ui/themed';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import type { TextInputProps, TextStyle, ViewStyle } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { TextInput, TextInputProps, TextStyle, ViewStyle } from 'react-native';
 import { corner, inputText, LARGEST_TEXT_SCALE, space, useTheme } from '../../../theme';
 import type { Bound } from '../../hooks/useFields';
 import { IconButton } from '../Button';
@@ -27,6 +27,7 @@ interface BoxProps extends Typing, Bound<string> {
   before?: ReactNode;
   after?: ReactNode;
   frameStyle?: ViewStyle;
+  ref?: Ref<TextInput>;
   onEnter?: () => void;
   onFocusChange?: (focused: boolean) => void;
 }
@@ -47,6 +48,8 @@ function TextBox(props: BoxProps): ReactElement {
       {before}
       <InputField
         {...typing}
+        // gluestack types its ref as the input's props, but hands over the input.
+        ref={typing.ref as never}
         aria-label={label}
         onChangeText={onChange}
         onSubmitEditing={onEnter}
