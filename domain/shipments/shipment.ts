@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import type { Destination, LineQuantities, Order, Tracking } from '../orders/order';
 import type { OrderLine } from '../orders/orderLine';
 import type { Instant } from '../records';
@@ -31,6 +32,10 @@ export function leftToShip({ quantities, shipped, closed }: Destination): LineQu
       .map(([id, qty]) => [id, qty - unitsOf(shipped, id) - unitsOf(closed, id)] as const)
       .filter(([, left]) => left > 0),
   );
+}
+
+export function isOwedAnything(destination: Destination): boolean {
+  return !isEmpty(leftToShip(destination));
 }
 
 /** Line ids come from clients, so a plain lookup could find `constructor`. */

@@ -2,7 +2,7 @@ import { Refusal } from '../../../domain/calls/refusal';
 import { quantitiesByItem } from '../../../domain/cart/cartEntry';
 import { REMEDY_NAMES, type answerProblemCall } from '../../../domain/deliveries/problem';
 import type { LineQuantities, Tracking } from '../../../domain/orders/order';
-import { unitsOf } from '../../../domain/shipments/shipment';
+import { linesWith, trackingLabel } from '../../../domain/shipments/shipment';
 import { dotted } from '../../../domain/words';
 import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
@@ -22,9 +22,7 @@ async function sendReplacement(
   quantities: LineQuantities,
   tracking: Tracking,
 ): Promise<void> {
-  const lines = order.lines
-    .map(line => ({ ...line, qty: unitsOf(quantities, line.id) }))
-    .filter(line => line.qty > 0);
+  const lines = linesWith(order, quantities);
   const items = await readItems(work, lines);
   for (const [itemId, qty] of quantitiesByItem(lines)) {
     const item = items.get(itemId);
@@ -36,17 +34,16 @@ async function sendReplacement(
     });
   }
 
-  const { id } = createShipment(work, order, destination, {
+  const { id, locationName } = createShipment(work, order, destination, {
     ...tracking,
     quantities,
     replacement: true,
     dispatchId: null,
   });
-  const detail = dotted(tracking.carrier, tracking.trackingNumber);
   recordOnOrder(work, order, {
     type: 'order.shipped',
     title: 'Replacement shipped',
-    detail,
+    detail: dotted(order.campaign && locationName, trackingLabel(tracking)),
     refId: id,
   });
   writeOrder(work, order, {

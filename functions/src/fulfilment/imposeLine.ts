@@ -3,7 +3,7 @@ import type { imposeLineCall } from '../../../domain/fulfilment/contracts';
 import { SPENDING_STATUSES } from '../../../domain/orders/status';
 import { piecesPerSheet } from '../../../domain/templates/pressSheets';
 import type { Handler } from '../common/feature';
-import { getOrder } from '../orders/orderEmails';
+import { getOrder } from '../orders/orderStore';
 import { personalisedLineOf } from '../personalisation/frozenArtwork';
 import { startPrintJob } from '../personalisation/printJob';
 

@@ -4,7 +4,7 @@ import { slipNumberOf } from '../../../domain/fulfilment/slipNumber';
 import type { Order } from '../../../domain/orders/order';
 import { found } from '../common/documents';
 import type { Call, Handler } from '../common/feature';
-import { getOrder } from '../orders/orderEmails';
+import { getOrder } from '../orders/orderStore';
 import type { BusinessDocument } from '../pdf/documents/types';
 import { nothingToShip, readOpenSlips } from './openWork';
 import { packingSlip } from './papers/packingSlip';

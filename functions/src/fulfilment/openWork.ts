@@ -1,11 +1,15 @@
-import isEmpty from 'lodash/isEmpty';
 import uniq from 'lodash/uniq';
 import { Refusal } from '../../../domain/calls/refusal';
 import { hasMoreToShip } from '../../../domain/fulfilment/queues';
 import { slipNumberOf } from '../../../domain/fulfilment/slipNumber';
 import type { Destination, Order } from '../../../domain/orders/order';
 import type { OrderLine } from '../../../domain/orders/orderLine';
-import { addQuantities, leftToShip, linesWith } from '../../../domain/shipments/shipment';
+import {
+  addQuantities,
+  isOwedAnything,
+  leftToShip,
+  linesWith,
+} from '../../../domain/shipments/shipment';
 import { readAll, rowsOf } from '../common/documents';
 import type { OrgContext } from '../common/work';
 
@@ -56,7 +60,7 @@ export async function readOpenSlips(
   );
   return wanted.flatMap(({ order, id, index }) => {
     const destination = destinations.get(`${order.id}/${id}`);
-    if (!destination || !hasMoreToShip(order) || isEmpty(leftToShip(destination))) return [];
+    if (!destination || !hasMoreToShip(order) || !isOwedAnything(destination)) return [];
     return { number: slipNumberOf(order, index), order, destination };
   });
 }

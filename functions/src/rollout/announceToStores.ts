@@ -6,8 +6,7 @@ import type { JobKind } from '../common/feature';
 import { transact, type OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
 import { startJob } from '../jobs/queue';
-import { getOrder } from '../orders/orderEmails';
-import { readOrder } from '../orders/orderStore';
+import { getOrder, readOrder } from '../orders/orderStore';
 import { writeShare } from './shareStore';
 
 /** The index entries of their search keys count towards a transaction's 10 MiB. */

@@ -4,7 +4,7 @@ import type { Handler } from '../common/feature';
 import { readOwnPhoto } from '../deliveries/ownPhoto';
 import { attachToOrder } from '../files/fileAccess';
 import { readOrder } from '../orders/orderStore';
-import { writeDestination } from '../shipments/writeDestination';
+import { writeDestination } from '../shipments/destinationStore';
 import { recordOnStore } from './shareStore';
 
 export const markInstalled: Handler<typeof markInstalledCall> = (call, { orderId, photoId }) =>

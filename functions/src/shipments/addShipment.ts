@@ -1,8 +1,8 @@
 import type { addShipmentCall } from '../../../domain/shipments/contracts';
-import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
 import { outcomeOf, readOrder } from '../orders/orderStore';
 import { readItems } from '../stock/orderStock';
+import { readDestination } from './destinationStore';
 import { sendParcels } from './sendParcels';
 
 export const addShipment: Handler<typeof addShipmentCall> = (
@@ -11,14 +11,11 @@ export const addShipment: Handler<typeof addShipmentCall> = (
 ) =>
   call.commit(async work => {
     const before = await readOrder(work, orderId);
-    const [destinationDoc, items] = await Promise.all([
-      work.tx.get(work.org.destinationsOf(orderId).doc(locationId)),
-      readItems(
-        work,
-        before.lines.filter(line => line.reserved),
-      ),
+    const reserved = before.lines.filter(line => line.reserved);
+    const [destination, items] = await Promise.all([
+      readDestination(work, orderId, locationId),
+      readItems(work, reserved),
     ]);
-    const destination = found(destinationDoc, 'destination');
     const { order, shipments } = sendParcels(work, before, [{ ...parcel, destination }], items);
     return { ...outcomeOf(order), shipmentId: shipments[0]?.id ?? '' };
   });

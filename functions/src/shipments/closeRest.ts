@@ -1,101 +1,92 @@
-import isEmpty from 'lodash/isEmpty';
-import mapValues from 'lodash/mapValues';
-import pickBy from 'lodash/pickBy';
 import { Refusal } from '../../../domain/calls/refusal';
-import { locationLabel } from '../../../domain/locations/location';
-import type { Destination, LineQuantities, Order } from '../../../domain/orders/order';
+import type { Destination, Order } from '../../../domain/orders/order';
 import { requireMove } from '../../../domain/orders/status';
+import { closeDestination, NOTHING_CLOSED, type Closing } from '../../../domain/shipments/closing';
 import type { closeRestCall } from '../../../domain/shipments/contracts';
 import {
   addQuantities,
-  deliveredIfComplete,
   describeContents,
+  isOwedAnything,
   leftToShip,
   linesWith,
-  unitsOf,
 } from '../../../domain/shipments/shipment';
 import { countOf, dotted } from '../../../domain/words';
-import { found } from '../common/documents';
 import type { Handler } from '../common/feature';
 import type { Work } from '../common/work';
-import { creditOrder } from '../invoices/creditOrder';
+import { grantCredit } from '../invoices/creditOrder';
 import { outcomeOf, readOrder, recordOnOrder, writeOrder } from '../orders/orderStore';
 import { changeStockOfLines, readItems } from '../stock/orderStock';
+import { readDestination, writeDestination } from './destinationStore';
 import { defineSweep } from './sweep';
-import { writeDestination } from './writeDestination';
 
-const isOpen = (destination: Destination): boolean => !isEmpty(leftToShip(destination));
-
-/** Credits for problems may have used up some of what can be given back. */
-function creditable(destination: Destination): LineQuantities {
-  const { quantities, creditedUnits } = destination;
-  const units = mapValues(leftToShip(destination), (left, id) =>
-    Math.min(left, unitsOf(quantities, id) - unitsOf(creditedUnits, id)),
-  );
-  return pickBy(units, qty => qty > 0);
+interface Closed {
+  order: Order;
+  closing: Closing;
 }
 
-async function closeDestinations(
+/** Gives back the stock and the budget. The credit note waits for `conclude`. */
+async function close(
   work: Work,
   before: Order,
   destinations: Destination[],
-  reason: string,
-): Promise<Order> {
-  const open = destinations.filter(isOpen);
-  const [first] = open;
-  if (!first) return before;
+  earlier = NOTHING_CLOSED,
+): Promise<Closed> {
+  const open = destinations.filter(isOwedAnything);
+  let closed = { order: before, closing: earlier };
+  if (open.length === 0) return closed;
+
   const units = open.map(leftToShip).reduce(addQuantities);
   const reserved = linesWith(before, units).filter(line => line.reserved);
-  const items = await readItems(work, reserved);
-
-  const stores = open.length === 1 ? locationLabel(first.address) : countOf(open.length, 'store');
-  const detail = dotted(before.campaign && stores, describeContents(before, units), reason);
-  recordOnOrder(work, before, { type: 'order.restClosed', title: 'Rest closed', detail });
-  changeStockOfLines(work, items, reserved, {
-    kind: 'release',
-    reason: 'Rest closed',
-    order: before,
-  });
-
-  const shares = open
-    .map(destination => ({ destination, quantities: creditable(destination) }))
-    .filter(share => !isEmpty(share.quantities));
-  const credit = creditOrder(work, { order: before, shares, reason });
-  const credited = new Map(credit.destinations.map(each => [each.id, each]));
+  const release = { kind: 'release', reason: 'Rest closed', order: before } as const;
+  changeStockOfLines(work, await readItems(work, reserved), reserved, release);
   for (const was of open) {
-    const closed = addQuantities(was.closed, leftToShip(was));
-    writeDestination(work, before, { ...(credited.get(was.id) ?? was), closed });
+    const { destination, ...after } = closeDestination(closed.order, was, closed.closing);
+    writeDestination(work, before, destination);
+    closed = after;
   }
+  writeOrder(work, before, closed.order);
+  return closed;
+}
 
-  const order = deliveredIfComplete({
-    ...credit.order,
-    openDestinations: before.openDestinations - open.length,
-  });
-  if (order.status === 'delivered')
+function conclude(work: Work, { order, closing }: Closed, reason: string): Order {
+  const { storeCount, latestStore, units, charges } = closing;
+  const stores = storeCount === 1 ? latestStore : countOf(storeCount, 'store');
+  const detail = dotted(order.campaign && stores, describeContents(order, units), reason);
+  recordOnOrder(work, order, { type: 'order.restClosed', title: 'Rest closed', detail });
+  if (charges.amount > 0) grantCredit(work, order, charges, reason);
+  if (order.status === 'delivered') {
     recordOnOrder(work, order, { type: 'order.shipmentArrived', title: 'Delivered' });
-  writeOrder(work, credit.order, order);
+  }
   return order;
 }
 
+/** Each step adds to a tally in its own transaction, so one credit note covers every store once. */
 export const closingSweep = defineSweep(
   { name: 'closeRest', title: 'Closing the rest of' },
-  closeDestinations,
+  async (work, order, destinations, reason: string) => {
+    const tally = work.org.collection<Closing>('closings').doc(order.id);
+    const closed = await close(work, order, destinations, (await work.tx.get(tally)).data());
+    if (closed.closing.storeCount === 0) return order;
+    if (closed.order.openDestinations > 0) {
+      work.tx.set(tally, closed.closing);
+      return closed.order;
+    }
+    work.tx.delete(tally);
+    return conclude(work, closed, reason);
+  },
 );
+
+const nothingToClose = (): Refusal => new Refusal('wrongState', 'Nothing is left to close');
 
 export const closeRest: Handler<typeof closeRestCall> = (call, { orderId, locationId, reason }) =>
   call.commit(async work => {
     const order = await readOrder(work, orderId);
     requireMove(order, 'closeRest');
-    const only =
-      locationId === null
-        ? null
-        : found(await work.tx.get(work.org.destinationsOf(orderId).doc(locationId)), 'destination');
-    if (only ? !isOpen(only) : order.openDestinations === 0) {
-      throw new Refusal('wrongState', 'Nothing is left to close');
+    if (order.openDestinations === 0) throw nothingToClose();
+    if (locationId === null) {
+      return outcomeOf(await closingSweep.start(work, order, call.user, reason));
     }
-    return outcomeOf(
-      await (only
-        ? closeDestinations(work, order, [only], reason)
-        : closingSweep.start(work, order, call.user, reason)),
-    );
+    const destination = await readDestination(work, orderId, locationId);
+    if (!isOwedAnything(destination)) throw nothingToClose();
+    return outcomeOf(conclude(work, await close(work, order, [destination]), reason));
   });

@@ -5,8 +5,8 @@ import { trackingLabel } from '../../../domain/shipments/shipment';
 import { dotted } from '../../../domain/words';
 import type { Handler } from '../common/feature';
 import { recordOnOrder, writeOrder } from '../orders/orderStore';
+import { writeDestination } from './destinationStore';
 import { readDelivery } from './markDelivered';
-import { writeDestination } from './writeDestination';
 
 export const TRACKING_CORRECTED = 'order.trackingCorrected';
 

@@ -7,9 +7,8 @@ import {
   startProductionCall,
 } from '../../../domain/shipments/contracts';
 import { serve, type Feature } from '../common/feature';
-import { emailOrdererOn } from '../orders/orderEmails';
 import { addShipment } from './addShipment';
-import { announceCorrection } from './announceCorrection';
+import { announceShipment } from './announceShipment';
 import { closeRest, closingSweep } from './closeRest';
 import { correctTracking } from './correctTracking';
 import { arrivalSweep, markAllDelivered, markDelivered } from './markDelivered';
@@ -25,7 +24,7 @@ export const shipments: Feature = {
     serve(correctTrackingCall, correctTracking),
     serve(closeRestCall, closeRest),
   ],
-  reactions: [emailOrdererOn('order.shipped', 'shipped'), announceCorrection],
+  reactions: [announceShipment],
   jobs: [closingSweep.job, arrivalSweep.job],
   emails: { shipped: shippedEmail },
 };

@@ -14,8 +14,8 @@ import type { Handler } from '../common/feature';
 import type { Work } from '../common/work';
 import { outcomeOf, readOrder, recordOnOrder, writeOrder } from '../orders/orderStore';
 import { recordOnStore } from '../rollout/shareStore';
+import { readDestination, writeDestination } from './destinationStore';
 import { defineSweep } from './sweep';
-import { writeDestination } from './writeDestination';
 
 export interface Delivery {
   shipment: Shipment;
@@ -24,13 +24,12 @@ export interface Delivery {
 }
 
 export async function readDelivery(work: Work, shipmentId: string): Promise<Delivery> {
-  const { tx, org } = work;
-  const shipment = found(await tx.get(org.shipments.doc(shipmentId)), 'shipment');
-  const [order, destinationDoc] = await Promise.all([
+  const shipment = found(await work.tx.get(work.org.shipments.doc(shipmentId)), 'shipment');
+  const [order, destination] = await Promise.all([
     readOrder(work, shipment.orderId),
-    tx.get(org.destinationsOf(shipment.orderId).doc(shipment.locationId)),
+    readDestination(work, shipment.orderId, shipment.locationId),
   ]);
-  return { shipment, order, destination: found(destinationDoc, 'destination') };
+  return { shipment, order, destination };
 }
 
 /** Without a `shipmentId`, everything on its way to the destinations arrives. */

@@ -6,6 +6,7 @@ import type { Destination, LineQuantities, Order, Tracking } from '../../../doma
 import { requireMove } from '../../../domain/orders/status';
 import {
   addQuantities,
+  isOwedAnything,
   leftToShip,
   linesWith,
   trackingLabel,
@@ -16,9 +17,11 @@ import { countOf, formatCount } from '../../../domain/words';
 import type { Work } from '../common/work';
 import { recordOnOrder, writeOrder } from '../orders/orderStore';
 import { changeStockOfLines, type Items } from '../stock/orderStock';
-import { writeDestination } from './writeDestination';
+import { writeDestination } from './destinationStore';
 
 export const STORES_SHIPPED = 'order.storesShipped';
+
+const MOST_NAMED = 3;
 
 export interface Parcel extends Tracking {
   /** As read in this transaction, and different for each parcel. */
@@ -83,7 +86,7 @@ export function sendParcels(
   const shipments = parcels.map(({ destination: was, carrier, trackingNumber, ...parcel }) => {
     const quantities = quantitiesToShip(was, parcel.quantities);
     const destination = { ...was, shipped: addQuantities(was.shipped, quantities) };
-    if (isEmpty(leftToShip(destination))) completed++;
+    if (!isOwedAnything(destination)) completed++;
     return createShipment(work, before, destination, {
       carrier,
       trackingNumber,
@@ -97,7 +100,9 @@ export function sendParcels(
 
   if (before.campaign) {
     const title = `Shipped to ${countOf(shipments.length, 'store')}`;
-    recordOnOrder(work, before, { type: STORES_SHIPPED, title, refId: dispatchId });
+    const named = shipments.length > MOST_NAMED ? [] : shipments;
+    const detail = named.map(shipment => shipment.locationName).join(', ');
+    recordOnOrder(work, before, { type: STORES_SHIPPED, title, detail, refId: dispatchId });
   } else {
     const title = completed > 0 ? 'Shipped' : 'Partly shipped';
     const detail = trackingLabel(last);

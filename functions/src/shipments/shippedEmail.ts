@@ -3,7 +3,8 @@ import { linesWith } from '../../../domain/shipments/shipment';
 import { formatCount } from '../../../domain/words';
 import { found } from '../common/documents';
 import type { EmailWriter } from '../common/feature';
-import { getOrder, orderLink } from '../orders/orderEmails';
+import { orderLink } from '../orders/orderEmails';
+import { getOrder } from '../orders/orderStore';
 
 export const shippedEmail: EmailWriter = async (context, { refId }) => {
   const shipment = found(await context.org.shipments.doc(refId).get(), 'shipment');

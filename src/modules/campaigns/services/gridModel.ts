@@ -1,12 +1,12 @@
 import memoize from 'lodash/memoize';
 import type { StoreRow } from '../../../../domain/campaigns/allocate';
 import type { CampaignLine } from '../../../../domain/campaigns/campaign';
+import { frozenRows } from '../../../../domain/campaigns/frozenRows';
 import type { CampaignQuote } from '../../../../domain/campaigns/price';
 import { locationLabel, type Address } from '../../../../domain/locations/location';
 import type { Amount } from '../../../../domain/money/amounts';
 import type { Destination, Order } from '../../../../domain/orders/order';
 import { fold } from '../../../../domain/records';
-import { unitsOf } from '../../../../domain/shipments/shipment';
 import { amountCell, type Table } from '../../../../domain/spreadsheets/table';
 
 export interface GridColumn {
@@ -43,16 +43,6 @@ export function draftGrid(
 
 export function frozenGrid(order: Order, destinations: Destination[]): GridModel {
   const { lines, total, currency } = order;
-  const byId = new Map(destinations.map(destination => [destination.id, destination]));
-  const rows = order.locationIds
-    .flatMap(id => byId.get(id) ?? [])
-    .map(({ id, address, quantities }) => ({
-      store: { ...address, id, departmentId: null, attributes: {} },
-      shares: lines
-        .map(line => unitsOf(quantities, line.id))
-        .map(qty => ({ qty, wanted: qty, byHand: false, problem: null })),
-      problems: [],
-    }));
   return {
     columns: lines.map(({ id, itemName, sku, qty }) => ({
       id,
@@ -61,7 +51,7 @@ export function frozenGrid(order: Order, destinations: Destination[]): GridModel
       total: qty,
       short: 0,
     })),
-    rows,
+    rows: frozenRows(order, destinations),
     values: new Map(destinations.map(({ id, value }) => [id, value])),
     total,
     currency,
