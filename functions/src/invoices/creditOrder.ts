@@ -1,6 +1,5 @@
-import { sumOfCharges, chargesToCredit } from '../../../domain/invoices/charges';
+import { chargesToCredit } from '../../../domain/invoices/charges';
 import type { Charges } from '../../../domain/invoices/invoice';
-import type { Amount } from '../../../domain/money/amounts';
 import { formatAmount } from '../../../domain/money/format';
 import type { Destination, LineQuantities, Order } from '../../../domain/orders/order';
 import { requireMove } from '../../../domain/orders/status';
@@ -22,39 +21,29 @@ export function grantCredit(work: Work, order: Order, charges: Charges, reason: 
   });
 }
 
-interface Share {
+/** The order and destination as they stand in this transaction. */
+interface CreditRequest {
+  order: Order;
   destination: Destination;
   quantities: LineQuantities;
+  reason: string;
 }
-
-/** The order and destinations as they stand in this transaction. Several shares make one credit. */
-type CreditRequest = { order: Order; reason: string } & (Share | { shares: Share[] });
 
 /**
  * Credits some of a destination's units at their frozen prices and tax, and gives that back to the
- * budget. A numbered credit note and any refund follow once the transaction commits. It reads
- * nothing, and returns the order and destination as written, for the caller to carry on from.
+ * budget. A numbered credit note and any refund follow once the transaction commits. It reads nothing.
  */
-export function creditOrder(
-  work: Work,
-  request: CreditRequest,
-): { order: Order; destinations: Destination[]; amount: Amount } {
-  requireMove(request.order, 'credit');
-  const order = { ...request.order };
-  const credits = ('shares' in request ? request.shares : [request]).map(share => {
-    const charges = chargesToCredit(order, share.destination, share.quantities);
-    order.credited += charges.amount;
-    const destination = {
-      ...share.destination,
-      credited: share.destination.credited + charges.amount,
-      creditedUnits: addQuantities(share.destination.creditedUnits, share.quantities),
-    };
-    work.tx.set(work.org.destinationsOf(order.id).doc(destination.id), destination);
-    return { charges, destination };
-  });
+export function creditOrder(work: Work, request: CreditRequest): Charges {
+  const { order, destination, quantities, reason } = request;
+  requireMove(order, 'credit');
+  const charges = chargesToCredit(order, destination, quantities);
 
-  const charges = sumOfCharges(credits.map(credit => credit.charges));
-  writeOrder(work, request.order, order);
-  if (charges.amount > 0) grantCredit(work, order, charges, request.reason);
-  return { order, destinations: credits.map(credit => credit.destination), amount: charges.amount };
+  work.tx.set(work.org.destinationsOf(order.id).doc(destination.id), {
+    ...destination,
+    credited: destination.credited + charges.amount,
+    creditedUnits: addQuantities(destination.creditedUnits, quantities),
+  });
+  writeOrder(work, order, { ...order, credited: order.credited + charges.amount });
+  if (charges.amount > 0) grantCredit(work, order, charges, reason);
+  return charges;
 }

@@ -11,8 +11,6 @@ import type { OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
 import { getOrder } from './orderStore';
 
-export { getOrder };
-
 /** The email is about the activity's `refId` if it has one, and otherwise about the order. */
 export function emailOrdererOn(activityType: Activity['type'], type: EmailType): Reaction {
   return {

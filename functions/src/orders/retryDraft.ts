@@ -5,6 +5,7 @@ import { draftOrder, wholeOrderTo } from '../../../domain/orders/draftOrder';
 import { requireMove } from '../../../domain/orders/status';
 import { isMoneyMoving } from '../../../domain/payments/account';
 import { dayOf } from '../../../domain/time/calendar';
+import { priceCampaignDraft } from '../campaigns/priceCampaignDraft';
 import type { Handler } from '../common/feature';
 import { readBooks } from '../payments/books';
 import { checkOut } from './checkOut';
@@ -20,12 +21,9 @@ export const retryDraft: Handler<typeof retryDraftCall> = (call, { orderId, ...p
       throw new Refusal('wrongState', `Order ${order.number} has a card payment under way`);
     }
     const { id, number, lines, locationId, neededBy, note } = order;
-    if (locationId === null) {
-      throw new Refusal('wrongState', 'Discard this draft and submit its campaign again');
-    }
-
-    const cart = { ...payment, lines, locationId };
-    const { parts, quote, items, location } = await priceCart(call, work, cart);
+    const { parts, quote, items, location } = await (locationId === null
+      ? priceCampaignDraft(call, work, order, payment)
+      : priceCart(call, work, { ...payment, lines, locationId }));
     const redesigned = lines.find(
       ({ itemId, artwork }) => items.get(itemId)?.templateId !== (artwork?.templateId ?? null),
     );
@@ -46,7 +44,8 @@ export const retryDraft: Handler<typeof retryDraftCall> = (call, { orderId, ...p
       })),
     });
     const writeRest = (): void => {
-      work.tx.set(work.org.destinationsOf(id).doc(locationId), wholeOrderTo(draft, location));
+      if (!location) return;
+      work.tx.set(work.org.destinationsOf(id).doc(location.id), wholeOrderTo(draft, location));
     };
     return { draft, department: parts.department, items, account, writeRest };
   });

@@ -1,7 +1,7 @@
 import { SAMPLE_PASSWORD } from '../../../dev/samples/SampleOrg';
 import { claimsOf } from '../../../domain/users/user';
 import { expect, test } from '../support/fixtures';
-import { button, screen, signIn, submitSignIn, tab } from '../support/steps';
+import { button, field, screen, signIn, submitSignIn, tab } from '../support/steps';
 
 test.describe('signing in', { tag: '@ordering' }, () => {
   test('says why it failed, retries, then applies the brand until sign-out', async ({
@@ -13,6 +13,8 @@ test.describe('signing in', { tag: '@ordering' }, () => {
     await company.context.auth.createUser({ email: stranger, password: SAMPLE_PASSWORD });
 
     await page.goto('/');
+    await field(page, 'Email').press('Enter');
+    await expect(field(page, 'Password')).toBeFocused();
     await submitSignIn(page, company.rep.email, 'not the password');
     await expect(page.getByRole('alert')).toHaveText('Wrong email or password');
     await submitSignIn(page, leaver.email);

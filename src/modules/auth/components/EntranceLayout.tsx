@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { inkOn } from '../../../../domain/organisation/brandColours';
 import { CROPMARK_BRANDING } from '../../../../domain/organisation/organisation';
 import { useLayout } from '../../../common/hooks/useLayout';
@@ -20,9 +20,10 @@ export function EntranceLayout({ title, lead, children }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const { wide, narrow } = useLayout();
+  const tall = useWindowDimensions().height >= 1_000;
   return (
     <Column role="main" grow gap="none" style={[styles.screen, wide && styles.sideBySide]}>
-      {!narrow && (
+      {(wide || (tall && !narrow)) && (
         <Column gap="xl" style={[styles.poster, wide ? styles.beside : styles.above]}>
           <CropmarkLogo size={wide ? 168 : 136} ink={POSTER_INK} />
           <Txt kind="display" style={styles.slogan}>

@@ -1,9 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { locationLabel } from '../../../../domain/locations/location';
 import { ROLE_NAMES } from '../../../../domain/users/user';
-import { Button, Column, ListRow, Page, Panel } from '../../../common/ui';
+import { useLayout } from '../../../common/hooks/useLayout';
+import { Button, Column, EvenGrid, Page, Panel, Row, Rule, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
@@ -16,27 +17,45 @@ export function ProfileScreen(): ReactElement {
   const department = useDepartment(user.departmentId).data;
   const location = useLocation(user.locationId).data;
   const [changingPassword, setChangingPassword] = useState(false);
+  const { narrow } = useLayout();
+  const facts = {
+    Name: user.displayName,
+    Email: user.email,
+    Role: ROLE_NAMES[user.role],
+    Department: department?.name,
+    Location: location && locationLabel(location),
+  };
+
   return (
     <Page title="Account" scrolls>
       <Column style={styles.column}>
         <Panel>
           <OrganisationMark brand={organisation} />
-          <View>
-            <ListRow title="Name" subtitle={user.displayName} />
-            <ListRow title="Email" subtitle={user.email} />
-            <ListRow title="Role" subtitle={ROLE_NAMES[user.role]} />
-            {department && <ListRow title="Department" subtitle={department.name} />}
-            {location && <ListRow title="Location" subtitle={locationLabel(location)} />}
-          </View>
+          <Rule />
+          <EvenGrid columns={narrow ? 1 : 2}>
+            {Object.entries(facts).map(
+              ([label, value]) =>
+                value && (
+                  <Column key={label} gap="none">
+                    <Txt kind="small">{label}</Txt>
+                    <Txt kind="strong" selectable>
+                      {value}
+                    </Txt>
+                  </Column>
+                ),
+            )}
+          </EvenGrid>
         </Panel>
-        <Button
-          label="Change password"
-          icon={KeyRound}
-          look="outline"
-          online
-          onPress={() => setChangingPassword(true)}
-        />
-        <SignOutButton />
+        <Row wrap>
+          <Button
+            label="Change password"
+            icon={KeyRound}
+            look="outline"
+            online
+            onPress={() => setChangingPassword(true)}
+          />
+          <SignOutButton />
+        </Row>
       </Column>
       {changingPassword && <ChangePasswordDialog onClose={() => setChangingPassword(false)} />}
     </Page>

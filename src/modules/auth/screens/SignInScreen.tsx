@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { emailField } from '../../../../domain/fields';
 import { useFields } from '../../../common/hooks/useFields';
@@ -17,6 +18,7 @@ const signInSchema = z.object({
 
 export function SignInScreen(): ReactElement {
   const screens = useScreens();
+  const passwordBox = useRef<TextInput>(null);
   const fields = useFields(signInSchema, { email: '', password: '' });
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn, gcTime: 0 });
   const reason = useSessionStore(({ session }) =>
@@ -26,8 +28,13 @@ export function SignInScreen(): ReactElement {
 
   return (
     <EntranceLayout title="Sign in" lead="Use the email address that your company invited.">
-      <EmailField {...fields.bind('email')} onEnter={submit} />
+      <EmailField
+        {...fields.bind('email')}
+        enterKeyHint="next"
+        onEnter={fields.values.password ? submit : () => passwordBox.current?.focus()}
+      />
       <PasswordField
+        ref={passwordBox}
         label="Password"
         {...fields.bind('password')}
         autoComplete="current-password"

@@ -32,7 +32,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
         />
       )}
       {manages && !order.campaign && <ReorderButton order={order} />}
-      {isDraft && order.userId === user.id && !order.campaign && (
+      {isDraft && order.userId === user.id && (
         <Button
           label="Retry payment"
           grow
