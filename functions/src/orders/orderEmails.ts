@@ -7,7 +7,6 @@ import { formatDay } from '../../../domain/time/format';
 import { formatCount } from '../../../domain/words';
 import { found } from '../common/documents';
 import { ofType, type EmailContent, type EmailWriter, type Reaction } from '../common/feature';
-import type { OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
 import { getOrder } from './orderStore';
 

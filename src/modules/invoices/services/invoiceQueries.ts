@@ -1,11 +1,4 @@
-import {
-  limit,
-  orderBy,
-  query,
-  where,
-  type CollectionReference,
-  type Query,
-} from 'firebase/firestore';
+import { limit, orderBy, query, where, type CollectionReference } from 'firebase/firestore';
 import compact from 'lodash/compact';
 import get from 'lodash/get';
 import min from 'lodash/min';
