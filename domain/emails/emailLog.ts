@@ -9,6 +9,7 @@ export const EMAIL_TYPE_NAMES = {
   orderConfirmed: 'Order confirmed',
   approvalNeeded: 'Approval needed',
   rejected: 'Order rejected',
+  orderCancelled: 'Order cancelled',
   orderLowered: 'Quantities lowered',
   shipped: 'Order shipped',
   lowStock: 'Low stock',
