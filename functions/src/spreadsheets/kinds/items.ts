@@ -184,7 +184,7 @@ export const itemsKind = recordKind<Item, ItemRow>({
       counted > 0 &&
         `This replaces the stock count of ${countOf(counted, 'item')}. If the file’s figures are out of date, ignore that column.`,
       empty > 0 &&
-        `${countOf(empty, 'new item')} will be out of stock, and each emails the admins an alert. Fill in “Stock on the shelf”, or put No under “Stocked” for what is made to order.`,
+        `${countOf(empty, 'new item')} will be out of stock, with an alert emailed for each. Fill in “Stock on the shelf”, or put No under “Stocked” for what is made to order.`,
     ];
     return compact(warnings).join('\n') || null;
   },

@@ -14,6 +14,7 @@ import {
   type RecordChange,
   type RecordEdit,
   type RecordSheet,
+  type SheetContext,
 } from './recordSheet';
 import { rehearsal } from './rehearsal';
 
@@ -25,6 +26,9 @@ const EXAMPLES_READ = 5;
 async function readFields<T>(records: Query<T>, fields: string[]): Promise<T[]> {
   return rowsOf(await records.select('id', ...fields).get()) as T[];
 }
+
+const readExamples: SheetContext['list'] = (records, ...fields) =>
+  readFields(records.limit(EXAMPLES_READ), fields);
 
 /** The changes as edits of the records as they are now, unless someone got there first. */
 async function readEdits<T extends Editable, Fields extends object>(
@@ -63,22 +67,30 @@ async function readEdits<T extends Editable, Fields extends object>(
 export function recordKind<T extends Editable, Fields extends object>(
   sheet: RecordSheet<T, Fields>,
 ): ImportKind<RecordChange<Fields>> {
-  const open = async (call: Call, most?: number): ReturnType<typeof sheet.open> =>
+  const open = async (call: Call, list: SheetContext['list']): ReturnType<typeof sheet.open> =>
     sheet.open({
       ...call,
+      list,
       currency: found(await call.org.ref.get(), 'organisation').currency,
-      list: (records, ...fields) => readFields(most ? records.limit(most) : records, fields),
     });
   const stored = ['version', 'matchKey', ...fieldNamesOf(sheet), ...(sheet.alsoReads ?? [])];
-  const readRecords = ({ org }: Call): Promise<T[]> => readFields(sheet.records(org), stored);
+
+  /** Even a short file needs them all, to notice that its "42" is the "0042" that exists. */
+  async function openWithRecords(call: Call): Promise<[Awaited<ReturnType<typeof open>>, T[]]> {
+    const own = sheet.records(call.org);
+    const reading = readFields(own, stored);
+    const list = ((records, ...fields) =>
+      records.path === own.path ? reading : readFields(records, fields)) as SheetContext['list'];
+    return Promise.all([open(call, list), reading]);
+  }
 
   return {
     rowsPerTransaction: 2 * CODES_PER_QUERY,
     ...sheet,
-    columns: async call => (await open(call, EXAMPLES_READ)).columns,
+    columns: async call => (await open(call, readExamples)).columns,
 
     async planner(call) {
-      const [{ columns, checker }, records] = await Promise.all([open(call), readRecords(call)]);
+      const [{ columns, checker }, records] = await openWithRecords(call);
       return {
         columns,
         plan(rows) {
@@ -95,7 +107,7 @@ export function recordKind<T extends Editable, Fields extends object>(
     },
 
     async exportAll(call) {
-      const [{ columns }, records] = await Promise.all([open(call), readRecords(call)]);
+      const [{ columns }, records] = await openWithRecords(call);
       const exported = columns.filter(column => column.write);
       const byCode = new Intl.Collator('en', { numeric: true });
       const rows = records
