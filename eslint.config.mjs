@@ -32,8 +32,6 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      // It flags casts of Firestore references that the compiler then asks for.
-      '@typescript-eslint/no-unnecessary-type-assertion': 'off',
       'no-restricted-imports': [
         'error',
         { name: 'lodash', message: 'Metro does not tree-shake: import lodash/<function>.' },

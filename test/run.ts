@@ -15,10 +15,19 @@ const WITH_EMULATORS = {
 const WITHOUT_EMULATORS = ['typecheck', 'lint', 'test:unit', 'test:bundles'];
 
 /** As it was before building the app, which sets NODE_ENV to production in this process. */
-const env = { ...process.env };
+const startingEnv = { ...process.env };
+const IN_BACKGROUND = {
+  priority: constants.priority.PRIORITY_BELOW_NORMAL,
+  // Compilers spend less time collecting garbage when new objects have more room.
+  env: { NODE_OPTIONS: '--max-semi-space-size=64', ...startingEnv },
+};
 const failed: string[] = [];
 
-async function run(name: string, [program, ...args]: string[], priority?: number) {
+async function run(
+  name: string,
+  [program, ...args]: string[],
+  { priority = 0, env = startingEnv } = {},
+) {
   const child = spawn(program, args, { stdio: 'inherit', env });
   if (priority && child.pid) setPriority(child.pid, priority);
   const [code] = await once(child, 'exit');
@@ -41,7 +50,7 @@ async function runWithEmulators(asked: string, args: string[]) {
 /** The other suites spend much of their time waiting, which these use. */
 async function runWithoutEmulators() {
   for (const script of WITHOUT_EMULATORS) {
-    await run(script, ['npm', 'run', script], constants.priority.PRIORITY_BELOW_NORMAL);
+    await run(script, ['npm', 'run', script], IN_BACKGROUND);
   }
 }
 

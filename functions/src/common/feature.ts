@@ -85,7 +85,7 @@ export function serve<C extends Contract>(
   contract: C,
   handler: Handler<C> | OpenHandler<C>,
 ): UseCase {
-  return { contract, handler: handler as UseCase['handler'] };
+  return { contract, handler };
 }
 
 export function ofType(...types: Activity['type'][]): Reaction['to'] {
