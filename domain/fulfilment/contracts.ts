@@ -5,7 +5,7 @@ import { sheetFormatField } from '../spreadsheets/table';
 import { PRESS_SHEET_NAMES } from '../templates/pressSheets';
 import { ADMINS } from '../users/user';
 import { formatCount } from '../words';
-import { MOST_IN_A_QUEUE } from './queues';
+import { MOST_AT_ONCE } from './queues';
 
 export const PAPERS = ['pickList', 'jobTickets', 'packingSlips'] as const;
 export type Paper = (typeof PAPERS)[number];
@@ -19,7 +19,7 @@ export const PAPER_NAMES: Record<Paper, string> = {
 const orderIdsField = z
   .array(idField)
   .min(1, 'Choose at least one order')
-  .max(MOST_IN_A_QUEUE, `Choose at most ${formatCount(MOST_IN_A_QUEUE)} orders at once`);
+  .max(MOST_AT_ONCE, `Choose at most ${formatCount(MOST_AT_ONCE)} orders at once`);
 
 /** The state of the job that prints a paper for some orders. */
 export interface Paperwork {

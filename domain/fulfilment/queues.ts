@@ -13,8 +13,8 @@ export const QUEUE_NAMES: Record<Queue, string> = {
   inTransit: 'In transit',
 };
 
-/** The most orders that a queue shows, and that are printed at once. */
-export const MOST_IN_A_QUEUE = 1_000;
+/** The most orders that are selected, searched or printed in one go. */
+export const MOST_AT_ONCE = 1_000;
 
 /** An order without a date is due after this long, so that dated ones cannot keep it waiting. */
 const USUAL_DAYS = 7;

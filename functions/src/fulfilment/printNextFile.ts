@@ -1,5 +1,5 @@
 import type { Paper, Paperwork } from '../../../domain/fulfilment/contracts';
-import { hasMoreToShip, MOST_IN_A_QUEUE } from '../../../domain/fulfilment/queues';
+import { hasMoreToShip, MOST_AT_ONCE } from '../../../domain/fulfilment/queues';
 import type { Job } from '../../../domain/jobs/job';
 import type { Order } from '../../../domain/orders/order';
 import type { StepResult } from '../common/feature';
@@ -34,7 +34,7 @@ const packingSlips: Compose = async (context, orderIds, start, end) => {
 };
 
 const RECIPES: Record<Paper, { perFile: number; compose: Compose }> = {
-  pickList: { perFile: MOST_IN_A_QUEUE, compose: fromOpenOrders(pickList) },
+  pickList: { perFile: MOST_AT_ONCE, compose: fromOpenOrders(pickList) },
   jobTickets: { perFile: 100, compose: fromOpenOrders(jobTickets) },
   packingSlips: { perFile: 500, compose: packingSlips },
 };

@@ -119,6 +119,33 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
     await expect.poll(emailed, { timeout: 90_000 }).toHaveLength(50);
   });
 
+  test('a long queue is counted whole and read in parts, and its last order can be reached', async ({
+    page,
+    company,
+  }) => {
+    await company.org.items.doc(company.poster.id).update({ stockOnHand: 2_000 });
+    company.poster.stockOnHand = 2_000;
+    await addApprovedOrders(company, 1_003);
+    await company.org.orders
+      .doc('copy1001')
+      .update({ createdAt: Date.now(), userName: 'Last Comer' });
+    await company.org.orders
+      .doc('copy1002')
+      .update({ createdAt: Date.now(), neededBy: '2020-01-01' });
+    await signIn(page, company.admin, '/admin/shipments');
+    await expect(chip(page, 'To produce: 1,003')).toContainText('1 late');
+    await expect(page.getByRole('checkbox').nth(1)).toHaveAccessibleName('Order 2003');
+
+    await tick(page, 'Select all');
+    await expect(screen(page)).toContainText('1,000 selected');
+    await slipSearch(page).fill('comer');
+    await expect(chip(page, 'To produce: 0+')).toBeVisible();
+    await photograph(page, 'long');
+    await button(page, 'Show more').click();
+    await expect(chip(page, 'To produce: 1')).toBeVisible();
+    await expect(button(screen(page), 'Order 2002')).toBeVisible();
+  });
+
   test('queues are sorted and searched, and give papers and imposed print files', async ({
     page,
     company,

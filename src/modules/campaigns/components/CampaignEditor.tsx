@@ -7,7 +7,6 @@ import { dotted } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useLeaveGuard } from '../../../common/hooks/useLeaveGuard';
 import {
-  Button,
   Column,
   DiscardDialog,
   Notice,

@@ -3,13 +3,13 @@ import { Refusal } from '../../../../domain/calls/refusal';
 import { inStoreOrder } from '../../../../domain/campaigns/allocate';
 import type { Campaign } from '../../../../domain/campaigns/campaign';
 import type { StagingState } from '../../../../domain/campaigns/contracts';
-import type { Job } from '../../../../domain/jobs/job';
 import type { Location } from '../../../../domain/locations/location';
 import type { Destination, Order } from '../../../../domain/orders/order';
 import { asRefusal } from '../../../common/api/failures';
 import { orgCollection, watchDoc, watchList } from '../../../common/api/firestore';
 import { activeOnly } from '../../../common/api/pages';
 import { firstOf, mapSource, type Source } from '../../../common/api/source';
+import { jobsOf } from '../../jobs/services/jobQueries';
 import { locationsOf } from '../../locations/services/locationQueries';
 
 export function campaignsOf(orgId: string): CollectionReference<Campaign> {
@@ -30,7 +30,7 @@ export function untilStaged(
   orderId: string,
   { signal, onProgress }: { signal: AbortSignal; onProgress: (share: number) => void },
 ): Promise<boolean> {
-  const job = watchDoc(orgCollection<Job<StagingState>>(orgId, 'jobs'), orderId);
+  const job = watchDoc(jobsOf<StagingState>(orgId), orderId);
   return firstOf<boolean>((finish, fail) => {
     if (signal.aborted) finish(false);
     signal.addEventListener('abort', () => finish(false));

@@ -18,6 +18,7 @@ interface Props {
 
 export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
   const [asking, setAsking] = useState<'produce' | 'deliver' | null>(null);
+  const [askedFor, setAskedFor] = useState(0);
   const counted = countOf(orders.length, 'order');
   const tasks = orders.map(({ id, number, locationName, userName }) => ({
     id,
@@ -34,7 +35,10 @@ export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
           icon={Printer}
           small
           online
-          onPress={() => setAsking('produce')}
+          onPress={() => {
+            setAskedFor(orders.length);
+            setAsking('produce');
+          }}
         />
       )}
       {queue === 'inTransit' ? (
@@ -73,7 +77,8 @@ export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
           describe={() => 'In production'}
           onClose={() => {
             setAsking(null);
-            onStarted();
+            // Those that were started have left this queue.
+            if (orders.length < askedFor) onStarted();
           }}
         >
           <Txt>An order in production can no longer be cancelled.</Txt>

@@ -1,27 +1,13 @@
-import Download from 'lucide-react-native/icons/download';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import {
   PAPER_NAMES,
   startPaperworkCall,
   type Paperwork,
 } from '../../../../domain/fulfilment/contracts';
-import { needsRetry, retryJobCall } from '../../../../domain/jobs/job';
 import { useCall } from '../../../common/hooks/useCall';
-import { useNow } from '../../../common/hooks/useNow';
-import {
-  Button,
-  Column,
-  Dialog,
-  FieldError,
-  IconTile,
-  ListRow,
-  Notice,
-  ProgressBar,
-  Txt,
-} from '../../../common/ui';
-import { useDownload } from '../../personalisation/hooks/usePrintFiles';
-import { usePaperwork } from '../hooks/useDesk';
+import { Button, Column, Dialog, FileRow, Notice, ProgressBar, Txt } from '../../../common/ui';
+import { UnlessStopped } from '../../jobs/components/UnlessStopped';
+import { useJob } from '../../jobs/hooks/useJob';
 
 function Making({ share }: { share: number }): ReactElement {
   return (
@@ -42,56 +28,17 @@ function Failure({ message, onRetry }: { message: string; onRetry: () => void })
   );
 }
 
-function MadeFile({
-  file,
-  isOnly,
-}: {
-  file: Paperwork['files'][number];
-  isOnly: boolean;
-}): ReactElement {
-  const { start, progress, problem } = useDownload(() => file.fileId);
-  useEffect(() => {
-    if (isOnly) start();
-  }, [isOnly, start]);
-  return (
-    <ListRow
-      title={file.name}
-      before={<IconTile icon={FileText} />}
-      after={
-        <Button
-          label="Download"
-          icon={Download}
-          look="soft"
-          small
-          online
-          pending={progress !== null}
-          onPress={start}
-        />
-      }
-    >
-      <FieldError message={problem} />
-    </ListRow>
-  );
-}
-
 function MadeFiles({ jobId }: { jobId: string }): ReactElement {
-  const { data: job, error, refetch } = usePaperwork(jobId);
-  const now = useNow();
-  const retry = useCall(retryJobCall);
-  if (!job)
-    return error ? (
-      <Failure message={error.message} onRetry={() => void refetch()} />
-    ) : (
-      <Making share={0} />
-    );
+  const { data: job, error, refetch } = useJob<Paperwork>(jobId);
+  if (!job && error) return <Failure message={error.message} onRetry={() => void refetch()} />;
+  if (!job) return <Making share={0} />;
 
   const { files } = job.state;
   const finished = job.status === 'done';
-  const stopped = needsRetry(job, now);
   return (
-    <Column gap="none">
+    <Column gap="sm">
       {files.map(file => (
-        <MadeFile key={file.fileId} file={file} isOnly={finished && files.length === 1} />
+        <FileRow key={file.fileId} file={file} atOnce={finished && files.length === 1} />
       ))}
       {finished && files.length === 0 && (
         <Notice
@@ -99,13 +46,9 @@ function MadeFiles({ jobId }: { jobId: string }): ReactElement {
           message="These orders were shipped or cancelled meanwhile, so there is nothing to print."
         />
       )}
-      {stopped && (
-        <Failure
-          message={retry.refusal?.message ?? job.error ?? 'It stopped without finishing'}
-          onRetry={() => retry.send({ jobId })}
-        />
-      )}
-      {!finished && !stopped && <Making share={job.progress.done / job.progress.total} />}
+      <UnlessStopped job={job} outcome="Could not make the PDF">
+        {!finished && <Making share={job.progress.done / job.progress.total} />}
+      </UnlessStopped>
     </Column>
   );
 }

@@ -1,34 +1,49 @@
 import { FlashList } from '@shopify/flash-list';
-import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Queue } from '../../../../domain/fulfilment/queues';
-import type { Order } from '../../../../domain/orders/order';
+import { MOST_AT_ONCE, type Queue } from '../../../../domain/fulfilment/queues';
 import { formatCount } from '../../../../domain/words';
-import { Panel, Row, TickBox, Txt } from '../../../common/ui';
+import { Button, Column, Panel, Row, TickBox, Txt } from '../../../common/ui';
 import { space } from '../../../theme';
+import type { DeskQueue } from '../hooks/useDesk';
+import type { Ticks } from '../hooks/useTicks';
+import type { Queued } from '../services/queued';
 import { QueueRow } from './QueueRow';
 
-interface Props {
+interface Props
+  extends Pick<DeskQueue, 'extending' | 'showMore'>, Pick<Queued, 'orders' | 'reach'> {
   queue: Queue;
-  orders: Order[];
-  ticked: ReadonlySet<string>;
-  onTick: (ticked: ReadonlySet<string>) => void;
+  ticks: Ticks;
 }
 
-export function QueueList({ queue, orders, ticked, onTick }: Props): ReactElement {
-  const count = orders.filter(({ id }) => ticked.has(id)).length;
+export function QueueList(props: Props): ReactElement {
+  const { queue, orders, reach, ticks, extending, showMore } = props;
+  const count = orders.filter(ticks.has).length;
+  const more =
+    reach === null ? null : (
+      <Column gap="sm" style={styles.more}>
+        <Txt kind="small">This covers the {formatCount(reach)} most urgent orders.</Txt>
+        <Button
+          label="Show more"
+          look="outline"
+          small
+          online
+          pending={extending}
+          onPress={showMore}
+        />
+      </Column>
+    );
   return (
     <Panel grow gap="none" style={styles.panel}>
       <Row style={styles.head}>
         <TickBox
           label="Select all"
-          value={count === orders.length}
-          onChange={all => onTick(new Set(all ? orders.map(({ id }) => id) : []))}
+          value={count > 0 && count >= Math.min(orders.length, MOST_AT_ONCE)}
+          onChange={all => (all ? ticks.tickAll() : ticks.clear())}
         >
           <Txt kind="control">{count > 0 ? `${formatCount(count)} selected` : 'Select all'}</Txt>
         </TickBox>
-        <Txt kind="small">Most urgent first</Txt>
+        <Txt kind="small">{extending ? 'Loading more…' : 'Most urgent first'}</Txt>
       </Row>
       <FlashList
         data={orders}
@@ -37,10 +52,11 @@ export function QueueList({ queue, orders, ticked, onTick }: Props): ReactElemen
           <QueueRow
             queue={queue}
             order={order}
-            ticked={ticked.has(order.id)}
-            onTick={() => onTick(new Set(xor([...ticked], [order.id])))}
+            ticked={ticks.has(order)}
+            onTick={() => ticks.toggle(order)}
           />
         )}
+        ListFooterComponent={more}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
       />
@@ -50,5 +66,6 @@ export function QueueList({ queue, orders, ticked, onTick }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   panel: { padding: 0, overflow: 'hidden' },
+  more: { alignItems: 'center', padding: space.ms },
   head: { justifyContent: 'space-between', paddingHorizontal: space.md, paddingVertical: space.xs },
 });

@@ -1,29 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QUEUE_NAMES, QUEUES, type Queue } from '../../../../domain/fulfilment/queues';
-import { formatCount } from '../../../../domain/words';
 import type { Bound } from '../../../common/hooks/useFields';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { Column, IconTile, Pill, Row, TapCard, Txt } from '../../../common/ui';
-import { useToday } from '../../../stores/membership';
 import { space } from '../../../theme';
-import type { Queued } from '../services/deskQueries';
+import type { DeskQueue } from '../hooks/useDesk';
 import { QUEUE_LOOKS } from './queueLooks';
 
 interface Props extends Bound<Queue> {
-  /** Undefined while it loads. */
-  queues: Record<Queue, Queued | undefined>;
+  queues: Record<Queue, DeskQueue>;
 }
 
 export function QueueTabs({ queues, value, onChange }: Props): ReactElement {
   const { narrow } = useLayout();
-  const today = useToday();
   return (
     <Row role="radiogroup" aria-label="Queue" align="stretch" gap={narrow ? 'sm' : 'ms'}>
       {QUEUES.map(queue => {
-        const { orders, cutShort } = queues[queue] ?? {};
-        const count = orders ? `${formatCount(orders.length)}${cutShort ? '+' : ''}` : '…';
-        const late = orders?.filter(({ neededBy }) => neededBy !== null && neededBy < today).length;
+        const { count = '…', lateCount } = queues[queue].data ?? {};
         return (
           <TapCard
             key={queue}
@@ -43,9 +37,7 @@ export function QueueTabs({ queues, value, onChange }: Props): ReactElement {
             <Column gap="none" grow>
               <Row gap="sm">
                 <Txt kind="title">{count}</Txt>
-                {late && !narrow ? (
-                  <Pill label={`${formatCount(late)} late`} mood="danger" />
-                ) : null}
+                {lateCount && !narrow ? <Pill label={`${lateCount} late`} mood="danger" /> : null}
               </Row>
               <Txt kind="small" numberOfLines={1}>
                 {QUEUE_NAMES[queue]}

@@ -1,32 +1,64 @@
-import type { Paperwork } from '../../../../domain/fulfilment/contracts';
-import type { Queue } from '../../../../domain/fulfilment/queues';
-import type { Job } from '../../../../domain/jobs/job';
+import { useState } from 'react';
+import { MOST_AT_ONCE, type Queue } from '../../../../domain/fulfilment/queues';
 import type { Order } from '../../../../domain/orders/order';
 import { useLive, type Live } from '../../../common/hooks/useLive';
-import { useMembership } from '../../../stores/membership';
-import {
-  watchOrderNumbered,
-  watchPaperwork,
-  watchQueue,
-  type Queued,
-} from '../services/deskQueries';
+import { useSettled } from '../../../common/hooks/useSettled';
+import type { Loadable } from '../../../common/ui';
+import { useMembership, useToday } from '../../../stores/membership';
+import { watchOrderNumbered, watchQueueHead, watchQueueSize } from '../services/deskQueries';
+import { queuedOf, type Queued } from '../services/queued';
 
-function useQueue(queue: Queue): Live<Queued> {
-  return useLive(['deskQueue', queue], watchQueue(useMembership().user.orgId, queue));
+const FIRST_DEPTH = 50;
+
+export interface DeskQueue extends Loadable<Queued> {
+  /** More of it is on its way. */
+  extending: boolean;
+  showMore: () => void;
+  /** Reads as much as can be dealt with at once. */
+  showAll: () => void;
 }
 
-export function useQueues(): Record<Queue, Live<Queued>> {
+/** Reads the most urgent orders, and further only when asked or searched. */
+function useQueue(queue: Queue, search: string): DeskQueue {
+  const { orgId } = useMembership().user;
+  const today = useToday();
+  const [depth, setDepth] = useState(FIRST_DEPTH);
+  const live = useLive(['deskQueue', queue, depth], watchQueueHead(orgId, queue, depth));
+  // What is shown stays while more of it is read.
+  const [last, setLast] = useState(live.data);
+  if (live.data && live.data !== last) setLast(live.data);
+  const head = live.data ?? (live.error ? undefined : last);
+  const hasMore = live.data?.hasMore ?? false;
+  const size = useLive(
+    ['deskQueueSize', queue],
+    head?.hasMore ? watchQueueSize(orgId, queue) : null,
+  );
+
+  const showAll = (): void => {
+    if (hasMore && depth < MOST_AT_ONCE) setDepth(MOST_AT_ONCE);
+  };
+  // A scanned number is gone again before it settles, and so reads nothing.
+  if (useSettled(search) !== '') showAll();
+
   return {
-    toProduce: useQueue('toProduce'),
-    inProduction: useQueue('inProduction'),
-    inTransit: useQueue('inTransit'),
+    data: head && queuedOf(head, { size: size.data, search, today }),
+    error: live.error,
+    refetch: live.refetch,
+    extending: !live.data,
+    // A deeper listener reads from the start, so doubling keeps the sum of the reads linear.
+    showMore: () => hasMore && setDepth(depth * 2),
+    showAll,
+  };
+}
+
+export function useQueues(search: string): Record<Queue, DeskQueue> {
+  return {
+    toProduce: useQueue('toProduce', search),
+    inProduction: useQueue('inProduction', search),
+    inTransit: useQueue('inTransit', search),
   };
 }
 
 export function useOrderNumbered(number: string): Live<Order[]> {
   return useLive(['orderNumbered', number], watchOrderNumbered(useMembership().user.orgId, number));
-}
-
-export function usePaperwork(jobId: string): Live<Job<Paperwork> | null> {
-  return useLive(['paperwork', jobId], watchPaperwork(useMembership().user.orgId, jobId));
 }

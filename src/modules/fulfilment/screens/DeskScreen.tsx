@@ -1,46 +1,35 @@
-import mapValues from 'lodash/mapValues';
 import Upload from 'lucide-react-native/icons/upload';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import {
-  MOST_IN_A_QUEUE,
-  ordersMatching,
-  QUEUES,
-  type Queue,
-} from '../../../../domain/fulfilment/queues';
-import { formatCount } from '../../../../domain/words';
-import { useLayout } from '../../../common/hooks/useLayout';
+import { QUEUES, type Queue } from '../../../../domain/fulfilment/queues';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Button, Column, Loaded, NoMatches, Notice, Page, StateMessage } from '../../../common/ui';
+import { Button, Column, Loaded, NoMatches, Page, StateMessage } from '../../../common/ui';
 import { BulkActions } from '../components/BulkActions';
 import { QueueList } from '../components/QueueList';
 import { QUEUE_LOOKS } from '../components/queueLooks';
 import { QueueTabs } from '../components/QueueTabs';
 import { SlipSearch } from '../components/SlipSearch';
 import { useQueues } from '../hooks/useDesk';
-
-const CUT_SHORT = `These are the oldest ${formatCount(MOST_IN_A_QUEUE)} orders. More appear as you deal with them.`;
+import { useTicks } from '../hooks/useTicks';
 
 export function DeskScreen(params: ScreenParams['Shipments']): ReactElement {
   const screens = useScreens();
-  const { narrow } = useLayout();
-  const queues = useQueues();
   const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-
+  const search = useDeferredValue(typed.trim());
+  const queues = useQueues(search);
   const queue = QUEUES.find(each => each === params.queue) ?? 'toProduce';
-  const matches = mapValues(
-    queues,
-    ({ data }) => data && { ...data, orders: ordersMatching(data.orders, search) },
-  );
-  const chosenIn = (each: Queue) => matches[each]?.orders.filter(({ id }) => ticked.has(id)) ?? [];
+  const shown = queues[queue];
+  const ticks = useTicks(shown);
+  // Papers made before the rest is read would leave ticked orders out.
+  const chosen = shown.extending ? [] : (shown.data?.orders.filter(ticks.has) ?? []);
+
   const show = (next: Queue): void => {
-    setTicked(new Set());
+    ticks.clear();
     screens.setParams({ queue: next });
   };
   // The orders stay ticked, since their papers come next.
   const followIntoProduction = (): void => {
-    if (chosenIn('inProduction').length > 0) screens.setParams({ queue: 'inProduction' });
+    queues.inProduction.showAll();
+    screens.setParams({ queue: 'inProduction' });
   };
   const empty = search ? (
     <NoMatches onClear={() => setTyped('')} />
@@ -55,38 +44,35 @@ export function DeskScreen(params: ScreenParams['Shipments']): ReactElement {
       actions={
         <Button
           label="Import tracking"
-          icon={narrow ? undefined : Upload}
+          icon={Upload}
           look="outline"
-          small={narrow}
           online
           onPress={() => screens.open('Import', { kind: 'tracking' })}
         />
       }
     >
-      <QueueTabs queues={matches} value={queue} onChange={show} />
+      <QueueTabs queues={queues} value={queue} onChange={show} />
       <SlipSearch value={typed} onChange={setTyped} />
-      {matches[queue]?.cutShort && <Notice mood="info" message={CUT_SHORT} />}
       <Column grow>
-        <Loaded
-          from={{ ...queues[queue], data: matches[queue] }}
-          skeleton={{ rows: 5, height: 64 }}
-        >
-          {({ orders }) =>
-            orders.length === 0 ? (
+        <Loaded from={shown} skeleton={{ rows: 5, height: 64 }}>
+          {({ orders, reach }) =>
+            orders.length === 0 && reach === null ? (
               empty
             ) : (
               <QueueList
                 key={queue}
                 queue={queue}
                 orders={orders}
-                ticked={ticked}
-                onTick={setTicked}
+                reach={reach}
+                ticks={ticks}
+                extending={shown.extending}
+                showMore={shown.showMore}
               />
             )
           }
         </Loaded>
       </Column>
-      <BulkActions queue={queue} orders={chosenIn(queue)} onStarted={followIntoProduction} />
+      <BulkActions queue={queue} orders={chosen} onStarted={followIntoProduction} />
     </Page>
   );
 }

@@ -7,5 +7,3 @@ export function usePrintFiles(orderId: string): Live<PrintFile[]> {
   const { orgId } = useMembership().user;
   return useLive(['printFilesOfOrder', orderId], watchPrintFiles(orgId, orderId));
 }
-
-export { useDownload } from '../../../common/hooks/useDownload';

@@ -1,4 +1,4 @@
-import { getCountFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { query, where, type Query } from 'firebase/firestore';
 import sortBy from 'lodash/sortBy';
 import type { Order } from '../../../../domain/orders/order';
 import {
@@ -6,6 +6,7 @@ import {
   type ShareStage,
   type StoreShare,
 } from '../../../../domain/rollout/storeShare';
+import { watchCounts } from '../../../common/api/counts';
 import { orgCollection, watchList } from '../../../common/api/firestore';
 import { matching, type Listing } from '../../../common/api/pages';
 import { mapSource, type Source } from '../../../common/api/source';
@@ -34,25 +35,8 @@ export function listShares(
   return { records: matching(sharesAt(order, stage), search), by: 'sortKey', direction: 'asc' };
 }
 
-/** How many stores are at each stage. A count cannot be listened to, so any change recounts. */
+/** How many stores are at each stage. */
 export function watchStageCounts(order: Order): Source<number[]> {
-  const latestChange = watchList(
-    query(sharesAt(order, null), orderBy('updatedAt', 'desc'), limit(1)),
-  );
-  const countAt = async (stage: ShareStage) =>
-    (await getCountFromServer(sharesAt(order, stage))).data().count;
-  return (onData, onError) => {
-    let latest = 0;
-    const stop = latestChange(() => {
-      const turn = ++latest;
-      Promise.all(SHARE_STAGES.map(countAt)).then(
-        counts => turn === latest && onData(counts),
-        onError,
-      );
-    }, onError);
-    return () => {
-      latest++;
-      stop();
-    };
-  };
+  const stages = SHARE_STAGES.map(stage => sharesAt(order, stage));
+  return watchCounts(sharesAt(order, null), stages);
 }

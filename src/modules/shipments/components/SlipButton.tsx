@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { InputOf } from '../../../../domain/calls/contract';
 import { oneSlipCall } from '../../../../domain/fulfilment/contracts';
 import { callServer } from '../../../common/api/callServer';
+import { useDownload } from '../../../common/hooks/useDownload';
 import { Button, FieldError } from '../../../common/ui';
-import { useDownload } from '../../personalisation/hooks/usePrintFiles';
 
 export function SlipButton(slip: InputOf<typeof oneSlipCall>): ReactElement {
   const { start, progress, problem } = useDownload(
