@@ -1,5 +1,6 @@
 import { cancelOrderCall, retryDraftCall, submitOrderCall } from '../../../domain/orders/contracts';
 import { serve, type Feature } from '../common/feature';
+import { cancelledEmail, emailIfCancelledByAnother } from './cancelledEmail';
 import { cancelOrder } from './cancelOrder';
 import { emailOrdererOn, orderConfirmedEmail } from './orderEmails';
 import { retryDraft } from './retryDraft';
@@ -11,6 +12,6 @@ export const orders: Feature = {
     serve(retryDraftCall, retryDraft),
     serve(cancelOrderCall, cancelOrder),
   ],
-  reactions: [emailOrdererOn('order.approved', 'orderConfirmed')],
-  emails: { orderConfirmed: orderConfirmedEmail },
+  reactions: [emailOrdererOn('order.approved', 'orderConfirmed'), emailIfCancelledByAnother],
+  emails: { orderConfirmed: orderConfirmedEmail, orderCancelled: cancelledEmail },
 };

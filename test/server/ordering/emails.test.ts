@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { localMailer } from '../../../dev/functions/localServices';
 import { startSmtpServer } from '../../../dev/mail/mailCatcher';
 import { retryJobCall } from '../../../domain/jobs/job';
+import { cancelOrderCall } from '../../../domain/orders/contracts';
 import { inProcessCompany } from '../../support/inProcess';
 
 /** A company whose mail goes to an SMTP server of its own, which can be made to refuse it. */
@@ -42,6 +43,24 @@ test('each person gets each email once, though every trigger comes twice', async
     'Maya Rep: Order 1001 is confirmed',
     'Maya Rep: Order 1002 was rejected',
     'Priya Brand: Order 1001 needs your approval',
+  ]);
+});
+
+test('an orderer hears why an admin cancelled their order, and nothing of their own cancelling', async () => {
+  const company = await inProcessCompany();
+  for (const user of [company.rep, company.admin]) {
+    const { orderId } = await company.submit(company.rep, [[company.poster, 20]]);
+    await company.call(user, cancelOrderCall, { orderId, reason: 'The launch is off' });
+  }
+  await company.settle({ times: 2 });
+
+  expect(company.sent.filter(({ to }) => to.name === 'Maya Rep')).toMatchObject([
+    {
+      subject: 'Order 1002 was cancelled',
+      text: expect.stringMatching(
+        /Helen Admin cancelled your order and wrote:\s+The launch is off/,
+      ),
+    },
   ]);
 });
 
