@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { defineContract, returns } from '../calls/contract';
 import { idField, optionalNameField, textField } from '../fields';
 import type { OrderOutcome } from '../orders/contracts';
-import type { LineQuantities } from '../orders/order';
+import type { LineQuantities, Order } from '../orders/order';
 import type { Instant } from '../records';
-import { ADMINS, ROLES } from '../users/user';
+import { ADMINS, ROLES, type User } from '../users/user';
 
 export const PROBLEM_NAMES = { missing: 'Missing', damaged: 'Damaged' } as const;
 export const REMEDY_NAMES = {
@@ -29,6 +29,11 @@ export interface DeliveryProblem {
   createdAt: Instant;
   open: boolean;
   answer: { remedy: keyof typeof REMEDY_NAMES; comment: string; byName: string } | null;
+}
+
+/** A campaign's stores cannot read its order, so any admin reports on their behalf. */
+export function canReportProblem(user: Pick<User, 'id' | 'role'>, order: Order): boolean {
+  return order.userId === user.id || (order.campaign !== null && user.role === 'admin');
 }
 
 export const confirmReceiptCall = defineContract({

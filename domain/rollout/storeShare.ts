@@ -5,7 +5,7 @@ import { idField } from '../fields';
 import { locationLabel } from '../locations/location';
 import type { Destination, Order } from '../orders/order';
 import { listingOf, type Instant } from '../records';
-import { leftToShip, unitsOf } from '../shipments/shipment';
+import { isOwedAnything, unitsOf } from '../shipments/shipment';
 import type { Day } from '../time/calendar';
 import { ROLES } from '../users/user';
 
@@ -36,10 +36,10 @@ export interface StoreShare extends Pick<Destination, 'orderId' | 'inTransit' | 
 export function stageOf(destination: Destination): ShareStage {
   if (destination.installation) return 'installed';
   if (isEmpty(destination.shipped)) return 'preparing';
-  return destination.inTransit.length === 0 && isEmpty(leftToShip(destination))
-    ? 'delivered'
-    : 'shipped';
+  return destination.inTransit.length > 0 || isOwedAnything(destination) ? 'shipped' : 'delivered';
 }
+
+const CODE_DIGITS = 12;
 
 export function storeShareOf(
   order: Order,
@@ -64,7 +64,8 @@ export function storeShareOf(
     stage: stageOf(destination),
     inTransit,
     installation,
-    sortKey,
+    // Firestore sorts text, and store 9 comes before store 10.
+    sortKey: sortKey.replace(/\d+/, digits => digits.padStart(CODE_DIGITS, '0')),
     searchKeys,
   };
 }

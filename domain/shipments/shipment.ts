@@ -59,6 +59,17 @@ export function linesWith(
     .filter(line => line.qty > 0);
 }
 
+/** A line's number, as its proof and print file carry it: "1042-2". */
+export function lineNumber({ number, lines }: Order, { id }: OrderLine): string {
+  return `${number}-${lines.findIndex(line => line.id === id) + 1}`;
+}
+
+/** The item's name, with the line's number where the order has that item more than once. */
+export function lineLabel(order: Order, line: OrderLine): string {
+  const repeats = order.lines.some(({ id, itemId }) => itemId === line.itemId && id !== line.id);
+  return dotted(line.itemName, repeats && lineNumber(order, line));
+}
+
 /** "3 × Spring poster, 50 × Flyer". */
 export function describeLines(lines: OrderLine[]): string {
   return lines.map(line => `${formatCount(line.qty)} × ${line.itemName}`).join(', ');

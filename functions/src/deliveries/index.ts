@@ -4,10 +4,9 @@ import {
   reportProblemCall,
 } from '../../../domain/deliveries/problem';
 import { ofType, serve, type Feature } from '../common/feature';
-import { emailOrdererOn } from '../orders/orderEmails';
 import { answerProblem } from './answerProblem';
 import { confirmReceipt } from './confirmReceipt';
-import { emailAdminsOfProblem, problemEmail } from './problemEmails';
+import { emailAdminsOfProblem, emailAnswer, problemEmail } from './problemEmails';
 import { PROBLEM_ANSWERED, PROBLEM_REPORTED } from './problemStore';
 import { reportProblem } from './reportProblem';
 
@@ -19,7 +18,7 @@ export const deliveries: Feature = {
   ],
   reactions: [
     { to: ofType(PROBLEM_REPORTED), run: emailAdminsOfProblem },
-    emailOrdererOn(PROBLEM_ANSWERED, 'problemAnswered'),
+    { to: ofType(PROBLEM_ANSWERED), run: emailAnswer },
   ],
   emails: { deliveryProblem: problemEmail, problemAnswered: problemEmail },
 };

@@ -21,6 +21,17 @@ export async function emailAdminsOfProblem(
   );
 }
 
+export async function emailAnswer(
+  context: OrgContext,
+  { id, refId, subject }: Activity,
+): Promise<void> {
+  if (!refId) return;
+  const { userId } = found(await problemsOf(context.org).doc(refId).get(), 'problem');
+  const reporter = found(await context.org.users.doc(userId).get(), 'user');
+  const email = { refId, about: subject.name, occasion: id };
+  await emailOnce(context, { ...email, type: 'problemAnswered' }, [reporter]);
+}
+
 export const problemEmail: EmailWriter = async ({ org }, { refId, type }) => {
   const { orderId, orderNumber, userName, summary, comment, answer } = found(
     await problemsOf(org).doc(refId).get(),

@@ -2,7 +2,11 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import sumBy from 'lodash/sumBy';
 import { invalidField, noAccess } from '../../../domain/calls/refusal';
-import { PROBLEM_NAMES, type reportProblemCall } from '../../../domain/deliveries/problem';
+import {
+  canReportProblem,
+  PROBLEM_NAMES,
+  type reportProblemCall,
+} from '../../../domain/deliveries/problem';
 import { describeContents, unitsOf } from '../../../domain/shipments/shipment';
 import { formatCount } from '../../../domain/words';
 import { rowsOf } from '../common/documents';
@@ -18,7 +22,7 @@ export const reportProblem: Handler<typeof reportProblemCall> = (call, input) =>
     const { tx, org, now } = work;
     const { shipmentId, kind, comment, photoId } = input;
     const { order, shipment } = await readDelivery(work, shipmentId);
-    if (order.userId !== call.user.id) throw noAccess();
+    if (!canReportProblem(call.user, order)) throw noAccess();
 
     const quantities = pickBy(input.quantities, qty => qty > 0);
     if (isEmpty(quantities)) throw invalidField('quantities', 'Enter how many pieces are affected');
@@ -37,13 +41,14 @@ export const reportProblem: Handler<typeof reportProblemCall> = (call, input) =>
     if (photoId) attachToOrder(work, await readOwnPhoto(call, work, photoId), order.id);
 
     const ref = problemsOf(org).doc();
-    const summary = `${PROBLEM_NAMES[kind]}: ${describeContents(order, quantities)}`;
+    const where = order.campaign ? ` at ${shipment.locationName}` : '';
+    const summary = `${PROBLEM_NAMES[kind]}${where}: ${describeContents(order, quantities)}`;
     tx.create(ref, {
       id: ref.id,
       orderId: order.id,
       orderNumber: order.number,
       shipmentId,
-      userId: order.userId,
+      userId: call.user.id,
       userName: work.actorName,
       kind,
       quantities,

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { describe, expect, test } from 'vitest';
 import { byCard } from '../../../dev/payments/testCards';
 import { campaignLine, campaignSteps } from '../../../dev/samples/campaignSteps';
@@ -8,6 +9,7 @@ import {
   stageCampaignCall,
   submitCampaignCall,
 } from '../../../domain/campaigns/contracts';
+import { retryDraftCall } from '../../../domain/orders/contracts';
 import { STAGED_LIFE, stagedRef, sweepStaged } from '../../../functions/src/campaigns/stagedOrder';
 import { stageStores } from '../../../functions/src/campaigns/stageStores';
 import { readFile } from '../../../functions/src/files/fileStore';
@@ -110,6 +112,44 @@ describe.concurrent('a campaign', () => {
     const { orderId } = await pay(2, 'success');
     await company.settle();
     expect(await company.invoice(orderId)).toMatchObject({ amount: 60_00, status: 'paid' });
+    await company.expectBooksToMatchLedger();
+  });
+
+  test('is retried after a decline as the same order, unless its prices have changed', async () => {
+    const company = await payingCompany();
+    await company.addLocation({ id: 'mill', name: 'Mill Road', storeCode: '9' });
+    await company.addDepartment({ id: 'retail', name: 'Retail', autoApproveUnder: 500_00 });
+    const steps = campaignSteps(company, company.admin);
+    const draft = await steps.save({
+      departmentId: 'retail',
+      lines: [campaignLine(company.poster, 6)],
+    });
+    const staged = await steps.stage(draft);
+    const pay = (contract, card) =>
+      company.call(company.admin, contract, { ...staged, ...byCard(card) });
+    await refusalOf(pay(submitCampaignCall, 'decline'));
+    expect((await refusalOf(pay(retryDraftCall, 'decline'))).message).toBe('Payment declined');
+
+    await company.org.ref.update({ shippingFee: 1_00 });
+    expect((await refusalOf(pay(retryDraftCall, 'success'))).message).toContain('Edit again');
+    await company.org.ref.update({ shippingFee: 0 });
+    await pay(retryDraftCall, 'success');
+    await company.settle();
+    expect(await company.all('orders')).toMatchObject([
+      {
+        status: 'approved',
+        departmentId: 'retail',
+        campaign: { id: draft.id },
+        openDestinations: 2,
+      },
+    ]);
+    expect(await company.invoice(staged.orderId)).toMatchObject({ amount: 120_00, status: 'paid' });
+    expect(await company.item(company.poster)).toMatchObject({ reserved: 12 });
+    const shares = sortBy(await company.all('storeShares'), 'sortKey');
+    expect(shares.map(share => share.locationName)).toEqual([
+      '9 · Mill Road',
+      '0042 · Harbour Street',
+    ]);
     await company.expectBooksToMatchLedger();
   });
 

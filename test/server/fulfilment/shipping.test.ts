@@ -188,14 +188,15 @@ describe.concurrent('shipping from the desk', () => {
     expect(await company.budget()).toMatchObject({ spent: 65_00 });
   });
 
-  test('a replacement for a campaign’s store is announced to that store', async () => {
+  test('any admin reports for a campaign’s store, and that store hears of its replacement', async () => {
     const company = await inProcessCompany();
     const { admin, rep } = company;
     await company.org.users.doc(admin.id).update({ locationId: null });
     const { orderId } = await placeCampaign(company);
     await company.advance(orderId, 'inProduction');
     const { shipmentId } = await ship(company, orderId);
-    const { problemId } = await company.call(admin, reportProblemCall, {
+    const colleague = await company.addPerson('owen', 'Owen Admin', 'admin', { locationId: null });
+    const { problemId } = await company.call(colleague, reportProblemCall, {
       shipmentId,
       kind: 'missing',
       quantities: { poster: 1 },
@@ -215,6 +216,12 @@ describe.concurrent('shipping from the desk', () => {
       .map(mail => mail.to.address);
     expect(told).toContain(rep.email);
     expect(told).not.toContain(admin.email);
+    expect(company.sent.filter(mail => mail.subject.endsWith('was answered'))).toMatchObject([
+      {
+        to: { address: colleague.email },
+        text: expect.stringContaining('Missing at 0042 · Harbour Street: 1 × Spring poster'),
+      },
+    ]);
   });
 
   test(

@@ -1,5 +1,6 @@
 import type { Order } from '../../../../domain/orders/order';
 import type { OrderLine } from '../../../../domain/orders/orderLine';
+import { lineNumber } from '../../../../domain/shipments/shipment';
 import { formatDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
 import type { Block, DocumentCell, DocumentColumn } from '../../pdf/documents/types';
@@ -11,10 +12,9 @@ export function figureColumn(heading: string): DocumentColumn {
   return { heading, share: 1.7, align: 'right' };
 }
 
-/** Two lines of one item differ in artwork, which is numbered as its proof and print file are. */
-export function lineCell(order: Order, { id, itemName, sku, artwork }: OrderLine): DocumentCell {
-  const position = artwork && order.lines.findIndex(line => line.id === id) + 1;
-  return { text: itemName, detail: dotted(sku, artwork && `Artwork ${order.number}-${position}`) };
+export function lineCell(order: Order, line: OrderLine): DocumentCell {
+  const artwork = line.artwork && `Artwork ${lineNumber(order, line)}`;
+  return { text: line.itemName, detail: dotted(line.sku, artwork) };
 }
 
 export function orderPanel(order: Order): { label: string; lines: string[] } {

@@ -126,6 +126,10 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
         <SubmitCampaignDialog
           draft={draft}
           outcome={outcome}
+          onEditDetails={() => {
+            setSubmitting(false);
+            setPart('details');
+          }}
           onClose={() => setSubmitting(false)}
         />
       )}

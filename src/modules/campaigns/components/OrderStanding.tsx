@@ -8,7 +8,6 @@ import { useScreens } from '../../../common/hooks/useScreens';
 import { Button, Notice } from '../../../common/ui';
 
 const WORDS: Partial<Record<OrderStatus, string>> = {
-  draft: 'The card payment did not go through. Discard the order’s draft to submit this again.',
   pendingApproval: 'Stores will see what is coming once the order is approved.',
   rejected: 'The order was rejected, so nothing is sent.',
   cancelled: 'The order was cancelled, so nothing is sent.',
@@ -32,12 +31,11 @@ export function OrderStanding({ order, campaign }: Props): ReactElement {
     screens.open('CampaignDraft', { campaignId });
   }, [orderId, campaignId, screens]);
 
-  const words = order.cardState === 'authorising' ? 'Checking the card.' : WORDS[order.status];
   return (
     <>
       <Notice
         mood="info"
-        message={words}
+        message={WORDS[order.status]}
         action={
           canReopen(order) &&
           orderId === order.id && (

@@ -31,10 +31,16 @@ import { useSubmitCampaign } from '../hooks/useSubmitCampaign';
 interface Props {
   draft: CampaignDraft;
   outcome: Outcome;
+  onEditDetails: () => void;
   onClose: () => void;
 }
 
-export function SubmitCampaignDialog({ draft, outcome, onClose }: Props): ReactElement {
+export function SubmitCampaignDialog({
+  draft,
+  outcome,
+  onEditDetails,
+  onClose,
+}: Props): ReactElement {
   const { name, inStoreOn, departmentId } = draft.fields;
   const { quote } = outcome;
   const { total } = quote;
@@ -47,8 +53,9 @@ export function SubmitCampaignDialog({ draft, outcome, onClose }: Props): ReactE
   const paymentMethod = useMethodInForce(chosenMethod);
   const { submit, progress, refusal } = useSubmitCampaign(draft, card.noteRefusal);
 
+  const missingDetail = detailsRefusal(draft.fields, today);
   const obstacle =
-    detailsRefusal(draft.fields, today)?.message ??
+    missingDetail?.message ??
     outcome.obstacle ??
     (budget && budgetRefusal(budget, { total, currency, paymentMethod })?.message) ??
     (paymentMethod === 'costCentre' && !costCentreId ? costCentreNeeded().message : undefined);
@@ -73,6 +80,9 @@ export function SubmitCampaignDialog({ draft, outcome, onClose }: Props): ReactE
         <Notice
           mood="danger"
           message={obstacle ?? (paymentMethod === 'card' ? card.problem : null) ?? refusal?.message}
+          action={
+            missingDetail && <Button label="Details" look="outline" small onPress={onEditDetails} />
+          }
         />
       )}
       <OfflineNotice />

@@ -5,15 +5,8 @@ import {
   type DeliveryProblem,
 } from '../../../../domain/deliveries/problem';
 import { useCallForm } from '../../../common/hooks/useCallForm';
-import {
-  announce,
-  ChoiceField,
-  FormDialog,
-  optionsOf,
-  Row,
-  TextField,
-  Txt,
-} from '../../../common/ui';
+import { announce, ChoiceField, FormDialog, optionsOf, TextField, Txt } from '../../../common/ui';
+import { TrackingFields } from '../../shipments/components/TrackingFields';
 
 const EFFECTS = {
   replacement: 'Ships these pieces again from free stock, at no charge.',
@@ -47,15 +40,10 @@ export function AnswerProblemDialog({
         {...form.bind('remedy')}
       />
       {remedy === 'replacement' && (
-        <Row wrap align="flex-start">
-          <TextField label="Carrier" grow {...form.bind('carrier')} />
-          <TextField
-            label="Tracking number"
-            grow
-            autoCorrect={false}
-            {...form.bind('trackingNumber')}
-          />
-        </Row>
+        <TrackingFields
+          carrier={form.bind('carrier')}
+          trackingNumber={form.bind('trackingNumber')}
+        />
       )}
       <TextField
         label="Comment"

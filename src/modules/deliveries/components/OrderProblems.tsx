@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { REMEDY_NAMES, type DeliveryProblem } from '../../../../domain/deliveries/problem';
 import type { Order } from '../../../../domain/orders/order';
-import { Button, NameLine, Panel, Pill, Txt } from '../../../common/ui';
+import { Button, NameLine, Panel, Pill, Row, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useProblemsOf } from '../hooks/useProblems';
 import { AnswerProblemDialog } from './AnswerProblemDialog';
@@ -34,7 +34,9 @@ function ProblemPanel({ problem }: { problem: DeliveryProblem }): ReactElement {
         </Txt>
       ) : null}
       {isAdmin && !answer && (
-        <Button label="Answer" small online onPress={() => setAnswering(true)} />
+        <Row>
+          <Button label="Answer" small online onPress={() => setAnswering(true)} />
+        </Row>
       )}
       {answering && <AnswerProblemDialog problem={problem} onClose={() => setAnswering(false)} />}
     </Panel>

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { canReportProblem } from '../../../../domain/deliveries/problem';
 import type { Order } from '../../../../domain/orders/order';
 import type { Shipment } from '../../../../domain/shipments/shipment';
-import { Button, Row } from '../../../common/ui';
+import { Button } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { ConfirmReceipt } from './ConfirmReceipt';
 import { ReportProblemDialog } from './ReportProblemDialog';
 
-/** What the orderer can say about a shipment. */
+/** What can be said about a shipment from the receiving end. */
 export function ReceiptActions({
   order,
   shipment,
@@ -16,9 +17,9 @@ export function ReceiptActions({
 }): ReactElement | null {
   const { user } = useMembership();
   const [reporting, setReporting] = useState(false);
-  if (order.userId !== user.id) return null;
+  if (!canReportProblem(user, order)) return null;
   return (
-    <Row wrap gap="sm">
+    <>
       {/* Admins have Mark delivered for the same. */}
       {shipment.deliveredAt === null && user.role !== 'admin' && (
         <ConfirmReceipt shipmentId={shipment.id} />
@@ -37,6 +38,6 @@ export function ReceiptActions({
           onClose={() => setReporting(false)}
         />
       )}
-    </Row>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { PROBLEM_NAMES, reportProblemCall } from '../../../../domain/deliveries/problem';
-import { unitsOf, type Shipment } from '../../../../domain/shipments/shipment';
+import { lineLabel, linesWith, type Shipment } from '../../../../domain/shipments/shipment';
 import { formatCount } from '../../../../domain/words';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import {
@@ -32,16 +32,14 @@ export function ReportProblemDialog({
   return (
     <FormDialog title="Report a problem" form={form} submitLabel="Send report" onClose={onClose}>
       <ChoiceField label="Pieces are" options={optionsOf(PROBLEM_NAMES)} {...form.bind('kind')} />
-      {order.lines
-        .filter(line => unitsOf(shipment.quantities, line.id) > 0)
-        .map(line => (
-          <NumberField
-            key={line.id}
-            label={line.itemName}
-            aside={`How many of ${formatCount(unitsOf(shipment.quantities, line.id))}`}
-            {...form.bind(`quantities.${line.id}`)}
-          />
-        ))}
+      {linesWith(order, shipment.quantities).map(line => (
+        <NumberField
+          key={line.id}
+          label={lineLabel(order, line)}
+          aside={`How many of ${formatCount(line.qty)}`}
+          {...form.bind(`quantities.${line.id}`)}
+        />
+      ))}
       <EvidenceField
         aside={form.values.kind === 'missing' ? 'Optional' : undefined}
         {...form.bind('photoId')}

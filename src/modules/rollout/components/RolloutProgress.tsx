@@ -9,6 +9,7 @@ import {
   type StoreShare,
 } from '../../../../domain/rollout/storeShare';
 import { dotted, formatCount } from '../../../../domain/words';
+import { useLayout } from '../../../common/hooks/useLayout';
 import { useSettled } from '../../../common/hooks/useSettled';
 import {
   Button,
@@ -36,13 +37,14 @@ import { StagePill } from './StagePill';
 const STAGE_OPTIONS = [{ value: null, label: 'All' }, ...optionsOf(SHARE_STAGE_NAMES)];
 
 function StagesReached({ order }: { order: Order }): ReactElement {
-  const stores = order.locationIds.length;
   return (
     <Loaded from={useStageCounts(order)} skeleton={{ rows: 1, columns: 3, height: 56 }}>
       {counts => (
         <Row gap="md">
           {SHARE_STAGES.slice(1).map(stage => {
             const reached = sum(counts.slice(SHARE_STAGES.indexOf(stage)));
+            // A store whose whole share was closed is no longer waited for.
+            const stores = sum(counts) || order.locationIds.length;
             const name = SHARE_STAGE_NAMES[stage];
             return (
               <Column key={stage} role="group" aria-label={name} gap="xs" grow>
@@ -62,6 +64,8 @@ function StagesReached({ order }: { order: Order }): ReactElement {
 
 /** Head office's live view of a campaign, store by store. */
 export function RolloutProgress({ order }: { order: Order }): ReactElement {
+  const { wide } = useLayout();
+  const Filters = wide ? Row : Column;
   const when = useInstantWords();
   const [stage, setStage] = useState<ShareStage | null>(null);
   const [typed, setTyped] = useState('');
@@ -73,8 +77,18 @@ export function RolloutProgress({ order }: { order: Order }): ReactElement {
   return (
     <Panel grow>
       <StagesReached order={order} />
-      <Chips label="Stage" scrolls options={STAGE_OPTIONS} value={stage} onChange={setStage} />
-      <SearchBox label="Search stores" value={typed} onChange={setTyped} />
+      <Filters>
+        <Chips
+          label="Stage"
+          scrolls={!wide}
+          options={STAGE_OPTIONS}
+          value={stage}
+          onChange={setStage}
+        />
+        <Column grow={wide}>
+          <SearchBox label="Search stores" value={typed} onChange={setTyped} />
+        </Column>
+      </Filters>
       <PagedList
         list={list}
         empty={

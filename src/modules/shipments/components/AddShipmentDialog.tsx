@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { locationLabel } from '../../../../domain/locations/location';
 import type { Destination } from '../../../../domain/orders/order';
 import { addShipmentCall } from '../../../../domain/shipments/contracts';
-import { leftToShip, linesWith } from '../../../../domain/shipments/shipment';
+import { leftToShip, lineLabel, linesWith } from '../../../../domain/shipments/shipment';
 import { formatCount } from '../../../../domain/words';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import {
@@ -63,7 +63,7 @@ function ShipmentForm({
       {linesWith(order, left).map(line => (
         <NumberField
           key={line.id}
-          label={line.itemName}
+          label={lineLabel(order, line)}
           aside={`${formatCount(line.qty)} left to ship`}
           {...form.bind(`quantities.${line.id}`)}
         />

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { Destination, Order } from '../../../../domain/orders/order';
+import { canMove } from '../../../../domain/orders/status';
 import { closeRestCall } from '../../../../domain/shipments/contracts';
 import { describeContents, leftToShip } from '../../../../domain/shipments/shipment';
-import { canMove } from '../../../../domain/orders/status';
 import { countOf } from '../../../../domain/words';
 import { useCallForm } from '../../../common/hooks/useCallForm';
 import { announce, Button, FormDialog, Panel, TextField, Txt } from '../../../common/ui';
@@ -22,7 +22,9 @@ function CloseRestDialog({
     closeRestCall,
     { orderId: order.id, locationId: destination?.id ?? null, reason: '' },
     () => {
-      announce('The rest is closed and credited');
+      announce(
+        destination ? 'The rest is closed and credited' : 'The rest is being closed and credited',
+      );
       onClose();
     },
   );
