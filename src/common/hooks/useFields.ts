@@ -56,8 +56,9 @@ export function useFields<Values extends FieldValues>(
     dirty: isDirty,
     bind(name) {
       boundNames.add(name);
+      const held: unknown = get(values, name);
       return {
-        value: get(values, name) as PathValue<Values, typeof name>,
+        value: held as PathValue<Values, typeof name>,
         error: messages.find(([path]) => belongsTo(path, name))?.[1],
         onChange(value) {
           form.setValue(name, value, { shouldDirty: true });

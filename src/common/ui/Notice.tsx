@@ -28,10 +28,10 @@ export function Notice({ mood, message, action }: Props): ReactElement | null {
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon size={18} color={ink} />
-      <Txt kind="control" grow style={{ color: ink }}>
+<Row grow wrap gap="sm"><Txt kind="control" style={[styles.message, { color: ink }]}>
         {message}
       </Txt>
-      {action}
+      {action}</Row>
     </Row>
   );
 }
@@ -44,4 +44,5 @@ export function OfflineNotice(): ReactElement | null {
   return <Notice mood="caution" message={message} />;
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.ms, borderRadius: corner.md } });
+const styles = StyleSheet.create({ notice: { padding: space.ms, borderRadius: corner.md },
+ message: { flexGrow: 1, flexShrink: 1, flexBasis: 240 } });

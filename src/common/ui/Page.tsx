@@ -52,12 +52,12 @@ export function Page(props: Props): ReactElement {
         contentContainerStyle={[scrolls ? styles.scrolled : filled, padding]}
       >
         <Row wrap style={styles.header}>
-          <Row style={styles.heading}>
+          <Row style={[styles.heading, { flexBasis: 180 * textScale }]}>
             {back && (
               <IconButton label="Back" icon={ArrowLeft} look="outline" onPress={screens.back} />
             )}
             <Column gap="none" grow>
-              <Row>
+              <Row wrap style={styles.titleLine}>
                 <Txt
                   kind={back ? 'title' : 'display'}
                   role="heading"
@@ -87,7 +87,8 @@ export function Page(props: Props): ReactElement {
 const useStyles = makeStyles(theme => ({
   page: { flex: 1, backgroundColor: theme.page },
   scrolled: { flexGrow: 1 },
+  titleLine: { rowGap: space.xs },
   title: { flexShrink: 1 },
   header: { minHeight: CONTROL_HEIGHT, alignContent: 'center' },
-  heading: { flexGrow: 100, flexShrink: 1, flexBasis: 180 },
+  heading: { flexGrow: 100, flexShrink: 1 },
 }));

@@ -19,6 +19,19 @@ export function layoutFaults(): string[] {
     return element.matches('body, main') || scrolls(getComputedStyle(element).overflowY);
   }
 
+  /** How far something reaches into the margin of the card or button that holds it. */
+  function overhangOf(part: Element) {
+    const own = part.getBoundingClientRect();
+    for (let holder = part.parentElement; holder; holder = holder.parentElement) {
+      const { overflowX, borderRightWidth, paddingRight } = getComputedStyle(holder);
+      if (scrolls(overflowX)) break;
+      if (borderRightWidth === '0px') continue;
+      const edge = holder.getBoundingClientRect().right - parseFloat(paddingRight);
+      return Math.round(own.right - edge);
+    }
+    return 0;
+  }
+
   function coverOf(control: Element) {
     const { left, top, width, height } = control.getBoundingClientRect();
     for (const across of [0.5, 0.15, 0.85]) {
@@ -52,6 +65,10 @@ export function layoutFaults(): string[] {
   const faults = [document.body, ...shown('main, div')]
     .filter(spillsSideways)
     .map(box => `${nameOf(box)} is ${box.scrollWidth - box.clientWidth} px too wide`);
+  for (const part of shown(`[dir=auto], ${CONTROLS}`)) {
+    const overhang = overhangOf(part);
+    if (overhang > 0) faults.push(`${nameOf(part)} sticks out by ${overhang} px`);
+  }
   for (const control of shown(CONTROLS)) {
     const box = control.getBoundingClientRect();
     const [width, height] = [Math.round(box.width), Math.round(box.height)];

@@ -13,14 +13,21 @@ test('the inspection finds each kind of fault', { tag: '@finish' }, async ({ pag
     <div style="height: 60px; overflow: hidden auto">
       <button style="margin-top: 300px">Reached by scrolling</button>
     </div>
+    <div style="width: 50px; border: 1px solid"><p dir="auto" style="width: 61px">Long</p></div>
     <p style="color: #ddd">Faint</p>`);
   await loadAxe(page);
   expect(await faultsInView(page)).toEqual([
     '"Wide" is 30 px too wide',
+    '"Long" sticks out by 10 px',
     '"Small" is only 90 × 40',
     '"Under" is covered by "Lid"',
     expect.stringMatching(/^color-contrast: <p>Faint/),
   ]);
+
+  await page.addStyleTag({ content: 'body { background: #222 }' });
+  expect(await faultsInView(page, { coloursOnly: true })).toContainEqual(
+    expect.stringMatching(/^color-contrast: <p dir="auto">Long/),
+  );
 });
 
 test('a crash shows the recovery screen', { tag: '@finish' }, async ({ page, company }) => {

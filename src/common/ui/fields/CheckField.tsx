@@ -59,6 +59,7 @@ const useStyles = makeStyles(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.ms,
+    paddingVertical: space.xs,
   },
   box: {
     width: 24,

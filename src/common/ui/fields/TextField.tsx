@@ -33,7 +33,7 @@ interface BoxProps extends Typing, Bound<string> {
 }
 
 /** A text box whose label only screen readers get. */
-function TextBox(props: BoxProps): ReactElement {
+function TextBox({ ref, ...props }: BoxProps): ReactElement {
   const { label, error, onChange, onEnter, onFocusChange, before, after, frameStyle, ...typing } =
     props;
   const theme = useTheme();
@@ -49,7 +49,7 @@ function TextBox(props: BoxProps): ReactElement {
       <InputField
         {...typing}
         // gluestack types its ref as the input's props, but hands over the input.
-        ref={typing.ref as never}
+        ref={ref as never}
         aria-label={label}
         onChangeText={onChange}
         onSubmitEditing={onEnter}
