@@ -16,9 +16,13 @@ import { TABS, type TabSpec } from './tabs';
 /** On a phone the bar has no room for these, and Home's tiles lead to them. */
 const LEFT_TO_HOME: Tab[] = ['invoices', 'reports', 'admin'];
 
+const SIDEBAR_WIDTH = 211;
+/** The part of the sidebar that grows with the text. */
+const LABEL_WIDTH = 90;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
-  const { wide, narrow } = useLayout();
+  const { wide, narrow, textScale } = useLayout();
   const typing = useSoftKeyboard();
   const { user, organisation } = useMembership();
   const duty = useApprovalsDuty();
@@ -75,9 +79,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       </View>
     );
   }
+  const width = SIDEBAR_WIDTH + LABEL_WIDTH * (textScale - 1);
   return (
     <View role="navigation" style={[styles.sidebar, { paddingBottom, paddingLeft }]}>
-      <ScrollView contentContainerStyle={styles.sidebarContent}>
+      <ScrollView contentContainerStyle={[styles.sidebarContent, { width }]}>
         <View style={styles.brand}>
           <OrganisationMark brand={organisation} />
         </View>
@@ -102,7 +107,7 @@ const useStyles = makeStyles(theme => ({
     borderRightColor: theme.border,
     backgroundColor: theme.card,
   },
-  sidebarContent: { width: 211, flexGrow: 1, gap: 2, padding: space.ms },
+  sidebarContent: { flexGrow: 1, gap: 2, padding: space.ms },
   brand: { padding: space.sm, paddingRight: 0, paddingBottom: 20 },
   gap: { flexGrow: 1 },
 }));

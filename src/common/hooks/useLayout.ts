@@ -14,7 +14,7 @@ export interface Layout {
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const textScale = clamp(fontScale, 1, LARGEST_TEXT_SCALE);
-  // Large text fits as few words in a line as a smaller screen does, and so gets its layout.
+  // Large text fits as few words in a line as a smaller screen does, and in the end needs its layout.
   const room = width / textScale;
-  return { wide: room >= 1_000, narrow: room < 680, textScale };
+  return { wide: width >= 1_000 && room >= 860, narrow: room < 680, textScale };
 }

@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { useElapsed } from '../hooks/useElapsed';
+import { useTakesTaps } from '../hooks/useTakesTaps';
 import { Column, Row, Rule } from './layout';
 import { Txt } from './Txt';
-
-/** Acting on one record can bring up the next, with its buttons under the same finger. */
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   /** "Order". */
@@ -28,10 +25,10 @@ export function DetailPane({
   actions,
   children,
 }: Props): ReactElement {
-  const takesTaps = useElapsed(DOUBLE_TAP_MS);
+  const takesTaps = useTakesTaps();
   return (
     <Column role="region" aria-label={`${noun} detail`} grow>
-      <Column gap="xs">
+      <Column gap="none" grow>
         <Row>
           <Txt kind="title" role="heading" aria-level={2} grow>
             {noun} {number}
@@ -40,14 +37,12 @@ export function DetailPane({
             {status}
           </View>
         </Row>
-        <Txt kind="small">{caption}</Txt>
-      </Column>
-      <Column gap="none" grow>
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >
+          <Txt kind="small">{caption}</Txt>
           {children}
         </ScrollView>
         <Rule />
@@ -58,6 +53,6 @@ export function DetailPane({
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.md, paddingBottom: space.md },
+  body: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
   untouchable: { pointerEvents: 'none' },
 });

@@ -26,11 +26,12 @@ export function Dialog(props: DialogProps): ReactElement {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
-  const sides = { paddingHorizontal: useLayout().narrow ? space.md : space.lg };
+  const { narrow, textScale } = useLayout();
+  const sides = { paddingHorizontal: narrow ? space.md : space.lg };
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.centre, safeArea]}>
-        <View style={[styles.dialog, { maxWidth: width }, holdsList && styles.tall]}>
+        <View style={[styles.dialog, { maxWidth: width * textScale }, holdsList && styles.tall]}>
           <Row style={[styles.header, sides]}>
             <Txt kind="title" role="heading" aria-level={2} numberOfLines={2} grow>
               {title}

@@ -2,11 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../theme';
-import { useElapsed } from '../hooks/useElapsed';
+import { useTakesTaps } from '../hooks/useTakesTaps';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconsOnly } from './Button';
-
-const DOUBLE_TAP_MS = 400;
 
 interface Props {
   label: string;
@@ -18,8 +16,7 @@ interface Props {
 /** Dims the app and keeps its children clear of the keyboard. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
   const styles = useStyles();
-  // The second half of a double tap on whatever opened it lands outside.
-  const closable = useElapsed(DOUBLE_TAP_MS);
+  const takesTaps = useTakesTaps();
   // It would never learn of a keyboard that was already up for a field behind it.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -37,7 +34,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
     >
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}
-        onStartShouldSetResponder={() => closable}
+        onStartShouldSetResponder={() => takesTaps}
         onResponderRelease={onClose}
       />
       <AboveKeyboard>

@@ -69,7 +69,7 @@ export function NameLine({ name, children }: { name: string; children: ReactNode
       <Txt kind="strong" style={styles.name}>
         {name}
       </Txt>
-      {children}
+      <View style={styles.opposite}>{children}</View>
     </Row>
   );
 }
@@ -89,5 +89,6 @@ const useStyles = makeStyles(theme => ({
   inset: { backgroundColor: theme.page },
   nameLine: { rowGap: space.xs },
   name: { flexGrow: 1, flexShrink: 1 },
+  opposite: { maxWidth: '100%' },
   rule: { height: 1, backgroundColor: theme.border },
 }));

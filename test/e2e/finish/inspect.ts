@@ -1,10 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import { LANDSCAPE, PHONE, PORTRAIT } from '../../support/browser';
+import { SIZES } from '../support/steps';
 import { accessFaults } from './accessFaults';
 import { layoutFaults } from './layoutFaults';
-
-const SIZES = { landscape: LANDSCAPE, portrait: PORTRAIT, phone: PHONE };
 
 /** In this order, each view differs from the last in one way, and the last is the first size. */
 const VIEWS = [

@@ -4,6 +4,8 @@ import { SAMPLE_PASSWORD } from '../../../dev/samples/SampleOrg';
 import { LANDSCAPE, PHONE, PORTRAIT } from '../../support/browser';
 import { inboxOf } from '../../support/overHttp';
 
+export const SIZES = { landscape: LANDSCAPE, portrait: PORTRAIT, phone: PHONE };
+
 type Scope = Page | Locator;
 
 /** The button whose name starts with these words. */
@@ -65,11 +67,7 @@ export async function photograph(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;
   const before = page.viewportSize()!;
-  for (const [shape, size] of Object.entries({
-    landscape: LANDSCAPE,
-    portrait: PORTRAIT,
-    phone: PHONE,
-  })) {
+  for (const [shape, size] of Object.entries(SIZES)) {
     await page.setViewportSize(size);
     await page.waitForTimeout(600);
     await page.screenshot({ path: `${folder}/${name}-${shape}.png` });
