@@ -5,6 +5,7 @@ import type { Item } from '../catalog/item';
 import { roundUpToStep } from '../catalog/quantity';
 import type { Address, Location } from '../locations/location';
 import type { StoreAttribute } from '../locations/storeAttributes';
+import { compareNaturally } from '../naturalOrder';
 import { formatCount } from '../words';
 import type { CampaignFields, CampaignLine, StoreChoice } from './campaign';
 import { attributeName, attributeOf, profileTestOf } from './condition';
@@ -35,11 +36,9 @@ export interface Estate {
   items: ReadonlyMap<string, Item>;
 }
 
-const byNumberThenLetter = new Intl.Collator('en', { numeric: true });
-
 /** By store code, with 9 before 10. Print files and packing slips both keep this order. */
 export function inStoreOrder<T extends Pick<Store, 'storeCode'>>(stores: readonly T[]): T[] {
-  return [...stores].sort((a, b) => byNumberThenLetter.compare(a.storeCode, b.storeCode));
+  return [...stores].sort((a, b) => compareNaturally(a.storeCode, b.storeCode));
 }
 
 function notFilledIn(ids: string[], attributes: StoreAttribute[]): string | null {

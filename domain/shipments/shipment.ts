@@ -27,11 +27,7 @@ export interface Shipment {
 
 /** The lines that a destination is still owed. */
 export function leftToShip({ quantities, shipped, closed }: Destination): LineQuantities {
-  return Object.fromEntries(
-    Object.entries(quantities)
-      .map(([id, qty]) => [id, qty - unitsOf(shipped, id) - unitsOf(closed, id)] as const)
-      .filter(([, left]) => left > 0),
-  );
+  return unitsBeyond(quantities, addQuantities(shipped, closed));
 }
 
 export function isOwedAnything(destination: Destination): boolean {
@@ -47,6 +43,12 @@ export function unitsOf(quantities: LineQuantities, lineId: string): number {
 export function addQuantities(a: LineQuantities, b: LineQuantities): LineQuantities {
   const ids = Object.keys({ ...a, ...b });
   return Object.fromEntries(ids.map(id => [id, unitsOf(a, id) + unitsOf(b, id)]));
+}
+
+/** The lines of which `all` has more than `part`, and how many more. */
+export function unitsBeyond(all: LineQuantities, part: LineQuantities): LineQuantities {
+  const rest = Object.entries(all).map(([id, qty]) => [id, qty - unitsOf(part, id)] as const);
+  return Object.fromEntries(rest.filter(([, qty]) => qty > 0));
 }
 
 /** The lines that have units among these, each with that quantity. */

@@ -11,6 +11,7 @@ const { whoGets, whoLists, whoWrites } = underRules({
     locationIds: ['shared'],
   },
   'orders/placed/destinations/shared': { orderId: 'placed', quantities: { poster: 3 } },
+  'closings/placed': { storeCount: 50 },
   'stagedOrders/waiting': { ownerId: 'admin' },
   'orders/waiting/destinations/shared': { orderId: 'waiting', quantities: { poster: 3 } },
 });
@@ -24,12 +25,17 @@ test('an allocation is read by its order’s approvers, and not by the staff of 
   expect(await whoGets('orders/placed')).toEqual(['approver', 'admin']);
   expect(await whoLists('orders/placed/destinations')).toEqual(['approver', 'admin']);
   expect(await whoLists('orders/waiting/destinations')).toEqual(['admin']);
-  expect(await whoGets('stagedOrders/waiting')).toEqual([]);
 });
 
-test.each(['campaigns/spring', 'orders/placed/destinations/shared', 'stagedOrders/waiting'])(
-  'only the server writes %s',
-  async path => {
-    expect(await whoWrites(path)).toEqual([]);
-  },
-);
+test.each(['stagedOrders/waiting', 'closings/placed'])('only the server reads %s', async path => {
+  expect(await whoGets(path)).toEqual([]);
+});
+
+test.each([
+  'campaigns/spring',
+  'orders/placed/destinations/shared',
+  'stagedOrders/waiting',
+  'closings/placed',
+])('only the server writes %s', async path => {
+  expect(await whoWrites(path)).toEqual([]);
+});

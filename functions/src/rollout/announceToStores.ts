@@ -1,8 +1,8 @@
-import chunk from 'lodash/chunk';
 import type { Activity } from '../../../domain/activity/activity';
 import type { Shipment } from '../../../domain/shipments/shipment';
 import { readAll, rowsOf, unlessDoneBefore } from '../common/documents';
 import type { JobKind } from '../common/feature';
+import { readWhereIn } from '../common/readWhereIn';
 import { transact, type OrgContext } from '../common/work';
 import { emailOnce } from '../emails/queueEmail';
 import { startJob } from '../jobs/queue';
@@ -11,8 +11,6 @@ import { writeShare } from './shareStore';
 
 /** The index entries of their search keys count towards a transaction's 10 MiB. */
 const STORES_PER_STEP = 50;
-/** The most values that an `in` filter takes. */
-const STORES_PER_QUERY = 30;
 
 /** Brings every store's share into line with the order as it is now. */
 export const sharesJob: JobKind<{ orderId: string }> = {
@@ -47,14 +45,12 @@ export async function emailStaff(
   shipments: Shipment[],
   activity: Activity,
 ): Promise<void> {
-  for (const some of chunk(shipments, STORES_PER_QUERY)) {
-    const stores = some.map(shipment => shipment.locationId);
-    const staff = rowsOf(await context.org.users.where('locationId', 'in', stores).get());
-    for (const { id, locationId } of some) {
-      const email = { refId: id, about: activity.subject.name, occasion: `${activity.id}-${id}` };
-      const readers = staff.filter(user => user.locationId === locationId);
-      await emailOnce(context, { ...email, type: 'shipped' }, readers);
-    }
+  const stores = shipments.map(shipment => shipment.locationId);
+  const staff = await readWhereIn(context.org.users, 'locationId', stores);
+  for (const { id, locationId } of shipments) {
+    const email = { refId: id, about: activity.subject.name, occasion: `${activity.id}-${id}` };
+    const readers = staff.filter(user => user.locationId === locationId);
+    await emailOnce(context, { ...email, type: 'shipped' }, readers);
   }
 }
 

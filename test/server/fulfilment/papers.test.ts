@@ -58,6 +58,10 @@ describe.concurrent('the desk’s papers', () => {
     const ofShipment = { orderId: first.id, locationId: 'harbour', shipmentId };
     const [slip] = await pagesOf(company, await company.call(admin, oneSlipCall, ofShipment));
     expect(slip).toContain('Ordered To follow Enclosed Flyer FL-1 30 20 10');
+    const next = await ship(company, first.id, { quantities: { flyers: 15 } });
+    const ofNext = { ...ofShipment, shipmentId: next.shipmentId };
+    const [nextSlip] = await pagesOf(company, await company.call(admin, oneSlipCall, ofNext));
+    expect(nextSlip).toContain('Ordered Sent separately To follow Enclosed Flyer FL-1 30 10 5 15');
 
     const nothing = { paper: 'pickList' as const, orderIds: [cancelled.orderId] };
     expect((await refusalOf(company.call(admin, startPaperworkCall, nothing))).code).toBe(

@@ -24,7 +24,7 @@ async function proofBlocks(context: OrgContext, { order, line }: OrderedLine): P
     formatTrim(trim),
     `${formatLength(bleed, trim.unit)} ${trim.unit} bleed`,
     countOf(pages.length, 'page'),
-    rows.length > 1 && `${formatCount(rows.length)} versions, of which this is ${first?.label}`,
+    rows.length > 1 && `${formatCount(rows.length)} versions, shown for ${first?.label}`,
   );
   return [
     { kind: 'heading', text: name },

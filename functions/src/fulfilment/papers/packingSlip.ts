@@ -4,6 +4,7 @@ import type { Destination, LineQuantities } from '../../../../domain/orders/orde
 import {
   leftToShip,
   linesWith,
+  unitsBeyond,
   unitsOf,
   type Shipment,
 } from '../../../../domain/shipments/shipment';
@@ -18,6 +19,7 @@ function figuresOf(destination: Destination, shipment?: Shipment): [string, Line
   return Object.entries({
     Ordered: destination.quantities,
     'Sent earlier': shipment ? {} : destination.shipped,
+    'Sent separately': shipment ? unitsBeyond(destination.shipped, shipment.quantities) : {},
     Cancelled: destination.closed,
     'To follow': shipment ? left : {},
     Enclosed: shipment?.quantities ?? left,

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import type { Item } from '../../../../domain/catalog/item';
+import { compareNaturally } from '../../../../domain/naturalOrder';
 import type { Order } from '../../../../domain/orders/order';
 import type { OrderLine } from '../../../../domain/orders/orderLine';
 import { shelfCount } from '../../../../domain/stock/stockLevel';
@@ -16,14 +17,12 @@ type Wanted = OrderLine & { orderNumber: string };
 
 const MOST_ORDERS_NAMED = 12;
 
-const naturally = new Intl.Collator('en', { numeric: true });
-
 /** The way that a picker walks: bin A2 before A10, and items without a bin last. */
 function byBin(one: Item, other: Item): number {
   return (
     Number(!one.binLocation) - Number(!other.binLocation) ||
-    naturally.compare(one.binLocation, other.binLocation) ||
-    naturally.compare(one.sku, other.sku)
+    compareNaturally(one.binLocation, other.binLocation) ||
+    compareNaturally(one.sku, other.sku)
   );
 }
 
@@ -79,7 +78,7 @@ export async function pickList(context: OrgContext, orders: Order[]): Promise<Bu
   const items = (await readAll(context.db, refs)).sort(byBin);
   const numbers = orders
     .map(order => order.number)
-    .sort(naturally.compare)
+    .sort(compareNaturally)
     .join(', ');
   const reference = orders.length === 1 ? `Order ${numbers}` : countOf(orders.length, 'order');
   const blocks = [

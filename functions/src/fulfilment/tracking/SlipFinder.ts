@@ -1,6 +1,4 @@
-import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
-import uniq from 'lodash/uniq';
 import { Refusal } from '../../../../domain/calls/refusal';
 import { locationOfSlip, readSlipNumber } from '../../../../domain/fulfilment/slipNumber';
 import { locationLabel } from '../../../../domain/locations/location';
@@ -10,9 +8,7 @@ import type { Shipment } from '../../../../domain/shipments/shipment';
 import { withoutZeros } from '../../../../domain/spreadsheets/RecordIndex';
 import { rowsOf } from '../../common/documents';
 import type { OrgStore } from '../../common/orgStore';
-
-/** The most values that Firestore's `in` takes. */
-const NUMBERS_PER_QUERY = 30;
+import { readWhereIn } from '../../common/readWhereIn';
 
 interface OrderFile {
   order: Order;
@@ -58,12 +54,9 @@ export class SlipFinder {
   private constructor(private readonly files: Map<string, OrderFile>) {}
 
   static async read(org: OrgStore, slips: string[]): Promise<SlipFinder> {
-    const numbers = uniq(slips.flatMap(text => readSlipNumber(text)?.orderNumber ?? []));
-    const batches = chunk(numbers, NUMBERS_PER_QUERY).map(async some => {
-      const orders = rowsOf(await org.orders.where('number', 'in', some).get());
-      return Promise.all(orders.map(order => readOrderFile(org, order)));
-    });
-    const files = (await Promise.all(batches)).flat();
+    const numbers = slips.flatMap(text => readSlipNumber(text)?.orderNumber ?? []);
+    const orders = await readWhereIn(org.orders, 'number', numbers);
+    const files = await Promise.all(orders.map(order => readOrderFile(org, order)));
     return new SlipFinder(new Map(files.map(file => [file.order.number, file])));
   }
 

@@ -2,9 +2,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { acceptPhotoCall } from '../../../../domain/personalisation/contracts';
 import { callServer } from '../../../common/api/callServer';
+import { useCheckedUpload } from '../../../common/hooks/useCheckedUpload';
 import type { Bound } from '../../../common/hooks/useFields';
 import { Button, Field, ProgressBar } from '../../../common/ui';
-import { useCheckedUpload } from '../../../common/hooks/useCheckedUpload';
 import { PrivatePhoto } from './PrivatePhoto';
 
 /** A photo for head office to look at. Its value is the id of the screen-sized copy, or empty. */

@@ -34,20 +34,20 @@ function useQueue(queue: Queue, search: string): DeskQueue {
     head?.hasMore ? watchQueueSize(orgId, queue) : null,
   );
 
-  const showAll = (): void => {
-    if (hasMore && depth < MOST_AT_ONCE) setDepth(MOST_AT_ONCE);
-  };
+  const [wantsAll, setWantsAll] = useState(false);
   // A scanned number is gone again before it settles, and so reads nothing.
-  if (useSettled(search) !== '') showAll();
+  const searching = useSettled(search) !== '';
+  const tooShallow = (wantsAll || searching) && hasMore && depth < MOST_AT_ONCE;
+  if (tooShallow) setDepth(MOST_AT_ONCE);
 
   return {
     data: head && queuedOf(head, { size: size.data, search, today }),
     error: live.error,
     refetch: live.refetch,
-    extending: !live.data,
+    extending: tooShallow || !live.data,
     // A deeper listener reads from the start, so doubling keeps the sum of the reads linear.
     showMore: () => hasMore && setDepth(depth * 2),
-    showAll,
+    showAll: () => setWantsAll(true),
   };
 }
 

@@ -21,7 +21,7 @@ import {
 } from './measures';
 
 /** A rule change redraws every row that is mounted, so few are kept beyond those in view. */
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 200;
 
 const StoreSearch = memo(SearchBox);
 
