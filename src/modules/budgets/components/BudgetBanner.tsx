@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import type { BudgetUse } from '../../../../domain/budgets/budget';
+import type { Amount } from '../../../../domain/money/amounts';
 import { formatAmount } from '../../../../domain/money/format';
 import { Column, Loaded, Row, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
@@ -6,10 +8,52 @@ import { corner, makeStyles, space } from '../../../theme';
 import { useBudget } from '../hooks/useBudget';
 import { BudgetMeter } from './BudgetMeter';
 
+interface UseProps {
+  budget: BudgetUse;
+  money: (amount: Amount) => string;
+}
+
+function UseOfLimit({ budget, limit, money }: UseProps & { limit: Amount }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="ms" style={styles.use}>
+      <BudgetMeter budget={budget} coming={budget.awaiting} onBrand />
+      <Row wrap style={styles.legend}>
+        <Txt kind="small" ink="onBrand">
+          {money(budget.spent)} of {money(limit)} spent
+        </Txt>
+        {budget.awaiting > 0 && (
+          <Txt kind="small" ink="onBrand">
+            {money(budget.awaiting)} awaiting approval
+          </Txt>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+function UseWithoutLimit({ budget: { spent, awaiting }, money }: UseProps): ReactElement {
+  return (
+    <Row wrap gap="xl">
+      {Object.entries({ Spent: spent, 'Awaiting approval': awaiting }).map(([label, amount]) => (
+        <Column key={label} gap="none">
+          <Txt kind="small" ink="onBrand">
+            {label}
+          </Txt>
+          <Txt kind="title" ink="onBrand">
+            {money(amount)}
+          </Txt>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 export function BudgetBanner({ departmentId }: { departmentId: string }): ReactElement {
   const styles = useStyles();
   const { currency } = useMembership().organisation;
-  const money = (amount: number): string => formatAmount(amount, currency);
+  const money = (amount: Amount): string => formatAmount(amount, currency);
+
   return (
     <Loaded from={useBudget(departmentId)} skeleton={{ rows: 1, height: 124 }}>
       {budget => (
@@ -22,24 +66,11 @@ export function BudgetBanner({ departmentId }: { departmentId: string }): ReactE
               {budget.remaining === null ? 'No limit' : money(Math.abs(budget.remaining))}
             </Txt>
           </Column>
-          <Column gap="ms" style={styles.use}>
-            <BudgetMeter budget={budget} coming={budget.awaiting} onBrand />
-            <Row wrap style={styles.legend}>
-              <Txt kind="small" ink="onBrand">
-                {money(budget.spent)} spent
-              </Txt>
-              {budget.awaiting > 0 && (
-                <Txt kind="small" ink="onBrand">
-                  {money(budget.awaiting)} awaiting approval
-                </Txt>
-              )}
-              {budget.limit !== null && (
-                <Txt kind="small" ink="onBrand" style={styles.limit}>
-                  of {money(budget.limit)}
-                </Txt>
-              )}
-            </Row>
-          </Column>
+          {budget.limit === null ? (
+            <UseWithoutLimit budget={budget} money={money} />
+          ) : (
+            <UseOfLimit budget={budget} limit={budget.limit} money={money} />
+          )}
         </Row>
       )}
     </Loaded>
@@ -48,6 +79,7 @@ export function BudgetBanner({ departmentId }: { departmentId: string }): ReactE
 
 const useStyles = makeStyles(theme => ({
   banner: {
+    justifyContent: 'space-between',
     columnGap: space.xxl,
     padding: space.lg,
     borderRadius: corner.lg,
@@ -56,6 +88,5 @@ const useStyles = makeStyles(theme => ({
   figure: { maxWidth: '100%' },
   amount: { fontSize: 42, lineHeight: 54, letterSpacing: -1 },
   use: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  legend: { columnGap: space.lg, rowGap: space.xs },
-  limit: { flexGrow: 1, textAlign: 'right' },
+  legend: { justifyContent: 'space-between', columnGap: space.lg, rowGap: space.xs },
 }));

@@ -1,7 +1,6 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
-import { IconTile, ListRow } from '../../../common/ui';
-import { ArchivableEditorPage } from '../../../common/ui/ArchivableEditorPage';
+import { ArchivableEditorPage, IconTile, ListRow } from '../../../common/ui';
 import { CostCentreEditor } from '../components/CostCentreEditor';
 import { useCostCentres } from '../hooks/useCostCentres';
 
