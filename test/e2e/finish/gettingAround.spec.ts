@@ -17,6 +17,9 @@ test.describe('in a browser', { tag: '@finish' }, () => {
 
     await tab(page, 'Admin').click();
     await button(screen(page), 'Locations').click();
+    await tab(page, 'Orders').click();
+    await expect(page).toHaveURL('/orders');
+    await page.goBack();
     await button(page, 'Add location').click();
     await field(page, 'Name').fill('Mill Road');
     await page.setViewportSize(PHONE);
@@ -28,7 +31,9 @@ test.describe('in a browser', { tag: '@finish' }, () => {
     await Promise.all([asked, page.evaluate(() => location.reload())]);
     await expect(field(page, 'Name')).toHaveValue('Mill Road');
 
-    await page.evaluate(() => history.back());
+    await page.goForward();
+    await expect(dialog(page)).toBeHidden();
+    await page.evaluate(() => history.go(-2));
     await button(page, 'Discard').click();
     await expect(page).toHaveURL('/admin');
     await expect(tab(page, 'Home')).toHaveAttribute('aria-current', 'page');
