@@ -28,10 +28,12 @@ export function Notice({ mood, message, action }: Props): ReactElement | null {
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon size={18} color={ink} />
-<Row grow wrap gap="sm"><Txt kind="control" style={[styles.message, { color: ink }]}>
-        {message}
-      </Txt>
-      {action}</Row>
+      <Row grow wrap gap="sm">
+        <Txt kind="control" style={[styles.message, { color: ink }]}>
+          {message}
+        </Txt>
+        {action}
+      </Row>
     </Row>
   );
 }
@@ -44,5 +46,7 @@ export function OfflineNotice(): ReactElement | null {
   return <Notice mood="caution" message={message} />;
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.ms, borderRadius: corner.md },
- message: { flexGrow: 1, flexShrink: 1, flexBasis: 240 } });
+const styles = StyleSheet.create({
+  notice: { padding: space.ms, borderRadius: corner.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+});
