@@ -4,6 +4,8 @@ import type { CampaignFields } from '../../../../domain/campaigns/campaign';
 import { useSettled } from '../../../common/hooks/useSettled';
 import { useStorePreflight, type StorePreflightOptions } from '../hooks/useStoreArtwork';
 
+const PAUSE_MS = 500;
+
 function LineCheck(options: StorePreflightOptions): null {
   useStorePreflight(options);
   return null;
@@ -20,8 +22,8 @@ export function ArtworkChecks({ fields, estate, onFound }: Props): ReactNode {
     () => chooseStores(fields.stores, estate.stores).map(({ store }) => store),
     [fields.stores, estate.stores],
   );
-  // While someone is typing, the grid comes first.
-  const editing = useSettled(fields) !== fields;
+  // The first layout with a font cannot be sliced, so it waits for a pause in the work.
+  const editing = useSettled(fields, PAUSE_MS) !== fields;
   return fields.lines.map(({ id, itemId, personalisation }) => {
     const item = estate.items.get(itemId);
     return item?.templateId ? (

@@ -1,9 +1,11 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import noop from 'lodash/noop';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Estate } from '../../../../domain/campaigns/allocate';
 import { formatDay } from '../../../../domain/time/format';
 import { dotted } from '../../../../domain/words';
+import type { Bound } from '../../../common/hooks/useFields';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useLeaveGuard } from '../../../common/hooks/useLeaveGuard';
 import {
@@ -26,15 +28,21 @@ import {
 } from '../services/artworkFindings';
 import { ArtworkChecks } from './ArtworkChecks';
 import { CampaignFigures } from './CampaignFigures';
-import { DraftActions } from './DraftActions';
 import { DraftGrid } from './grid/DraftGrid';
 import { DetailsSection } from './plan/DetailsSection';
 import { ItemsSection } from './plan/ItemsSection';
 import { StoresSection } from './plan/StoresSection';
+import { SteadyButton } from './SteadyButton';
 import { SubmitCampaignDialog } from './SubmitCampaignDialog';
 
 const PARTS = { details: 'Details', stores: 'Stores', items: 'Items', grid: 'Grid' };
 type Part = keyof typeof PARTS;
+
+const PartChooser = memo(function PartChooser(chosen: Bound<Part>): ReactElement {
+  const { narrow } = useLayout();
+  const options = optionsOf(PARTS).filter(({ value }) => narrow || value !== 'grid');
+  return <Segments label="Part" options={options} {...chosen} />;
+});
 
 /** Apart from the editor, because the navigator redraws whoever starts to hold it. */
 function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
@@ -56,7 +64,6 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
   const part = !narrow && chosenPart === 'grid' ? 'items' : chosenPart;
   const [openLineId, setOpenLineId] = useState<string | null>(null);
   const [submitting, setSubmitting] = useState(false);
-  const review = useCallback(() => setSubmitting(true), []);
   const [findings, setFindings] = useState<FindingsByLine>(new Map());
   const noteFindings = useCallback(
     (lineId: string, found: ArtworkFindings) =>
@@ -66,10 +73,26 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
   const outcome = useOutcome(fields, estate, findings);
   const work = { draft, estate, outcome };
 
-  const options = optionsOf(PARTS).filter(({ value }) => narrow || value !== 'grid');
-  const parts = <Segments label="Part" options={options} value={part} onChange={setPart} />;
+  const parts = <PartChooser value={part} onChange={setPart} />;
   const figures = <CampaignFigures outcome={outcome} departmentId={fields.departmentId} />;
-  const actions = <DraftActions dirty={dirty} saving={saving} save={save} onReview={review} />;
+  const actions = (
+    <Row gap="sm">
+      <SteadyButton
+        label="Save draft"
+        look="outline"
+        online
+        disabled={!dirty}
+        pending={saving}
+        onPress={() => void save().catch(noop)}
+      />
+      <SteadyButton
+        label="Review and submit"
+        grow={narrow}
+        online
+        onPress={() => setSubmitting(true)}
+      />
+    </Row>
+  );
 
   return (
     <Page

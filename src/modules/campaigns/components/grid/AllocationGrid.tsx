@@ -1,16 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { StoreRow } from '../../../../../domain/campaigns/allocate';
-import { Column, IconButton, NoMatches, Row, SearchBox, Txt } from '../../../../common/ui';
+import { Column, NoMatches } from '../../../../common/ui';
 import { space } from '../../../../theme';
-import { ExportButton } from '../../../spreadsheets/components/ExportButton';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { gridTable, storeMatcher, type GridModel } from '../../services/gridModel';
 import { GridHeadings, GridTotals } from './GridEdges';
 import { GridRow, type GridActions } from './GridRow';
+import { GridTools } from './GridTools';
 import {
   NARROWEST_COLUMN,
   ROOM_FOR_VALUES,
@@ -21,9 +19,7 @@ import {
 } from './measures';
 
 /** A rule change redraws every row that is mounted, so few are kept beyond those in view. */
-const DRAW_DISTANCE = 200;
-
-const StoreSearch = memo(SearchBox);
+const DRAW_DISTANCE = 150;
 
 /** As many columns as fit, turned so that the one being worked on is among them. */
 function useColumnWindow(
@@ -45,7 +41,7 @@ function useColumnWindow(
     width: clamp(Math.floor(room / count), NARROWEST_COLUMN, WIDEST_COLUMN),
     showsValue,
   };
-  return [shown, first => setTurned({ first, focus })];
+  return [shown, useSteadyCallback((first: number) => setTurned({ first, focus }))];
 }
 
 interface Props {
@@ -68,37 +64,19 @@ export function AllocationGrid(props: Props): ReactElement {
   const [shown, turnTo] = useColumnWindow(width, columns.length, focus);
   const matches = useMemo(() => storeMatcher(search), [search]);
   const found = useMemo(() => rows.filter(row => matches(row.store)), [rows, matches]);
-  const end = shown.first + shown.count;
+  const table = useSteadyCallback(() => gridTable(name, grid));
 
   return (
     <Column grow gap="ms" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Row wrap gap="sm">
-        <View style={styles.search}>
-          <StoreSearch label="Find a store" value={search} onChange={setSearch} />
-        </View>
-        <ExportButton small table={() => gridTable(name, grid)} />
-        {width > 0 && columns.length > shown.count && (
-          <Row gap="sm" style={styles.pager}>
-            <IconButton
-              label="Earlier items"
-              icon={ChevronLeft}
-              look="outline"
-              disabled={shown.first === 0}
-              onPress={() => turnTo(shown.first - shown.count)}
-            />
-            <Txt kind="small">
-              Items {shown.first + 1}–{end} of {columns.length}
-            </Txt>
-            <IconButton
-              label="Later items"
-              icon={ChevronRight}
-              look="outline"
-              disabled={end === columns.length}
-              onPress={() => turnTo(end)}
-            />
-          </Row>
-        )}
-      </Row>
+      <GridTools
+        search={search}
+        onSearch={setSearch}
+        table={table}
+        first={shown.first}
+        count={shown.count}
+        columnCount={width > 0 ? columns.length : 0}
+        onTurn={turnTo}
+      />
       {found.length === 0 && <NoMatches onClear={() => setSearch('')} />}
       {found.length > 0 && width > 0 && (
         <Column role="table" aria-label="Allocation" grow gap="none">
@@ -123,8 +101,3 @@ export function AllocationGrid(props: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { flexGrow: 100, flexShrink: 1, flexBasis: 160 },
-  pager: { flexGrow: 1, justifyContent: 'space-between' },
-});

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { MOST_CONDITIONS } from '../../../../../domain/campaigns/campaign';
 import { describeCondition, type Condition } from '../../../../../domain/campaigns/condition';
 import type { StoreAttribute } from '../../../../../domain/locations/storeAttributes';
@@ -10,7 +10,8 @@ import { RuleTag } from './RuleTag';
 
 type Props = Bound<Condition[]> & { attributes: StoreAttribute[] };
 
-export function ConditionsField({ value, onChange, attributes }: Props): ReactElement {
+export const ConditionsField = memo(function ConditionsField(props: Props): ReactElement {
+  const { value, onChange, attributes } = props;
   const [editing, setEditing] = useState<number | null>(null);
   const replace = (at: number, ...others: Condition[]): void => {
     onChange([...value.slice(0, at), ...others, ...value.slice(at + 1)]);
@@ -47,4 +48,4 @@ export function ConditionsField({ value, onChange, attributes }: Props): ReactEl
       )}
     </Field>
   );
-}
+});

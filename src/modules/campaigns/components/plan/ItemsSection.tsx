@@ -1,14 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, memo, useState, type ReactElement } from 'react';
 import { quantityAt, type Estate } from '../../../../../domain/campaigns/allocate';
 import type { Item } from '../../../../../domain/catalog/item';
-import { Button, Column, Rule } from '../../../../common/ui';
+import { Column, Rule } from '../../../../common/ui';
 import type { CampaignDraft } from '../../hooks/useCampaignDraft';
 import type { Outcome } from '../../hooks/useOutcome';
 import { lineFor, withLine } from '../../services/planEdits';
+import { SteadyButton } from '../SteadyButton';
 import { AddItemsDialog } from './AddItemsDialog';
 import { LineHeading } from './LineHeading';
 import { LineRules } from './LineRules';
+
+const LineEnd = memo(Rule);
 
 interface Props {
   draft: CampaignDraft;
@@ -49,10 +52,10 @@ export function ItemsSection({ draft, estate, outcome, openLineId, onOpen }: Pro
               onRemove={() => change({ lines: lines.filter(other => other !== line) })}
             />
           )}
-          <Rule />
+          <LineEnd />
         </Fragment>
       ))}
-      <Button label="Add items" icon={Plus} look="soft" onPress={() => setAdding(true)} />
+      <SteadyButton label="Add items" icon={Plus} look="soft" onPress={() => setAdding(true)} />
       {adding && (
         <AddItemsDialog
           items={estate.items}

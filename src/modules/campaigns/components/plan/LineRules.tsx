@@ -6,7 +6,9 @@ import type { CampaignLine } from '../../../../../domain/campaigns/campaign';
 import { describeQuantityRules } from '../../../../../domain/catalog/quantity';
 import { countOf } from '../../../../../domain/words';
 import type { Bound } from '../../../../common/hooks/useFields';
-import { Button, Txt } from '../../../../common/ui';
+import { Txt } from '../../../../common/ui';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
+import { SteadyButton } from '../SteadyButton';
 import { ConditionsField } from './ConditionsField';
 import { QuantityRuleFields } from './QuantityRuleFields';
 import { RuleTag } from './RuleTag';
@@ -29,11 +31,14 @@ export function LineRules({
   const { attributes, items } = estate;
   const item = items.get(line.itemId);
   const [wording, setWording] = useState(false);
+  const setConditions = useSteadyCallback((conditions: CampaignLine['conditions']) =>
+    onChange({ ...line, conditions }),
+  );
   const byHand = Object.keys(line.overrides).length;
   return (
     <>
       {item?.templateId && (
-        <Button
+        <SteadyButton
           label="Edit wording"
           icon={PenLine}
           look="soft"
@@ -58,12 +63,8 @@ export function LineRules({
           onRemove={() => onChange({ ...line, overrides: {} })}
         />
       )}
-      <ConditionsField
-        attributes={attributes}
-        value={line.conditions}
-        onChange={conditions => onChange({ ...line, conditions })}
-      />
-      <Button label="Remove item" icon={Trash} look="quiet" small onPress={onRemove} />
+      <ConditionsField attributes={attributes} value={line.conditions} onChange={setConditions} />
+      <SteadyButton label="Remove item" icon={Trash} look="quiet" small onPress={onRemove} />
       {wording && item && (
         <WordingDialog
           item={item}
