@@ -2,6 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import isMatch from 'lodash/isMatch';
 import { Refusal } from '../../../../domain/calls/refusal';
+import { compareNaturally } from '../../../../domain/naturalOrder';
 import { fold, type Editable } from '../../../../domain/records';
 import { found, readAll, rowsOf } from '../../common/documents';
 import type { Call } from '../../common/feature';
@@ -109,9 +110,8 @@ export function recordKind<T extends Editable, Fields extends object>(
     async exportAll(call) {
       const [{ columns }, records] = await openWithRecords(call);
       const exported = columns.filter(column => column.write);
-      const byCode = new Intl.Collator('en', { numeric: true });
       const rows = records
-        .sort((one, other) => byCode.compare(one.matchKey, other.matchKey))
+        .sort((one, other) => compareNaturally(one.matchKey, other.matchKey))
         .map(record => fieldsOf(sheet, record))
         .map(fields => exported.map(({ write }) => write?.(fields) ?? null));
       return { headings: exported.map(column => column.label), rows };
