@@ -13,7 +13,7 @@ import { searchKeyOf, type Editable } from '../../../domain/records';
 import { watchList } from './firestore';
 import { mapSource, type Source } from './source';
 
-const PAGE_SIZE = 25;
+export const PAGE_SIZE = 25;
 
 /** A filtered query and the field that orders it. Each row's `id` must be its document's. */
 export interface Listing<T> {

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { PAGE_SIZE } from '../api/pages';
 import type { Paged } from '../hooks/usePaged';
 import { Button } from './Button';
 import { Loaded } from './Loaded';
@@ -48,6 +49,8 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
           ) : (
             <FlashList
               tabIndex={0}
+              // A page is drawn as it arrives, which costs less than a row at a time while scrolling.
+              drawDistance={PAGE_SIZE * rowHeight}
               data={rows}
               keyExtractor={row => row.id}
               renderItem={({ item }) => children(item)}
