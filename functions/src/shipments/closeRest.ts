@@ -48,13 +48,13 @@ async function close(
   return closed;
 }
 
-function conclude(work: Work, { order, closing }: Closed, reason: string): Order {
+function conclude(work: Work, before: Order, { order, closing }: Closed, reason: string): Order {
   const { storeCount, latestStore, units, charges } = closing;
   const stores = storeCount === 1 ? latestStore : countOf(storeCount, 'store');
   const detail = dotted(order.campaign && stores, describeContents(order, units), reason);
   recordOnOrder(work, order, { type: 'order.restClosed', title: 'Rest closed', detail });
   if (charges.amount > 0) grantCredit(work, order, charges, reason);
-  if (order.status === 'delivered') {
+  if (order.status === 'delivered' && before.status !== 'delivered') {
     recordOnOrder(work, order, { type: 'order.shipmentArrived', title: 'Delivered' });
   }
   return order;
@@ -72,7 +72,7 @@ export const closingSweep = defineSweep(
       return closed.order;
     }
     work.tx.delete(tally);
-    return conclude(work, closed, reason);
+    return conclude(work, order, closed, reason);
   },
 );
 
@@ -88,5 +88,5 @@ export const closeRest: Handler<typeof closeRestCall> = (call, { orderId, locati
     }
     const destination = await readDestination(work, orderId, locationId);
     if (!isOwedAnything(destination)) throw nothingToClose();
-    return outcomeOf(conclude(work, await close(work, order, [destination]), reason));
+    return outcomeOf(conclude(work, order, await close(work, order, [destination]), reason));
   });

@@ -188,6 +188,19 @@ describe.concurrent('shipping from the desk', () => {
     expect(await company.budget()).toMatchObject({ spent: 65_00 });
   });
 
+  test('a campaign is delivered once, even if its last store is closed by hand meanwhile', async () => {
+    const company = await inProcessCompany({ department: { budgetAmount: null } });
+    const { orderId } = await placeCampaign(company, { storeCount: 51 });
+    await company.advance(orderId, 'inProduction');
+    await company.call(company.admin, markDeliveredCall, await ship(company, orderId));
+    for (const locationId of [null, 'store150']) {
+      await company.call(company.admin, closeRestCall, { orderId, locationId, reason: 'Over' });
+    }
+    await company.settle();
+    expect(countBy(await company.all('activity'), 'title')).toMatchObject({ Delivered: 1 });
+    expect(sumBy(await company.all('creditNotes'), 'amount')).toBe(50 * 35_00);
+  });
+
   test('any admin reports for a campaign’s store, and that store hears of its replacement', async () => {
     const company = await inProcessCompany();
     const { admin, rep } = company;
