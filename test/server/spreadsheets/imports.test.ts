@@ -117,6 +117,9 @@ describe.concurrent('imports', () => {
       'changed',
       'Approvers: “Priya Brand” names several users',
     ]);
+    expect(
+      await reportOn(company, 'departments', 'Name,Budget', "Men's wear,75", 'Men’s wear,80'),
+    ).toEqual([expect.stringContaining('also in row 3'), expect.stringContaining('also in row 2')]);
   });
 
   test('a list for printing is read as it is shown, and refused with a row of totals', async () => {

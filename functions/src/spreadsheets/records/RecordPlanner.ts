@@ -39,7 +39,7 @@ export class RecordPlanner<T extends Editable, Fields> {
   ) {
     this.existing = new RecordIndex(records, record => record.matchKey);
     for (const row of rows) {
-      const code = fold(this.codeIn(row));
+      const code = this.matchKeyOf(this.codeIn(row));
       if (!this.rowsByCode.get(code)?.push(row)) this.rowsByCode.set(code, [row]);
     }
   }
@@ -76,12 +76,17 @@ export class RecordPlanner<T extends Editable, Fields> {
     return row.cells.get(this.sheet.codeField)?.text ?? '';
   }
 
+  /** The same for every spelling that finds one record. */
+  private matchKeyOf(code: string): string {
+    return this.existing.find(code)?.matchKey ?? fold(code);
+  }
+
   /** Null for a new record. It refuses where the row could mean more than one thing. */
   private recordFor(row: MatchedRow): T | null {
     const text = this.codeIn(row);
     if (!text) return null;
     const { noun } = this.sheet;
-    const twin = this.rowsByCode.get(fold(text))?.find(other => other !== row);
+    const twin = this.rowsByCode.get(this.matchKeyOf(text))?.find(other => other !== row);
     if (twin) throw unreadable({ text }, `is also in row ${twin.number}. Keep one of the rows`);
     const record = this.existing.find(text);
     if (record) return record;
