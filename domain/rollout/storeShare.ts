@@ -39,8 +39,6 @@ export function stageOf(destination: Destination): ShareStage {
   return destination.inTransit.length > 0 || isOwedAnything(destination) ? 'shipped' : 'delivered';
 }
 
-const CODE_DIGITS = 12;
-
 export function storeShareOf(
   order: Order,
   destination: Destination,
@@ -64,8 +62,7 @@ export function storeShareOf(
     stage: stageOf(destination),
     inTransit,
     installation,
-    // Firestore sorts text, and store 9 comes before store 10.
-    sortKey: sortKey.replace(/\d+/, digits => digits.padStart(CODE_DIGITS, '0')),
+    sortKey,
     searchKeys,
   };
 }

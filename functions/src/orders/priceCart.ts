@@ -17,7 +17,7 @@ interface Cart extends PaymentChoice {
   expectedTotal: Amount;
 }
 
-interface PricedCart {
+export interface PricedCart {
   parts: Omit<OrderParts, 'id' | 'number' | 'lines' | 'neededBy' | 'note'>;
   quote: Quote;
   items: Items;
