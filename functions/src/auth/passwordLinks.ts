@@ -36,12 +36,10 @@ export interface OpenedLink {
 }
 
 function linksIn(db: Firestore): CollectionReference<PasswordLink> {
-  return db
-    .collection('passwordLinks')
-    .withConverter<PasswordLink>({
-      toFirestore: (link: PasswordLink) => link,
-      fromFirestore: stored => stored.data() as PasswordLink,
-    });
+  return db.collection('passwordLinks').withConverter<PasswordLink>({
+    toFirestore: (link: PasswordLink) => link,
+    fromFirestore: stored => stored.data() as PasswordLink,
+  });
 }
 
 function linkOf(org: OrgStore, userId: string): DocumentReference<PasswordLink> {
