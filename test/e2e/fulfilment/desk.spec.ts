@@ -146,6 +146,27 @@ test.describe('the fulfilment desk', { tag: '@fulfilment' }, () => {
     await expect(button(screen(page), 'Order 2002')).toBeVisible();
   });
 
+  test('Select all on a later visit takes in the orders that came meanwhile', async ({
+    page,
+    company,
+  }) => {
+    await addApprovedOrders(company, 53);
+    const latecomer = company.org.orders.doc('copy52');
+    await latecomer.update({ status: 'pendingApproval' });
+    await page.clock.install();
+    await signIn(page, company.admin, '/admin/shipments');
+    await tick(page, 'Select all');
+    await expect(screen(page)).toContainText('52 selected');
+
+    await button(page, 'Back').click();
+    await expect(chip(page, 'To produce')).toHaveCount(0);
+    await page.clock.fastForward('01:05');
+    await latecomer.update({ status: 'approved' });
+    await button(screen(page), 'Shipments').click();
+    await tick(page, 'Select all');
+    await expect(screen(page)).toContainText('53 selected');
+  });
+
   test('queues are sorted and searched, and give papers and imposed print files', async ({
     page,
     company,

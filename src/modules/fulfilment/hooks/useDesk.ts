@@ -24,11 +24,13 @@ function useQueue(queue: Queue, search: string): DeskQueue {
   const today = useToday();
   const [depth, setDepth] = useState(FIRST_DEPTH);
   const live = useLive(['deskQueue', queue, depth], watchQueueHead(orgId, queue, depth));
+  // What an earlier visit left in the cache lacks the orders that have come since.
+  const current = live.isStale ? undefined : live.data;
   // What is shown stays while more of it is read.
   const [last, setLast] = useState(live.data);
-  if (live.data && live.data !== last) setLast(live.data);
-  const head = live.data ?? (live.error ? undefined : last);
-  const hasMore = live.data?.hasMore ?? false;
+  if (current && current !== last) setLast(current);
+  const head = current ?? (live.error ? undefined : last);
+  const hasMore = current?.hasMore ?? false;
   const size = useLive(
     ['deskQueueSize', queue],
     head?.hasMore ? watchQueueSize(orgId, queue) : null,
@@ -44,7 +46,7 @@ function useQueue(queue: Queue, search: string): DeskQueue {
     data: head && queuedOf(head, { size: size.data, search, today }),
     error: live.error,
     refetch: live.refetch,
-    extending: tooShallow || !live.data,
+    extending: tooShallow || !current,
     // A deeper listener reads from the start, so doubling keeps the sum of the reads linear.
     showMore: () => hasMore && setDepth(depth * 2),
     showAll: () => setWantsAll(true),
