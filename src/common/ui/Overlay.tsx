@@ -5,6 +5,7 @@ import { makeStyles } from '../../theme';
 import { useTakesTaps } from '../hooks/useTakesTaps';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconsOnly } from './Button';
+import { ToastHost } from './Toast';
 
 interface Props {
   label: string;
@@ -39,6 +40,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       />
       <AboveKeyboard>
         <IconsOnly value={false}>{children}</IconsOnly>
+        <ToastHost />
       </AboveKeyboard>
     </Modal>
   );

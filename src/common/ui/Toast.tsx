@@ -1,4 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import intersection from 'lodash/intersection';
+import without from 'lodash/without';
+import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -12,19 +14,34 @@ const SHOWN_MS = 3_500;
 const PINNED_BUTTONS_HEIGHT = 112;
 const BOTTOM_TABS_HEIGHT = 64;
 
-const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+interface Toasts {
+  /** The app's, and then one for each open dialog. */
+  hosts: string[];
+  /** It remembers the hosts of its moment, so that it never covers a dialog opened later. */
+  toast: { message: string; hosts: string[] } | null;
+}
+
+const useToast = create<Toasts>(() => ({ hosts: [], toast: null }));
 
 /** Briefly reports that something worked. Failures stay on screen, in a Notice. */
 export function announce(message: string): void {
-  useToast.setState({ toast: { message } });
+  useToast.setState(({ hosts }) => ({ toast: { message, hosts } }));
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Nothing can be drawn over a modal, so each has a host, and the topmost shows the toast. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const tabsHeight = useLayout().wide ? 0 : BOTTOM_TABS_HEIGHT;
   const bottom = useSafeAreaInsets().bottom + tabsHeight + PINNED_BUTTONS_HEIGHT;
-  const { toast } = useToast();
+  const id = useId();
+  useEffect(() => {
+    useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useToast.setState(({ hosts }) => ({ hosts: without(hosts, id) }));
+  }, [id]);
+  const toast = useToast(({ hosts, toast: latest }) =>
+    intersection(hosts, latest?.hosts).at(-1) === id ? latest : null,
+  );
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => useToast.setState({ toast: null }), SHOWN_MS);

@@ -219,11 +219,18 @@ test.describe('the specification', { tag: '@ordering' }, () => {
 
     await signIn(page, company.rep, `/orders/${orderId}`);
     await button(page, 'Reorder').click();
-    await expect(dialog(page).getByRole('status')).toHaveText(
+    await expect(dialog(page).getByRole('status').first()).toHaveText(
       'Winter decal is no longer available and was left out. Spring poster: price changed from $10.00 to $12.50 each.',
     );
     await expect(field(page, 'Quantity of Spring poster')).toHaveValue('3');
     await expect(button(dialog(page), 'Remove')).toHaveCount(1);
     await expect(button(page, 'Submit · $37.50')).toBeVisible();
+
+    // A toast that is raised now shows over the sheet, and not behind it.
+    await company.org.items
+      .doc(company.poster.id)
+      .update({ unitPrice: 130_000, updatedAt: Date.now() });
+    await expect(dialog(page).getByRole('status').last()).toContainText('has a new price');
+    await photograph(page, 'toast');
   });
 });
