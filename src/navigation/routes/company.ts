@@ -28,7 +28,7 @@ export const COMPANY_ROUTES: Route[] = [
     load: async () => (await import('../../modules/auth/screens/ProfileScreen')).ProfileScreen,
   }),
   // Tablets are shared, so a link is often opened where someone is already signed in.
-  { ...SET_PASSWORD_ROUTE, place: 'overTabs' },
+  { ...SET_PASSWORD_ROUTE, place: 'overTabs', opaque: true },
   route('Settings', {
     ...FOR_ADMINS,
     title: 'Branding and settings',

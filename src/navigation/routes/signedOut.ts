@@ -5,7 +5,7 @@ import { route, type Route } from '../route';
 declare global {
   interface ScreenParams {
     SignIn: object;
-    ForgotPassword: object;
+    ForgotPassword: { email?: string };
     SetPassword: { token: string };
   }
 }

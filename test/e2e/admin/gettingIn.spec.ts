@@ -108,9 +108,10 @@ test.describe('getting in', { tag: '@admin' }, () => {
   }) => {
     const { rep } = company;
     await page.goto('/');
+    await field(page, 'Email').fill(rep.email);
     await button(page, 'Forgot password').click();
     await expect(button(page, 'Send me a link')).toBeVisible();
-    await field(page, 'Email').fill(rep.email);
+    await expect(field(page, 'Email')).toHaveValue(rep.email);
     await button(page, 'Send me a link').click();
     await expect(page.getByText('If this address has an account')).toBeVisible();
     await photograph(page, 'forgot');

@@ -4,10 +4,10 @@ import { useCallForm } from '../../../common/hooks/useCallForm';
 import { Button, Notice } from '../../../common/ui';
 import { EmailField } from './EmailField';
 
-export function ResetRequestForm(): ReactElement {
+export function ResetRequestForm({ email = '' }: { email?: string }): ReactElement {
   const [askedFor, setAskedFor] = useState<string | null>(null);
-  const form = useCallForm(requestPasswordResetCall, { email: '' }, (_result, { email }) =>
-    setAskedFor(email),
+  const form = useCallForm(requestPasswordResetCall, { email }, (_result, sent) =>
+    setAskedFor(sent.email),
   );
   const asked = askedFor === form.values.email && !form.pending && !form.problem;
   return (

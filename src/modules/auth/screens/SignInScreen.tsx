@@ -25,6 +25,9 @@ export function SignInScreen(): ReactElement {
     session.status === 'signedOut' ? session.reason : null,
   );
   const submit = (): void => fields.check(values => isPending || mutate(values));
+  // Anything else in the box may be a mistyped password, which must stay out of the address.
+  const askForLink = (): void =>
+    screens.open('ForgotPassword', { email: emailField.safeParse(fields.values.email).data });
 
   return (
     <EntranceLayout title="Sign in" lead="Use the email address that your company invited.">
@@ -43,7 +46,7 @@ export function SignInScreen(): ReactElement {
       />
       <Notice mood="danger" message={error?.message ?? reason} />
       <Button label={error?.retryable ? 'Retry' : 'Sign in'} pending={isPending} onPress={submit} />
-      <Button label="Forgot password" look="quiet" onPress={() => screens.open('ForgotPassword')} />
+      <Button label="Forgot password" look="quiet" onPress={askForLink} />
     </EntranceLayout>
   );
 }
