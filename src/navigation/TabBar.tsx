@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useLayout } from '../common/hooks/useLayout';
 import { useSoftKeyboard } from '../common/hooks/useSoftKeyboard';
+import { Scroller } from '../common/ui';
 import { useApprovalsDuty } from '../modules/approvals/hooks/useApprovals';
 import { OrganisationMark } from '../modules/organisation/components/OrganisationMark';
 import { useCartEntries } from '../stores/cartStore';
@@ -82,7 +83,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const width = SIDEBAR_WIDTH + LABEL_WIDTH * (textScale - 1);
   return (
     <View role="navigation" style={[styles.sidebar, { paddingBottom, paddingLeft }]}>
-      <ScrollView contentContainerStyle={[styles.sidebarContent, { width }]}>
+      <Scroller contentContainerStyle={[styles.sidebarContent, { width }]}>
         <View style={styles.brand}>
           <OrganisationMark brand={organisation} />
         </View>
@@ -90,7 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <View style={styles.gap} />
         {cart}
         {account}
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useOnline } from '../api/connection';
+import { failureOf } from '../api/failureOf';
 import { listenInto } from '../api/liveQueries';
 import { endOf, listedFrom, watchPage, type Cursor, type Listing, type Pages } from '../api/pages';
 import { queryCache } from '../api/queryCache';
@@ -31,15 +32,14 @@ function joined<T extends { id: string }>(
     ({ data }) => data?.rows ?? [],
   );
   const hasMore = !whole || results.at(-1)?.data?.hasMore === true;
-  const failed = results.filter(({ error }) => error);
+  const failure = failureOf(results);
   return {
     pages: {
       // A row that moves between pages is in both for a moment.
       data: missing === 0 ? undefined : { rows: uniqBy(rows, row => row.id), hasMore },
-      error: failed[0]?.error ?? null,
-      refetch: () => failed.map(result => result.refetch()),
+      ...failure,
     },
-    loadingMore: missing > 0 && failed.length === 0,
+    loadingMore: missing > 0 && !failure.error,
   };
 }
 
@@ -77,7 +77,7 @@ export function usePaged<T extends { id: string }>(key: QueryKey, listing: Listi
   const loadMore = (): void => {
     const next = endOf(pages.data, listing);
     if (!next || live.loadingMore) return;
-    if (isEqual(next, cursors.at(-1))) pages.refetch();
+    if (cursors.some(cursor => isEqual(cursor, next))) pages.refetch();
     else setReached({ list, cursors: [...cursors, next] });
   };
   return { ...live, pages, loadMore };

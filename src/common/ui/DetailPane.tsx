@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { useTakesTaps } from '../hooks/useTakesTaps';
 import { Column, Row, Rule } from './layout';
+import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
 interface Props {
@@ -37,14 +38,10 @@ export function DetailPane({
             {status}
           </View>
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
+        <Scroller tabIndex={0} contentContainerStyle={styles.body}>
           <Txt kind="small">{caption}</Txt>
           {children}
-        </ScrollView>
+        </Scroller>
         <Rule />
       </Column>
       <View style={!takesTaps && styles.untouchable}>{actions}</View>

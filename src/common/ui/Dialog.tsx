@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, FLOATING, makeStyles, space } from '../../theme';
 import { useLayout } from '../hooks/useLayout';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
 import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
 export interface DialogProps {
@@ -43,12 +44,7 @@ export function Dialog(props: DialogProps): ReactElement {
               {children}
             </Column>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.body, sides]}
-            >
-              {children}
-            </ScrollView>
+            <Scroller contentContainerStyle={[styles.body, sides]}>{children}</Scroller>
           )}
           {footer ? <View style={[styles.footer, sides]}>{footer}</View> : null}
         </View>

@@ -3,10 +3,10 @@ import { Keyboard } from 'react-native';
 import type { Submittable } from '../hooks/useCallForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
 import { Dialog, type DialogProps } from './Dialog';
 import { Row } from './layout';
 import { Notice, OfflineNotice } from './Notice';
-import { Txt } from './Txt';
 
 interface DiscardProps {
   onKeep: () => void;
@@ -15,19 +15,13 @@ interface DiscardProps {
 
 export function DiscardDialog({ onKeep, onDiscard }: DiscardProps): ReactElement {
   return (
-    <Dialog
+    <ConfirmDialog
       title="Discard your changes?"
-      width={420}
-      onClose={onKeep}
-      footer={
-        <Row>
-          <Button label="Keep editing" look="outline" grow onPress={onKeep} />
-          <Button label="Discard" look="danger" grow onPress={onDiscard} />
-        </Row>
-      }
+      keep={{ label: 'Keep editing', onPress: onKeep }}
+      lose={{ label: 'Discard', onPress: onDiscard }}
     >
-      <Txt>What you typed has not been saved.</Txt>
-    </Dialog>
+      What you typed has not been saved.
+    </ConfirmDialog>
   );
 }
 

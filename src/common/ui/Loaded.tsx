@@ -2,17 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import type { Refusal } from '../../../domain/calls/refusal';
 import { useOnline } from '../api/connection';
+import { failureOf, type Retriable } from '../api/failureOf';
 import { useElapsed } from '../hooks/useElapsed';
 import { COPY_READ_MS } from '../offline/queryCopy';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { NoAccess, StateMessage } from './StateMessage';
 
-export interface Loadable<T> {
+export interface Loadable<T> extends Retriable {
   data: T | undefined;
-  error: Refusal | null;
-  refetch: () => unknown;
 }
 
 /** One loadable that is ready when all of the named ones are. */
@@ -21,13 +19,11 @@ export function together<Data extends object>(parts: {
 }): Loadable<Data> {
   const named = Object.entries<Loadable<unknown>>(parts);
   const ready = named.every(([, part]) => part.data !== undefined);
-  const failed = named.map(([, part]) => part).filter(part => part.error);
   return {
     data: ready
       ? (Object.fromEntries(named.map(([name, { data }]) => [name, data])) as Data)
       : undefined,
-    error: failed[0]?.error ?? null,
-    refetch: () => failed.map(part => part.refetch()),
+    ...failureOf(named.map(([, part]) => part)),
   };
 }
 

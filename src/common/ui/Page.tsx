@@ -1,12 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, makeStyles, space } from '../../theme';
 import { useLayout } from '../hooks/useLayout';
 import { useScreens } from '../hooks/useScreens';
 import { IconButton, IconsOnly } from './Button';
 import { Column, Row } from './layout';
+import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
 /** What a header, a few rows and pinned buttons need. In a lower window the page scrolls. */
@@ -46,8 +47,7 @@ export function Page(props: Props): ReactElement {
 
   return (
     <View role="main" style={styles.page}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <Scroller
         alwaysBounceVertical={Boolean(scrolls)}
         contentContainerStyle={[scrolls ? styles.scrolled : filled, padding]}
       >
@@ -79,7 +79,7 @@ export function Page(props: Props): ReactElement {
           <IconsOnly value={narrow}>{actions}</IconsOnly>
         </Row>
         {children}
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }

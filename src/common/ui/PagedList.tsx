@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
 import { PAGE_SIZE } from '../api/pages';
 import type { Paged } from '../hooks/usePaged';
-import { Button } from './Button';
+import { List } from './List';
 import { Loaded } from './Loaded';
-import { Txt } from './Txt';
+import { ShowMore } from './ShowMore';
 
 interface Props<T> {
   list: Paged<T>;
@@ -21,21 +19,7 @@ interface Props<T> {
 export function PagedList<T extends { id: string }>(props: Props<T>): ReactElement {
   const { list, children, empty, header, rowHeight = 60 } = props;
   const more = (
-    <View style={styles.more}>
-      {list.pages.error && (
-        <Txt kind="small" centred>
-          {list.pages.error.message}
-        </Txt>
-      )}
-      <Button
-        label="Show more"
-        look="outline"
-        small
-        online
-        pending={list.loadingMore}
-        onPress={list.loadMore}
-      />
-    </View>
+    <ShowMore note={list.pages.error?.message} pending={list.loadingMore} onPress={list.loadMore} />
   );
   return (
     <View style={styles.list}>
@@ -47,7 +31,7 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
               {empty}
             </>
           ) : (
-            <FlashList
+            <List
               tabIndex={0}
               // A page is drawn as it arrives, which costs less than a row at a time while scrolling.
               drawDistance={PAGE_SIZE * rowHeight}
@@ -57,8 +41,6 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
               ListHeaderComponent={header}
               ListFooterComponent={hasMore ? more : null}
               onEndReached={list.loadMore}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           )
         }
@@ -67,7 +49,4 @@ export function PagedList<T extends { id: string }>(props: Props<T>): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  more: { alignItems: 'center', gap: space.sm, padding: space.ms },
-});
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -6,7 +6,8 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Scroller } from './Scroller';
 
 interface Props {
   /** The part to keep in view. */
@@ -29,18 +30,17 @@ export function Strip({ centreOn, position, children }: Props): ReactElement {
   }, [centreOn, position, room]);
 
   return (
-    <ScrollView
+    <Scroller
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
       style={styles.strip}
     >
       <View ref={line} collapsable={false}>
         {children}
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }
 

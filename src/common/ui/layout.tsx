@@ -74,6 +74,18 @@ export function NameLine({ name, children }: { name: string; children: ReactNode
   );
 }
 
+/** A value under its label. */
+export function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View>
+      <Txt kind="small">{label}</Txt>
+      <Txt kind={value ? 'strong' : 'body'} ink={value ? 'text' : 'quiet'} selectable>
+        {value || 'Left empty'}
+      </Txt>
+    </View>
+  );
+}
+
 export function Rule(): ReactElement {
   return <View style={useStyles().rule} />;
 }

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { fold } from '../../../../domain/records';
 import type { Option } from '../Chips';
 import { Column } from '../layout';
+import { List } from '../List';
 import { NoMatches } from '../StateMessage';
 import { ChoiceRow, PickerField, type PickerProps } from './PickerField';
 import { SearchBox } from './TextField';
@@ -24,12 +24,10 @@ function SearchedChoices<Value>({ options, row }: SearchedProps<Value>): ReactEl
     <>
       <SearchBox label="Search" value={search} onChange={setSearch} />
       <Column grow>
-        <FlashList
+        <List
           data={options.filter(({ label }) => fold(label).includes(wanted))}
           renderItem={({ item }) => row(item)}
           ListEmptyComponent={<NoMatches onClear={() => setSearch('')} />}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </Column>
     </>

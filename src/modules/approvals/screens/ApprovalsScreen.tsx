@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useFirstShown } from '../../../common/hooks/useFirstShown';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Column, Loaded, Notice, Page, SplitView, StateMessage } from '../../../common/ui';
+import { Column, List, Loaded, Notice, Page, SplitView, StateMessage } from '../../../common/ui';
 import { TeamBudgets } from '../../budgets/components/TeamBudgets';
 import { OrderPane } from '../../orders/components/OrderPane';
 import { ApproveSeveral } from '../components/ApproveSeveral';
@@ -40,9 +39,8 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
   const list = (
     <Loaded from={waiting} skeleton={{ rows: 4, height: 100 }}>
       {orders => (
-        <FlashList
+        <List
           data={orders}
-          keyboardShouldPersistTaps="handled"
           keyExtractor={order => order.id}
           renderItem={({ item: order }) => (
             <WaitingOrderCard
@@ -64,7 +62,6 @@ export function ApprovalsScreen({ orderId }: ScreenParams['Approvals']): ReactEl
               <CoverPanel />
             </Column>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Loaded>

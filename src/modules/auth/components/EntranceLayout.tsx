@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { inkOn } from '../../../../domain/organisation/brandColours';
 import { CROPMARK_BRANDING } from '../../../../domain/organisation/organisation';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { Column, Row, Txt } from '../../../common/ui';
+import { Column, Row, Scroller, Txt } from '../../../common/ui';
 import { makeStyles, space, useTheme } from '../../../theme';
 import { CropmarkLogo } from './CropmarkLogo';
 
@@ -31,11 +31,7 @@ export function EntranceLayout({ title, lead, children }: Props): ReactElement {
           </Txt>
         </Column>
       )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.side}
-        contentContainerStyle={styles.centre}
-      >
+      <Scroller style={styles.side} contentContainerStyle={styles.centre}>
         <Column style={styles.form}>
           <Row gap="sm" style={styles.wordmark}>
             <CropmarkLogo size={36} ink={theme.text} />
@@ -49,7 +45,7 @@ export function EntranceLayout({ title, lead, children }: Props): ReactElement {
           </Column>
           {children}
         </Column>
-      </ScrollView>
+      </Scroller>
     </Column>
   );
 }

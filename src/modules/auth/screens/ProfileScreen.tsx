@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { locationLabel } from '../../../../domain/locations/location';
 import { ROLE_NAMES } from '../../../../domain/users/user';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { Button, Column, EvenGrid, Page, Panel, Row, Rule, Txt } from '../../../common/ui';
+import { Button, Column, EvenGrid, Fact, Page, Panel, Row, Rule } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { useDepartment } from '../../departments/hooks/useDepartments';
 import { useLocation } from '../../locations/hooks/useLocations';
@@ -34,15 +34,7 @@ export function ProfileScreen(): ReactElement {
           <Rule />
           <EvenGrid columns={narrow ? 1 : 2}>
             {Object.entries(facts).map(
-              ([label, value]) =>
-                value && (
-                  <Column key={label} gap="none">
-                    <Txt kind="small">{label}</Txt>
-                    <Txt kind="strong" selectable>
-                      {value}
-                    </Txt>
-                  </Column>
-                ),
+              ([label, value]) => value && <Fact key={label} label={label} value={value} />,
             )}
           </EvenGrid>
         </Panel>

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import { memo, useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Estate } from '../../../../domain/campaigns/allocate';
 import { formatDay } from '../../../../domain/time/format';
@@ -16,6 +16,7 @@ import {
   Page,
   Panel,
   Row,
+  Scroller,
   Segments,
 } from '../../../common/ui';
 import { space } from '../../../theme';
@@ -122,7 +123,7 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
             ]}
           >
             {!narrow && <Column style={styles.parts}>{parts}</Column>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+            <Scroller contentContainerStyle={styles.section}>
               {part === 'details' && <DetailsSection draft={draft} />}
               {part === 'stores' && (
                 <StoresSection
@@ -135,7 +136,7 @@ export function CampaignEditor({ draft, estate }: Props): ReactElement {
               {(part === 'items' || part === 'grid') && (
                 <ItemsSection {...work} openLineId={openLineId} onOpen={setOpenLineId} />
               )}
-            </ScrollView>
+            </Scroller>
           </Panel>
           <Column grow style={narrow && part !== 'grid' && styles.hidden}>
             {wide && figures}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { budgetRefusal } from '../../../../domain/budgets/budget';
 import { quantitiesByItem, type CartEntry } from '../../../../domain/cart/cartEntry';
 import type { Quote } from '../../../../domain/cart/quote';
 import { formatAmount } from '../../../../domain/money/format';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { Button, Column, Loaded, Notice, OfflineNotice } from '../../../common/ui';
+import { Button, Column, Loaded, Notice, OfflineNotice, Scroller } from '../../../common/ui';
 import { useCart, useCartEntries } from '../../../stores/cartStore';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
@@ -74,18 +74,18 @@ export function CartContents({
     <View style={[styles.contents, pending && styles.frozen]}>
       {wide && (
         <Column grow>
-          <ScrollView keyboardShouldPersistTaps="handled">{rows}</ScrollView>
+          <Scroller>{rows}</Scroller>
           {byCard && totals}
           {outlook}
         </Column>
       )}
       <Column gap="ms" grow={!wide} style={wide && styles.side}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+        <Scroller contentContainerStyle={styles.form}>
           {!wide && <View>{rows}</View>}
           {!wide && outlook}
           <CheckoutFields card={card} checkout={checkout} errors={errors} />
           {!(wide && byCard) && totals}
-        </ScrollView>
+        </Scroller>
         <Notice mood="danger" message={problem} />
         <OfflineNotice />
         <Button

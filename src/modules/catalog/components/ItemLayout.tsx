@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useSoftKeyboard } from '../../../common/hooks/useSoftKeyboard';
-import { Column, Panel, Rule } from '../../../common/ui';
+import { Column, Panel, Rule, Scroller } from '../../../common/ui';
 import { space } from '../../../theme';
 
 export const ITEM_SKELETON = { rows: 1, columns: 2, height: 480 };
@@ -22,13 +22,9 @@ export function ItemLayout({ artwork, children, footer }: Props): ReactElement {
     <Column grow style={wide && styles.beside}>
       <View style={styles.artwork}>{artwork}</View>
       <Panel gap="none" style={[wide ? styles.side : styles.below, cramped && styles.cramped]}>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.details}
-        >
+        <Scroller tabIndex={0} contentContainerStyle={styles.details}>
           {children}
-        </ScrollView>
+        </Scroller>
         <Column gap="ms">
           <Rule />
           {footer}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { useOnline } from '../../../common/api/connection';
 import { useElapsed } from '../../../common/hooks/useElapsed';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Chips, Loaded, NoMatches, Page, SearchBox, StateMessage } from '../../../common/ui';
+import { Chips, List, Loaded, NoMatches, Page, SearchBox, StateMessage } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { CART_BAR_CLEARANCE, CartBar } from '../../cart/components/CartBar';
@@ -95,7 +95,7 @@ export function CatalogScreen(): ReactElement {
                 onChange={setCategory}
               />
               <View style={styles.grid}>
-                <FlashList
+                <List
                   ref={grid}
                   data={shown}
                   numColumns={columns}
@@ -111,8 +111,6 @@ export function CatalogScreen(): ReactElement {
                   )}
                   ListEmptyComponent={<NoMatches onClear={showEverything} />}
                   contentContainerStyle={styles.clearOfCartBar}
-                  keyboardShouldPersistTaps="handled"
-                  maintainVisibleContentPosition={{ disabled: true }}
                 />
                 <CartBar />
               </View>

@@ -1,12 +1,12 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Queue } from '../../../../domain/fulfilment/queues';
 import type { Order } from '../../../../domain/orders/order';
 import { markAllDeliveredCall, startProductionCall } from '../../../../domain/shipments/contracts';
 import { countOf, dotted } from '../../../../domain/words';
-import { BatchDialog, Button, Row, Txt } from '../../../common/ui';
+import { BatchDialog, Button, Row, Scroller, Txt } from '../../../common/ui';
 import { AddressesButton, PaperButtons } from './PaperButtons';
 
 interface Props {
@@ -59,14 +59,9 @@ export function BulkActions({ queue, orders, onStarted }: Props): ReactElement {
   return (
     <>
       {orders.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.line}
-        >
+        <Scroller horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
           {buttons}
-        </ScrollView>
+        </Scroller>
       )}
       {asking === 'produce' && (
         <BatchDialog

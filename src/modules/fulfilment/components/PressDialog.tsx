@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { imposeLineCall } from '../../../../domain/fulfilment/contracts';
@@ -11,7 +10,7 @@ import {
 } from '../../../../domain/templates/pressSheets';
 import { countOf, dotted } from '../../../../domain/words';
 import { useCallEach } from '../../../common/hooks/useCallEach';
-import { Button, Chips, Dialog, ListRow, Notice, Pill, Txt } from '../../../common/ui';
+import { Button, Chips, Dialog, List, ListRow, Notice, Pill, Txt } from '../../../common/ui';
 import { PrintFiles } from '../../personalisation/components/PrintFiles';
 
 const LAYOUTS = [
@@ -101,11 +100,10 @@ export function PressDialog({
   return (
     <Dialog title="Print files" width={720} holdsList footer={footer} onClose={onClose}>
       <Chips label="Layout" scrolls options={LAYOUTS} value={sheet} onChange={setSheet} />
-      <FlashList
+      <List
         data={runs}
         keyExtractor={run => run.id}
         renderItem={({ item }) => <RunRow run={item} sheet={sheet} />}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Dialog>
   );

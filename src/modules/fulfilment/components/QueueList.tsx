@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MOST_AT_ONCE, type Queue } from '../../../../domain/fulfilment/queues';
 import { formatCount } from '../../../../domain/words';
-import { Button, Column, Panel, Row, TickBox, Txt } from '../../../common/ui';
+import { List, Panel, Row, ShowMore, TickBox, Txt } from '../../../common/ui';
 import { space } from '../../../theme';
 import type { DeskQueue } from '../hooks/useDesk';
 import type { Ticks } from '../hooks/useTicks';
@@ -21,17 +20,11 @@ export function QueueList(props: Props): ReactElement {
   const count = orders.filter(ticks.has).length;
   const more =
     reach === null ? null : (
-      <Column gap="sm" style={styles.more}>
-        <Txt kind="small">This covers the {formatCount(reach)} most urgent orders.</Txt>
-        <Button
-          label="Show more"
-          look="outline"
-          small
-          online
-          pending={extending}
-          onPress={showMore}
-        />
-      </Column>
+      <ShowMore
+        note={`This covers the ${formatCount(reach)} most urgent orders.`}
+        pending={extending}
+        onPress={showMore}
+      />
     );
   return (
     <Panel grow gap="none" style={styles.panel}>
@@ -45,7 +38,7 @@ export function QueueList(props: Props): ReactElement {
         </TickBox>
         <Txt kind="small">{extending ? 'Loading more…' : 'Most urgent first'}</Txt>
       </Row>
-      <FlashList
+      <List
         data={orders}
         keyExtractor={order => order.id}
         renderItem={({ item: order }) => (
@@ -57,8 +50,6 @@ export function QueueList(props: Props): ReactElement {
           />
         )}
         ListFooterComponent={more}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Panel>
   );
@@ -66,6 +57,5 @@ export function QueueList(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { padding: 0, overflow: 'hidden' },
-  more: { alignItems: 'center', padding: space.ms },
   head: { justifyContent: 'space-between', paddingHorizontal: space.md, paddingVertical: space.xs },
 });

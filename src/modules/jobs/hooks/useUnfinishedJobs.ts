@@ -2,7 +2,6 @@ import noop from 'lodash/noop';
 import type { Job } from '../../../../domain/jobs/job';
 import { fold } from '../../../../domain/records';
 import { dotted } from '../../../../domain/words';
-import { mapSource } from '../../../common/api/source';
 import { useLive, type Live } from '../../../common/hooks/useLive';
 import { usePaged, type Paged } from '../../../common/hooks/usePaged';
 import { useMembership } from '../../../stores/membership';
@@ -16,13 +15,11 @@ import {
 export function useUnfinishedJobs(search = ''): Paged<Job> {
   const { orgId } = useMembership().user;
   const wanted = fold(search);
-  const matching = mapSource(watchEveryUnfinishedJob(orgId), jobs => ({
-    rows: jobs.filter(job => fold(dotted(job.title, job.error)).includes(wanted)),
-    hasMore: false,
-  }));
   const listed = usePaged(['unfinishedJobs'], unfinishedJobs(orgId));
-  const found = useLive(['unfinishedJobsMatching', wanted], wanted ? matching : null);
-  return wanted ? { pages: found, loadMore: noop } : listed;
+  const { data, error, refetch } = useEveryUnfinishedJob(wanted !== '');
+  if (!wanted) return listed;
+  const rows = data?.filter(job => fold(dotted(job.title, job.error)).includes(wanted));
+  return { pages: { data: rows && { rows, hasMore: false }, error, refetch }, loadMore: noop };
 }
 
 export function useOldestUnfinishedJob(): Live<Job | null> {

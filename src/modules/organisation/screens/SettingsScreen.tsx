@@ -5,7 +5,7 @@ import { formatAmount } from '../../../../domain/money/format';
 import { currencyLabel } from '../../../../domain/organisation/currencies';
 import { timeZoneLabel } from '../../../../domain/organisation/timeZones';
 import { PAYMENT_METHOD_NAMES } from '../../../../domain/payments/paymentMethod';
-import { Button, Column, Page, Panel, Row, Rule, Txt } from '../../../common/ui';
+import { Button, Column, Fact, Page, Panel, Row, Rule, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { Swatch } from '../components/BrandColourField';
 import { BrandingDialog } from '../components/BrandingDialog';
@@ -47,9 +47,8 @@ function Setting(props: { label: string; value: string; after?: ReactNode }): Re
     <>
       <Rule />
       <Row>
-        <Column gap="none" grow>
-          <Txt kind="small">{props.label}</Txt>
-          <Txt kind="strong">{props.value}</Txt>
+        <Column grow>
+          <Fact label={props.label} value={props.value} />
         </Column>
         {props.after}
       </Row>

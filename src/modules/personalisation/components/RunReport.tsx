@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import {
   Dialog,
   FieldError,
   IconTile,
+  List,
   ListRow,
   Notice,
   ProgressBar,
@@ -66,7 +66,7 @@ function FailingRows({ run, failing, onShowRow, onRun }: RunCheck & Actions): Re
       {showingAll && (
         <Dialog title="Rows that cannot be printed" holdsList onClose={() => setShowingAll(false)}>
           <Column grow>
-            <FlashList data={failing} renderItem={({ item }) => <>{rowOf(item)}</>} />
+            <List data={failing} renderItem={({ item }) => <>{rowOf(item)}</>} />
           </Column>
         </Dialog>
       )}

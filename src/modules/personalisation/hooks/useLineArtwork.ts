@@ -4,6 +4,7 @@ import type { PersonalisedLine } from '../../../../domain/orders/orderLine';
 import type { OrderableTemplate } from '../../../../domain/personalisation/lineArtwork';
 import type { ArtworkSource } from '../../../../domain/templates/artworkSource';
 import type { ImageAsset } from '../../../../domain/templates/stored';
+import { failureOf } from '../../../common/api/failureOf';
 import type { Loadable } from '../../../common/ui';
 import { useArtwork, type Artwork } from '../../templates/hooks/useArtwork';
 import { frozenSourceQuery, photoQuery, templateQuery } from '../services/artworkQueries';
@@ -14,13 +15,11 @@ export function useItemTemplate(item: Item): Loadable<OrderableTemplate> {
 
 /** One that has expired is left out, and so fails preflight at its field. */
 function loadedPhotos(results: UseQueryResult<ImageAsset | null>[]): Loadable<ImageAsset[]> {
-  const failed = results.filter(({ error }) => error);
   return {
     data: results.every(({ data }) => data !== undefined)
       ? results.flatMap(({ data }) => data ?? [])
       : undefined,
-    error: failed[0]?.error ?? null,
-    refetch: () => failed.map(result => result.refetch()),
+    ...failureOf(results),
   };
 }
 

@@ -6,7 +6,7 @@ import { valueOf } from '../../../../domain/personalisation/values';
 import { wordedFields } from '../../../../domain/templates/field';
 import { formatTrim } from '../../../../domain/templates/trimWords';
 import { countOf, dotted } from '../../../../domain/words';
-import { Column, Loaded, Page, Rule, Txt } from '../../../common/ui';
+import { Fact, Loaded, Page, Rule, Txt } from '../../../common/ui';
 import { ITEM_SKELETON, ItemLayout } from '../../catalog/components/ItemLayout';
 import { useOrder } from '../../orders/hooks/useOrders';
 import { ProofStage } from '../components/ProofStage';
@@ -14,17 +14,6 @@ import { RunProof } from '../components/RunProof';
 import { ShareProof } from '../components/ShareProof';
 import { useRunRows } from '../hooks/useDataRun';
 import { useOrderedArtwork } from '../hooks/useLineArtwork';
-
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <Column gap="none">
-      <Txt kind="small">{label}</Txt>
-      <Txt selectable ink={value ? 'text' : 'quiet'}>
-        {value || 'Left empty'}
-      </Txt>
-    </Column>
-  );
-}
 
 function OrderedProof({ order, line }: { order: Order; line: PersonalisedLine }): ReactElement {
   const { run, templateVersion } = line.artwork;

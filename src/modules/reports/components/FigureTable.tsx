@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../../common/hooks/useLayout';
-import { Column, Panel } from '../../../common/ui';
+import { Column, List, Panel } from '../../../common/ui';
 import { space } from '../../../theme';
 import { TableHeadings, TableRow, type TableColumn } from './TableRow';
 
@@ -41,7 +40,7 @@ export function FigureTable<T extends { id: string }>(props: Props<T>): ReactEle
       {!narrow && summary}
       <TablePanel label={label}>
         {rows.length > 0 && <TableHeadings columns={columns} />}
-        <FlashList
+        <List
           data={rows}
           keyExtractor={row => row.id}
           renderItem={({ item }) => (
@@ -53,8 +52,6 @@ export function FigureTable<T extends { id: string }>(props: Props<T>): ReactEle
             narrow && summary ? <Column style={styles.summary}>{summary}</Column> : null
           }
           ListEmptyComponent={empty}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </TablePanel>
     </>

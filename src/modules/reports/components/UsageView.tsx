@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usageSheet } from '../../../../domain/reports/exports';
 import { DIMENSIONS } from '../../../../domain/reports/totals';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../../../domain/reports/usage';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Loaded, Row } from '../../../common/ui';
+import { Loaded, Row, Scroller } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
 import { space } from '../../../theme';
 import { useUsage } from '../hooks/useReports';
@@ -40,7 +40,7 @@ export function UsageView({ range, measure, preset, from, to }: ViewProps): Reac
         usage.current.orders + usage.previous.orders === 0 ? (
           <NothingOrdered />
         ) : (
-          <ScrollView contentContainerStyle={styles.content}>
+          <Scroller contentContainerStyle={styles.content}>
             <FigureCards choosing="Measure">
               {MEASURES.map(each => (
                 <FigureCard
@@ -65,7 +65,7 @@ export function UsageView({ range, measure, preset, from, to }: ViewProps): Reac
                 />
               ))}
             </Row>
-          </ScrollView>
+          </Scroller>
         )
       }
     </Loaded>

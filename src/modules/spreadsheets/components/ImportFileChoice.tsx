@@ -1,6 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../../domain/limits';
 import { importRequestSchema, type ImportColumn } from '../../../../domain/spreadsheets/imports';
 import type { SheetSource } from '../../../../domain/spreadsheets/sheet';
@@ -8,7 +8,17 @@ import type { Table } from '../../../../domain/spreadsheets/table';
 import { formatCount } from '../../../../domain/words';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
-import { Column, IconTile, ListRow, Loaded, Panel, Pill, Row, Txt } from '../../../common/ui';
+import {
+  Column,
+  IconTile,
+  ListRow,
+  Loaded,
+  Panel,
+  Pill,
+  Row,
+  Scroller,
+  Txt,
+} from '../../../common/ui';
 import { space } from '../../../theme';
 import { loadImportPreview, useImportColumns } from '../hooks/useImports';
 import { importParamsOf } from '../services/importParams';
@@ -35,7 +45,7 @@ export function ImportFileChoice({ kind }: { kind: string }): ReactElement {
   };
 
   return (
-    <ScrollView contentContainerStyle={[styles.panels, wide && styles.sideBySide]}>
+    <Scroller contentContainerStyle={[styles.panels, wide && styles.sideBySide]}>
       <Panel gap="md" style={wide && styles.choice}>
         <Row>
           <IconTile icon={FileSpreadsheet} />
@@ -74,7 +84,7 @@ export function ImportFileChoice({ kind }: { kind: string }): ReactElement {
           </Loaded>
         </Column>
       </Panel>
-    </ScrollView>
+    </Scroller>
   );
 }
 

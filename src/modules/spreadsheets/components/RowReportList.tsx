@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { RowReport } from '../../../../domain/spreadsheets/imports';
-import { Column, Pill, Row, Txt } from '../../../common/ui';
+import { Column, List, Pill, Row, Txt } from '../../../common/ui';
 import { corner, makeStyles, space } from '../../../theme';
 import { OUTCOME_LOOKS } from './outcomeWords';
 
@@ -37,13 +36,12 @@ export function RowReportList(props: { rows: RowReport[]; header?: ReactElement 
   const styles = useStyles();
   return (
     <Column grow>
-      <FlashList
+      <List
         data={props.rows}
         keyExtractor={row => String(row.number)}
         renderItem={({ item }) => <ReportRow row={item} />}
         ListHeaderComponent={props.header}
         ListHeaderComponentStyle={styles.header}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Loaded, type Loadable } from '../../../common/ui';
+import { View } from 'react-native';
+import { Loaded, Scroller, type Loadable } from '../../../common/ui';
 import { corner, makeStyles } from '../../../theme';
 
 interface Props<T> {
@@ -22,9 +22,9 @@ export function Well<T>({ from, children }: Props<T>): ReactElement {
       {from.data ? (
         content
       ) : (
-        <ScrollView style={styles.fill} contentContainerStyle={styles.message}>
+        <Scroller style={styles.fill} contentContainerStyle={styles.message}>
           {content}
-        </ScrollView>
+        </Scroller>
       )}
     </View>
   );

@@ -16,6 +16,7 @@ import {
   Page,
   Row,
   SearchBox,
+  ShowMore,
   StateMessage,
 } from '../../../common/ui';
 import { space } from '../../../theme';
@@ -62,13 +63,7 @@ export function TemplatesScreen(): ReactElement {
           ))}
         </Row>
         {hasMore && (
-          <Button
-            label="Show more"
-            look="outline"
-            online
-            pending={loadingMore}
-            onPress={loadMore}
-          />
+          <ShowMore note={pages.error?.message} pending={loadingMore} onPress={loadMore} />
         )}
       </>
     );

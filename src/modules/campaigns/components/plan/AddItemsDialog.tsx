@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import xorBy from 'lodash/xorBy';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { Item } from '../../../../../domain/catalog/item';
@@ -9,6 +8,7 @@ import {
   Button,
   Column,
   Dialog,
+  List,
   NoMatches,
   Notice,
   Pill,
@@ -61,11 +61,9 @@ export function AddItemsDialog({ items, usedIds, onAdd, onClose }: Props): React
     >
       <SearchBox label="Search name or SKU" value={search} onChange={setSearch} />
       <Column grow>
-        <FlashList
+        <List
           data={found}
           keyExtractor={item => item.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={<NoMatches />}
           renderItem={({ item }) => (
             <TickRow

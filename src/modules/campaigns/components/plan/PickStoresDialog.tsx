@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { chooseStores, type Store } from '../../../../../domain/campaigns/allocate';
 import type { StoreChoice } from '../../../../../domain/campaigns/campaign';
@@ -10,6 +9,7 @@ import {
   Chips,
   Column,
   Dialog,
+  List,
   NoMatches,
   optionsOf,
   Pill,
@@ -56,11 +56,9 @@ export function PickStoresDialog({ value, onChange, stores, onClose }: Props): R
         onChange={setFilter}
       />
       <Column grow>
-        <FlashList
+        <List
           data={listed}
           keyExtractor={store => store.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={<NoMatches />}
           renderItem={({ item: store }) => (
             <TickRow

@@ -6,12 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { LIMITS } from '../../../../../domain/limits';
 import { elementsOf } from '../../../../../domain/templates/artworkSource';
 import { isBlank, type DesignPage } from '../../../../../domain/templates/template';
-import { IconButton, Row, Txt } from '../../../../common/ui';
+import { ConfirmDialog, IconButton, Row, Txt } from '../../../../common/ui';
 import { newId } from '../../../../common/utils/newId';
 import type { Editor } from '../../hooks/useEditor';
 import { arrangePages, blankPage, changePage, moved } from '../../services/designEdits';
 import { BackgroundField } from './BackgroundField';
-import { DeletePageDialog } from './DeletePageDialog';
 import { NameField } from './NameField';
 import { Section } from './Section';
 
@@ -80,7 +79,13 @@ export function PageSection({ editor }: { editor: Editor }): ReactElement {
       />
       <BackgroundField editor={editor} />
       {deleting && (
-        <DeletePageDialog name={page.name} onDelete={remove} onClose={() => setDeleting(false)} />
+        <ConfirmDialog
+          title={`Delete ${page.name}?`}
+          keep={{ label: 'Keep it', onPress: () => setDeleting(false) }}
+          lose={{ label: 'Delete', onPress: remove }}
+        >
+          Everything on this page goes with it, even what is locked.
+        </ConfirmDialog>
       )}
     </Section>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { optionsOf, Panel, Segments } from '../../../../common/ui';
+import { StyleSheet, View } from 'react-native';
+import { optionsOf, Panel, Scroller, Segments } from '../../../../common/ui';
 import { space } from '../../../../theme';
 import type { Editor, EditorTab } from '../../hooks/useEditor';
 import { useEditorLayout } from '../../hooks/useEditorLayout';
@@ -30,18 +30,14 @@ export function SidePanel({ editor, problems }: Props): ReactElement {
       <View style={styles.tabs}>
         <Segments label="Panel" options={TABS} value={tab} onChange={editor.showTab} />
       </View>
-      <ScrollView
-        key={tab === 'element' ? selected?.id : tab}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <Scroller key={tab === 'element' ? selected?.id : tab} contentContainerStyle={styles.content}>
         {tab === 'element' && (
           <ElementPanel editor={editor} problem={selected && problems?.get(selected.id)} />
         )}
         {tab === 'layers' && <LayersPanel editor={editor} problems={problems} />}
         {tab === 'fields' && <FieldsPanel editor={editor} />}
         {tab === 'setup' && <SetupPanel editor={editor} />}
-      </ScrollView>
+      </Scroller>
     </Panel>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView } from 'react-native';
-import { IconTile, optionsOf, Tap, Txt } from '../../../../common/ui';
+import { ActivityIndicator } from 'react-native';
+import { IconTile, optionsOf, Scroller, Tap, Txt } from '../../../../common/ui';
 import { corner, makeStyles, SMALLEST_TARGET, space, useTheme } from '../../../../theme';
 import { useDesignImage } from '../../hooks/useDesignImage';
 import type { Editor } from '../../hooks/useEditor';
@@ -36,11 +36,10 @@ export function Toolbox({ editor }: { editor: Editor }): ReactElement {
   const tile = beside ? 44 : narrow ? 30 : 36;
 
   return (
-    <ScrollView
+    <Scroller
       role="toolbar"
       aria-label="Add"
       alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
       style={styles.box}
       contentContainerStyle={beside ? styles.rail : styles.strip}
     >
@@ -65,7 +64,7 @@ export function Toolbox({ editor }: { editor: Editor }): ReactElement {
           </Tap>
         );
       })}
-    </ScrollView>
+    </Scroller>
   );
 }
 
