@@ -24,17 +24,24 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
 
 function BudgetAfter({ budget, total }: { budget: DepartmentBudget; total: Amount }): ReactElement {
   const { currency } = useMembership().organisation;
+  const { textScale } = useLayout();
   const { remaining, department } = budget;
   if (remaining === null) return <Figure label="Budget" value="No limit" />;
   const over = budgetRefusal(budget, { total, currency, paymentMethod: 'budget' });
   const left = `Leaves ${formatAmount(remaining - total, currency)}`;
   return (
-    <Column role="group" aria-label="Budget effect" gap="xs" grow>
+    <Column
+      role="group"
+      aria-label="Budget effect"
+      gap="xs"
+      grow
+      style={{ minWidth: 140 * textScale }}
+    >
       <Row wrap gap="none" style={styles.apart}>
         <Txt kind="small" numberOfLines={1}>
           {department.name} budget
         </Txt>
-        <Txt kind="label" ink={over ? 'danger' : 'text'}>
+        <Txt kind="label" ink={over ? 'danger' : 'text'} style={styles.outcome}>
           {over?.message ?? left}
         </Txt>
       </Row>
@@ -55,7 +62,7 @@ export function CampaignFigures({ outcome: { quote, grid }, departmentId }: Prop
   const budget = useBudget(departmentId).data;
   return (
     <Panel style={styles.panel}>
-      <Row gap={narrow ? 'md' : 'xl'}>
+      <Row wrap gap={narrow ? 'md' : 'xl'} style={styles.figures}>
         {!narrow && <Figure label="Stores" value={formatCount(stores)} />}
         {!narrow && <Figure label="Pieces" value={formatCount(sumBy(quote.lines, 'qty'))} />}
         <Figure label="Total" value={formatAmount(quote.total, currency)} />
@@ -67,5 +74,7 @@ export function CampaignFigures({ outcome: { quote, grid }, departmentId }: Prop
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: space.ms },
+  figures: { rowGap: space.xs },
+  outcome: { flexShrink: 1 },
   apart: { justifyContent: 'space-between', columnGap: space.sm },
 });

@@ -36,7 +36,9 @@ export const ItemCard = memo(function ItemCard(props: Props): ReactElement {
         <Txt kind="strong" ink="brandText">
           {formatUnitPrice(item.unitPrice, currency)}
         </Txt>
-        <Txt kind="small">{stockWords(item)}</Txt>
+        <Txt kind="small" style={styles.stock}>
+          {stockWords(item)}
+        </Txt>
       </View>
       <Badges item={item} />
     </TapCard>
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingTop: space.xs,
   },
+  stock: { flexShrink: 1 },
   badges: { position: 'absolute', top: 14, left: 14, right: 14 },
 });

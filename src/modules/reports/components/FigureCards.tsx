@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useLayout } from '../../../common/hooks/useLayout';
 import { Panel, Row, TapCard, Txt } from '../../../common/ui';
 
+const NARROWEST_CARD = 136;
+
 interface Props {
   label: string;
   value: string;
@@ -12,7 +14,8 @@ interface Props {
 }
 
 export function FigureCard({ label, value, caption, choice }: Props): ReactElement {
-  const style = [styles.card, useLayout().narrow && styles.half];
+  const { narrow, textScale } = useLayout();
+  const style = [styles.card, narrow && styles.half, { minWidth: NARROWEST_CARD * textScale }];
   const words = (
     <>
       <Txt kind="small">{label}</Txt>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Dimension } from '../../../../domain/reports/totals';
 import { measureOf, rankedBy, type Measure, type Usage } from '../../../../domain/reports/usage';
+import { useLayout } from '../../../common/hooks/useLayout';
 import { useScreens } from '../../../common/hooks/useScreens';
 import { Panel, Row, Tap, Txt } from '../../../common/ui';
 import { useMembership } from '../../../stores/membership';
@@ -21,6 +22,7 @@ export function UsageLeaders({ usage, by, measure, count, onSeeAll }: Props): Re
   const styles = useStyles();
   const { currency } = useMembership().organisation;
   const { open } = useScreens();
+  const flexBasis = 230 * useLayout().textScale;
   const ordered = usage.by[by].filter(row => row.current.orders > 0);
   const leaders = rankedBy(ordered, measure)
     .slice(0, count)
@@ -28,7 +30,7 @@ export function UsageLeaders({ usage, by, measure, count, onSeeAll }: Props): Re
   const most = Math.max(1, leaders[0]?.value ?? 0);
 
   return (
-    <Panel role="region" aria-label={`By ${by}`} gap="none" style={styles.panel}>
+    <Panel role="region" aria-label={`By ${by}`} gap="none" style={[styles.panel, { flexBasis }]}>
       <Row>
         <Txt kind="heading" role="heading" aria-level={2} grow>
           By {by}
@@ -64,7 +66,7 @@ export function UsageLeaders({ usage, by, measure, count, onSeeAll }: Props): Re
 }
 
 const useStyles = makeStyles(theme => ({
-  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 230, paddingTop: 6, paddingBottom: space.ms },
+  panel: { flexGrow: 1, flexShrink: 1, paddingTop: 6, paddingBottom: space.ms },
   target: {
     minHeight: SMALLEST_TARGET,
     minWidth: SMALLEST_TARGET,

@@ -21,9 +21,11 @@ const RUNNING_NAMES = { day: 'Today', isoWeek: 'This week', month: 'This month' 
 
 function Key({ colour, label }: { colour: string; label: string }): ReactElement {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.shrinking}>
       <View style={[styles.swatch, { backgroundColor: colour }]} />
-      <Txt kind="small">{label}</Txt>
+      <Txt kind="small" style={styles.shrinking}>
+        {label}
+      </Txt>
     </Row>
   );
 }
@@ -80,5 +82,6 @@ export function UsageOverTime({
 const styles = StyleSheet.create({
   header: { columnGap: space.md, rowGap: space.xs },
   title: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: 3, marginRight: 2 },
 });

@@ -6,7 +6,7 @@ const STACKING_HEIGHT = 560;
 
 /** `beside`: the tools and the panel flank the page. Otherwise they are above and under it. */
 export function useEditorLayout(): { beside: boolean; narrow: boolean } {
-  const { wide, narrow } = useLayout();
+  const { wide, narrow, textScale } = useLayout();
   const { height } = useWindowDimensions();
-  return { beside: wide || (!narrow && height < STACKING_HEIGHT), narrow };
+  return { beside: wide || (!narrow && height < STACKING_HEIGHT * textScale), narrow };
 }

@@ -1,22 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { StoreRow } from '../../../../../domain/campaigns/allocate';
-import { Column, NoMatches } from '../../../../common/ui';
-import { space } from '../../../../theme';
+import { useLayout } from '../../../../common/hooks/useLayout';
+import { Column, List, NoMatches } from '../../../../common/ui';
 import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { gridTable, storeMatcher, type GridModel } from '../../services/gridModel';
 import { GridHeadings, GridTotals } from './GridEdges';
 import { GridRow, type GridActions } from './GridRow';
 import { GridTools } from './GridTools';
-import {
-  NARROWEST_COLUMN,
-  ROOM_FOR_VALUES,
-  STORE_WIDTH,
-  VALUE_WIDTH,
-  WIDEST_COLUMN,
-  type ColumnWindow,
-} from './measures';
+import { fitColumns, type ColumnWindow } from './measures';
 
 /** A rule change redraws every row that is mounted, so few are kept beyond those in view. */
 const DRAW_DISTANCE = 150;
@@ -27,20 +19,14 @@ function useColumnWindow(
   columns: number,
   focus: number,
 ): [ColumnWindow, (first: number) => void] {
-  const showsValue = gridWidth >= ROOM_FOR_VALUES;
-  const room = gridWidth - 2 * space.sm - STORE_WIDTH - (showsValue ? VALUE_WIDTH : 0);
-  const count = Math.max(Math.min(Math.floor(room / NARROWEST_COLUMN), columns), 1);
+  const fit = fitColumns(gridWidth, columns, useLayout().textScale);
+  const { count } = fit;
   const [turned, setTurned] = useState({ first: 0, focus });
   if (focus !== turned.focus) {
     const first = focus < 0 ? turned.first : clamp(turned.first, focus - count + 1, focus);
     setTurned({ first, focus });
   }
-  const shown = {
-    first: clamp(turned.first, 0, Math.max(columns - count, 0)),
-    count,
-    width: clamp(Math.floor(room / count), NARROWEST_COLUMN, WIDEST_COLUMN),
-    showsValue,
-  };
+  const shown = { ...fit, first: clamp(turned.first, 0, Math.max(columns - count, 0)) };
   return [shown, useSteadyCallback((first: number) => setTurned({ first, focus }))];
 }
 
@@ -82,7 +68,7 @@ export function AllocationGrid(props: Props): ReactElement {
         <Column role="table" aria-label="Allocation" grow gap="none">
           <GridHeadings grid={grid} shown={shown} />
           <Column grow>
-            <FlashList
+            <List
               data={found}
               keyExtractor={row => row.store.id}
               renderItem={({ item }) => (
@@ -91,8 +77,6 @@ export function AllocationGrid(props: Props): ReactElement {
               drawDistance={DRAW_DISTANCE}
               role="rowgroup"
               tabIndex={actions ? undefined : 0}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           </Column>
           <GridTotals grid={grid} shown={shown} />

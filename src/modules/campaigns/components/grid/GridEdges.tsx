@@ -5,7 +5,7 @@ import { countOf, formatCount } from '../../../../../domain/words';
 import { Txt } from '../../../../common/ui';
 import { corner, makeStyles, SMALLEST_TARGET, space } from '../../../../theme';
 import type { GridColumn, GridModel } from '../../services/gridModel';
-import { VALUE_WIDTH, type ColumnWindow } from './measures';
+import type { ColumnWindow } from './measures';
 
 interface Props {
   grid: GridModel;
@@ -17,7 +17,7 @@ const columnsIn = ({ grid, shown }: Props): GridColumn[] =>
 
 export function GridHeadings(props: Props): ReactElement {
   const styles = useStyles();
-  const { width, showsValue } = props.shown;
+  const { width, valueWidth } = props.shown;
   const heading = { role: 'columnheader', kind: 'tiny', ink: 'quiet' } as const;
   return (
     <View role="row" style={styles.edge}>
@@ -29,8 +29,8 @@ export function GridHeadings(props: Props): ReactElement {
           {name}
         </Txt>
       ))}
-      {showsValue && (
-        <Txt {...heading} style={styles.value}>
+      {valueWidth > 0 && (
+        <Txt {...heading} style={[styles.value, { width: valueWidth }]}>
           Share
         </Txt>
       )}
@@ -58,8 +58,8 @@ export function GridTotals(props: Props): ReactElement {
           )}
         </View>
       ))}
-      {shown.showsValue && (
-        <Txt role="cell" kind="label" style={styles.value}>
+      {shown.valueWidth > 0 && (
+        <Txt role="cell" kind="label" style={[styles.value, { width: shown.valueWidth }]}>
           {formatAmount(grid.total, grid.currency)}
         </Txt>
       )}
@@ -78,5 +78,5 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.page,
   },
   name: { paddingHorizontal: 2 },
-  value: { width: VALUE_WIDTH, textAlign: 'right' },
+  value: { textAlign: 'right' },
 }));

@@ -7,7 +7,7 @@ import { formatCount } from '../../../../../domain/words';
 import { Tap, Txt } from '../../../../common/ui';
 import { corner, makeStyles, SMALLEST_TARGET, space } from '../../../../theme';
 import type { GridModel } from '../../services/gridModel';
-import { VALUE_WIDTH, type ColumnWindow } from './measures';
+import type { ColumnWindow } from './measures';
 
 export interface GridActions {
   openStore: (storeId: string) => void;
@@ -114,8 +114,13 @@ export function GridRow({ row, grid, shown, actions }: Props): ReactElement {
       <View style={styles.cells}>
         <StoreCell store={store} actions={actions} />
         {shares.slice(shown.first, shown.first + shown.count).map(cell)}
-        {shown.showsValue && (
-          <Txt role="cell" kind="small" numberOfLines={1} style={[styles.value, styles.digits]}>
+        {shown.valueWidth > 0 && (
+          <Txt
+            role="cell"
+            kind="small"
+            numberOfLines={1}
+            style={[styles.value, styles.digits, { width: shown.valueWidth }]}
+          >
             {formatAmount(grid.values.get(store.id) ?? 0, grid.currency)}
           </Txt>
         )}
@@ -139,6 +144,6 @@ const useStyles = makeStyles(theme => ({
   byHand: { backgroundColor: theme.brandTint },
   troubled: { backgroundColor: theme.dangerTint },
   digits: { fontVariant: ['tabular-nums'] },
-  value: { width: VALUE_WIDTH, textAlign: 'right' },
+  value: { textAlign: 'right' },
   problems: { paddingBottom: space.sm },
 }));

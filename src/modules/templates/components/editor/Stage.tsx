@@ -3,6 +3,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactElement } from 'react';
 import type { Trial } from '../../../../../domain/templates/trialValues';
 import type { Bound } from '../../../../common/hooks/useFields';
+import { useLayout } from '../../../../common/hooks/useLayout';
 import { Column, optionsOf, Row, Segments, ToggleButton } from '../../../../common/ui';
 import { corner, makeStyles, space } from '../../../../theme';
 import type { DraftArtwork, Review } from '../../hooks/useDraftArtwork';
@@ -33,7 +34,7 @@ export function Stage({ editor, artwork, review, trial, expanded }: Props): Reac
   const { beside, narrow } = useEditorLayout();
   const viewport = useViewport(editor.design);
   const [snapping, setSnapping] = useState(true);
-  const roomy = viewport.stage.width >= ROOM_FOR_WORDS;
+  const roomy = viewport.stage.width >= ROOM_FOR_WORDS * useLayout().textScale;
   const edge = narrow ? space.sm : space.ms;
 
   return (
@@ -43,7 +44,7 @@ export function Stage({ editor, artwork, review, trial, expanded }: Props): Reac
         <ChecksButton editor={editor} review={review} worded={roomy} />
       </Row>
       <Canvas editor={editor} artwork={artwork} viewport={viewport} snapping={snapping} />
-      <Row gap="sm" style={[styles.bar, { paddingHorizontal: edge }]}>
+      <Row wrap={!roomy} gap="sm" style={[styles.bar, { paddingHorizontal: edge }]}>
         <Segments<Trial> label="Preview values" options={TRIALS} look="floating" {...trial} />
         {roomy && <Legend />}
         <Row gap="none" style={styles.cluster}>
