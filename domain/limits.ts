@@ -13,6 +13,8 @@ export const LIMITS = {
   invoicesExported: 20_000,
   uploadBytes: 25 * MB,
   imagePixels: 100_000_000,
+  /** For a template's images, and again for a line's photos. Printing holds them all in memory. */
+  artworkImageBytes: 250 * MB,
   unpackedWorkbookBytes: 200 * MB,
   importRows: 20_000,
   sheetColumns: 200,

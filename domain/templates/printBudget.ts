@@ -1,5 +1,7 @@
 import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 import { Refusal } from '../calls/refusal';
+import { LIMITS } from '../limits';
 
 const MB = 2 ** 20;
 
@@ -18,6 +20,16 @@ export function requireBackgroundsFit(fileSizes: number[]): void {
   if (sum(fileSizes) <= backgrounds * MB) return;
   const limit = `A template's PDF backgrounds can be at most ${backgrounds} MB in all`;
   throw new Refusal('overLimit', `${limit}. Export them with images at 300 dpi`);
+}
+
+/** Why these print copies are too much for one piece, if they are. */
+export function imagesRefusal(
+  what: 'images' | 'photos',
+  files: { size: number }[],
+): Refusal | null {
+  if (sumBy(files, file => file.size) <= LIMITS.artworkImageBytes) return null;
+  const limit = `A design's ${what} can be at most ${LIMITS.artworkImageBytes / MB} MB in all`;
+  return new Refusal('overLimit', `${limit}. Use fewer or smaller ones`);
 }
 
 export function requireProfileFits(packedSize: number): void {

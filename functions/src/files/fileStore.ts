@@ -86,6 +86,10 @@ export async function readFile(
   return { file, bytes: await readBytes(context, file) };
 }
 
+export function fileReaderOf(context: OrgContext): (fileId: string) => Promise<Buffer> {
+  return async fileId => (await readFile(context, fileId)).bytes;
+}
+
 /** Stops a file from expiring, once a record refers to it. */
 export function keepFile({ tx, org }: Work, file: FileRecord): void {
   if (file.expiresAt !== null) tx.update(fileRef(org, file.id), { expiresAt: null });

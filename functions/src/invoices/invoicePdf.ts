@@ -5,7 +5,7 @@ import type { invoicePdfCall } from '../../../domain/invoices/contracts';
 import { canReadInvoice, type BillingDocument } from '../../../domain/invoices/invoice';
 import { found, rowsOf } from '../common/documents';
 import type { Call, Handler } from '../common/feature';
-import { readFile } from '../files/fileStore';
+import { fileReaderOf } from '../files/fileStore';
 import { stationeryOf } from '../pdf/documents/stationery';
 import type { BusinessDocument } from '../pdf/documents/types';
 import { writeDocuments } from '../pdf/documents/writeDocuments';
@@ -30,7 +30,7 @@ async function print(
   const bytes = await writeDocuments({
     ...stationeryOf(branding, currency),
     documents: [document],
-    readFile: async fileId => (await readFile(call, fileId)).bytes,
+    readFile: fileReaderOf(call),
   });
   return { name: `${document.reference}.pdf`, base64: bytes.toString('base64') };
 }

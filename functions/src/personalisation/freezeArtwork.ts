@@ -7,6 +7,7 @@ import type { OrderLine } from '../../../domain/orders/orderLine';
 import { copiesProblem } from '../../../domain/personalisation/dataRun';
 import { proofUrlOf } from '../../../domain/personalisation/lineArtwork';
 import { declaredValues, photoIdsIn } from '../../../domain/personalisation/values';
+import { imagesRefusal } from '../../../domain/templates/printBudget';
 import { readAll } from '../common/documents';
 import type { Call } from '../common/feature';
 import type { Work } from '../common/work';
@@ -78,11 +79,12 @@ async function freezeTemplate(
       photos: photosNamed(record?.photoIds ?? photoIdsIn(fields, [personalisation])),
       run: record?.run ?? null,
     };
+    const photoFiles = artwork.photos.flatMap(({ fileId }) => owned.get(fileId) ?? []);
     return {
       frozen: { personalisation, artwork, proofUrl: proofUrlOf(orderId, line.id) },
       problem:
         preflight && !line.dataRunId
-          ? (preflight(personalisation)[0] ?? null)
+          ? (preflight(personalisation)[0] ?? imagesRefusal('photos', photoFiles)?.message ?? null)
           : runProblem(record, line.qty),
     };
   }

@@ -1,9 +1,7 @@
-import memoize from 'lodash/memoize';
 import type { ArtworkInputs } from '../../../artwork/types';
 import type { DataRow } from '../../../domain/personalisation/dataRun';
+import { lineNumber } from '../../../domain/shipments/shipment';
 import type { OrgContext } from '../common/work';
-import { readFile } from '../files/fileStore';
-import type { ReadFile } from '../pdf/PageWriter';
 import { openArtwork } from '../templates/openArtwork';
 import { readRows } from './dataRuns';
 import { readFrozen, type FrozenArtwork, type OrderedLine } from './frozenArtwork';
@@ -14,10 +12,6 @@ export interface OpenLine extends Pick<FrozenArtwork, 'iccProfile'> {
   rows: DataRow[];
   /** For its files: "1042-2 Business card" is the second line of order 1042. */
   name: string;
-}
-
-export function fileReaderOf(context: OrgContext): ReadFile {
-  return memoize(async (fileId: string) => (await readFile(context, fileId)).bytes);
 }
 
 /** All that an ordered line is drawn from, as it was frozen at submit. It loads the font reader. */
@@ -31,6 +25,5 @@ export async function openLine(context: OrgContext, ordered: OrderedLine): Promi
       ? readRows(context, run)
       : [{ label: line.itemName, values: line.personalisation, copies: line.qty }],
   ]);
-  const position = order.lines.findIndex(({ id }) => id === line.id) + 1;
-  return { inputs, rows, iccProfile, name: `${order.number}-${position} ${line.itemName}` };
+  return { inputs, rows, iccProfile, name: `${lineNumber(order, line)} ${line.itemName}` };
 }

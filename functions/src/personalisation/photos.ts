@@ -1,4 +1,5 @@
 import type { acceptPhotoCall, ownPhotoCall } from '../../../domain/personalisation/contracts';
+import { imagesRefusal } from '../../../domain/templates/printBudget';
 import type { ImageAsset } from '../../../domain/templates/stored';
 import { onDemand, type Handler } from '../common/feature';
 import type { OrgContext } from '../common/work';
@@ -9,13 +10,15 @@ const storePrintImage = onDemand(
   async () => (await import('../templates/storePrintImage')).storePrintImage,
 );
 
-/** One that is left out fails preflight at its field. */
+/** The photos of one line. One that is left out fails preflight at its field. */
 export async function readOwnPhotos(
   context: OrgContext,
   ownerId: string,
   fileIds: string[],
 ): Promise<ImageAsset[]> {
   const files = await readOwnFiles(context.db, context, ownerId, fileIds);
+  const refusal = imagesRefusal('photos', files);
+  if (refusal) throw refusal;
   return files.flatMap(file => file.image ?? []);
 }
 

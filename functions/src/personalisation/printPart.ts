@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { piecesOfSet } from '../../../domain/personalisation/dataRun';
 import {
   piecesMade,
@@ -6,10 +7,10 @@ import {
 } from '../../../domain/personalisation/printFile';
 import { DAY, MINUTE } from '../../../domain/time/durations';
 import type { OrgContext } from '../common/work';
-import { storeFile } from '../files/fileStore';
+import { fileReaderOf, storeFile } from '../files/fileStore';
 import { writePrintFile } from '../pdf/printFile';
 import type { OrderedLine } from './frozenArtwork';
-import { fileReaderOf, openLine } from './openLine';
+import { openLine } from './openLine';
 
 /** Besides its size, these end a part, so that a long run shows progress and no step times out. */
 const PIECES_IN_A_PART = 2_500;
@@ -22,7 +23,7 @@ export async function writeNextPart(
   { parts, sheet, pieces, createdAt }: PrintFile,
 ): Promise<PrintPart> {
   const { inputs, rows, iccProfile, name: title } = await openLine(context, ordered);
-  const readFile = fileReaderOf(context);
+  const readFile = memoize(fileReaderOf(context));
   const fromRow = piecesMade({ parts });
   const stopAt = performance.now() + TIME_FOR_A_PART;
   const { bytes, nextRow } = await writePrintFile({

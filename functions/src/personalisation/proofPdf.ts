@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { layOut } from '../../../artwork/layOut';
 import type { ArtworkInputs, Values } from '../../../artwork/types';
 import type { ParsedInputOf } from '../../../domain/calls/contract';
@@ -6,12 +7,12 @@ import type { proofPdfCall } from '../../../domain/personalisation/contracts';
 import { photoIdsIn, reasonsFor } from '../../../domain/personalisation/values';
 import { DAY } from '../../../domain/time/durations';
 import type { Call, Handler } from '../common/feature';
-import { storeFile } from '../files/fileStore';
+import { fileReaderOf, storeFile } from '../files/fileStore';
 import { writeProof } from '../pdf/printFile';
 import { openArtwork } from '../templates/openArtwork';
 import { readVisibleLine } from './frozenArtwork';
 import { readItemTemplate } from './itemTemplate';
-import { fileReaderOf, openLine } from './openLine';
+import { openLine } from './openLine';
 import { readOwnPhotos } from './photos';
 
 async function openSubject(
@@ -41,7 +42,7 @@ export const proofPdf: Handler<typeof proofPdfCall> = async (call, input) => {
   if (reason) throw new Refusal('invalid', reason);
 
   const file = { name: `${name} proof.pdf`, contentType: 'application/pdf', lifeMs: DAY };
-  const bytes = await writeProof(layout, fileReaderOf(call));
+  const bytes = await writeProof(layout, memoize(fileReaderOf(call)));
   const { id } = await storeFile(call, { ...file, access: 'owner', ownerId: call.user.id }, bytes);
   return { fileId: id };
 };

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { testToken } from '../../../dev/payments/testCards';
 import { retryJobCall } from '../../../domain/jobs/job';
+import { LIMITS } from '../../../domain/limits';
 import { retryDraftCall } from '../../../domain/orders/contracts';
 import {
   acceptPhotoCall,
@@ -10,6 +11,7 @@ import {
 } from '../../../domain/personalisation/contracts';
 import { formatPhotoValue } from '../../../domain/templates/photoValue';
 import { fileRef } from '../../../functions/src/files/fileStore';
+import { makeDataRun } from '../../../functions/src/personalisation/dataRuns';
 import { brandKitRef } from '../../../functions/src/templates/templateStore';
 import { refusalOf } from '../../support/inProcess';
 import { plainPhoto, republishCard, uploadAs, withPortrait } from '../../support/personalised';
@@ -125,6 +127,38 @@ test.concurrent(
     expect(await company.printFilesOf(orderId)).toEqual(made);
   },
 );
+
+test.concurrent('a line’s photos are limited in all, and one used twice counts once', async () => {
+  const company = await companyWithCard();
+  const { rep, card } = company;
+  await republishCard(company, design => {
+    withPortrait(design);
+    const { elements } = design.pages[0];
+    design.fields.push({ ...design.fields.at(-1), key: 'shop', label: 'Shop' });
+    elements.push({ ...elements.at(-1), id: 'shop', source: { kind: 'field', key: 'shop' } });
+  });
+  async function heavyPhoto() {
+    const upload = await uploadAs(company, rep, 'me.jpg', await plainPhoto(400, 300));
+    const { fileId } = await company.call(rep, acceptPhotoCall, upload);
+    await fileRef(company.org, fileId).update({ size: LIMITS.artworkImageBytes });
+    return formatPhotoValue({ fileId, x: 0.5, y: 0.5, zoom: 1 });
+  }
+  const [one, other] = [await heavyPhoto(), await heavyPhoto()];
+  const valuesWith = (portrait: string, shop: string) => ({ name: 'Maya', portrait, shop });
+  const lineOf = (personalisation): any => [card, 50, { personalisation }];
+
+  const values = valuesWith(one, other);
+  const run = { name: 'Staff', ownerId: rep.id, rows: [{ label: 'Row 1', values, copies: 1 }] };
+  for (const attempt of [
+    () => company.submit(rep, [lineOf(values)]),
+    () => company.call(rep, proofPdfCall, { itemId: card.id, values }),
+    () => makeDataRun(company.context, card, run),
+  ]) {
+    expect((await refusalOf(attempt())).message).toContain('photos can be at most 250 MB');
+  }
+  await company.submit(rep, [lineOf(valuesWith(one, one)), lineOf(valuesWith(other, other))]);
+  expect(await company.all('orders')).toHaveLength(1);
+});
 
 test.concurrent('a declined draft keeps its artwork when it is retried', async () => {
   const company = await companyWithCard({ settings: { allowedPayments: ['budget', 'card'] } });

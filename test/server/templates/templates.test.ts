@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { downloadPartCall } from '../../../domain/files/contracts';
+import { LIMITS } from '../../../domain/limits';
 import {
   acceptFontCall,
   acceptPdfCall,
@@ -10,11 +11,13 @@ import {
   saveTemplateCall,
 } from '../../../domain/templates/contracts';
 import { TRIM_PRESETS } from '../../../domain/templates/trim';
+import { fileRef } from '../../../functions/src/files/fileStore';
 import { defaultFontBytes } from '../../../functions/src/fonts/defaultFonts';
 import { storePrintImage } from '../../../functions/src/templates/storePrintImage';
 import { blankDesign } from '../../../src/modules/templates/services/designEdits';
 import { refusalOf } from '../../support/inProcess';
 import { designersPdf } from '../../support/pdfSamples';
+import { plainPhoto } from '../../support/personalised';
 import { addStarters } from '../../support/starters';
 import { flag } from '../../support/pictures';
 import { designStudio } from './support';
@@ -130,6 +133,25 @@ test.concurrent(
     expect((await company.call(company.rep, downloadPartCall, preview)).contentType).toBe(
       'image/jpeg',
     );
+  },
+);
+
+test.concurrent(
+  'a design whose images are over the limit is saved, but not published',
+  async () => {
+    const company = await studio();
+    const upload = await company.uploaded(await plainPhoto(400, 400));
+    const accepted = await company.asAdmin(acceptTemplateImageCall, upload);
+    const design = card(image(accepted));
+    const file = fileRef(company.org, accepted.fileId);
+
+    await file.update({ size: LIMITS.artworkImageBytes + 1 });
+    const draft = await company.save(design);
+    expect(await reasonFor(company.publish(design, draft))).toContain(
+      'images can be at most 250 MB',
+    );
+    await file.update({ size: LIMITS.artworkImageBytes });
+    expect(await company.publish(design, draft)).toMatchObject({ publishedNumber: 1 });
   },
 );
 

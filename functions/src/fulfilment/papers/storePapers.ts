@@ -1,11 +1,10 @@
 import { DAY } from '../../../../domain/time/durations';
 import { found } from '../../common/documents';
 import type { OrgContext } from '../../common/work';
-import { storeFile } from '../../files/fileStore';
+import { fileReaderOf, storeFile } from '../../files/fileStore';
 import { stationeryOf } from '../../pdf/documents/stationery';
 import type { BusinessDocument } from '../../pdf/documents/types';
 import { writeDocuments } from '../../pdf/documents/writeDocuments';
-import { fileReaderOf } from '../../personalisation/openLine';
 
 /** One branded PDF, which admins can download for a day. */
 export async function storePapers(
