@@ -1,7 +1,7 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import type { saveCostCentreCall } from '../../../domain/payments/contracts';
 import type { CostCentre } from '../../../domain/payments/costCentre';
-import { readForEdit, requireUnique, writeEdit } from '../common/edits';
+import { readForUniqueEdit, writeEdit } from '../common/edits';
 import type { Handler } from '../common/feature';
 import type { OrgStore } from '../common/orgStore';
 
@@ -12,11 +12,11 @@ export function costCentresOf(org: OrgStore): CollectionReference<CostCentre> {
 export const saveCostCentre: Handler<typeof saveCostCentreCall> = (call, { target, ...fields }) =>
   call.commit(async work => {
     const costCentres = costCentresOf(work.org);
-    const before = await readForEdit(work, costCentres, target, 'cost centre');
-    await requireUnique(work, costCentres, before, {
+    const before = await readForUniqueEdit(work, costCentres, target, {
+      what: 'cost centre',
       field: 'code',
+      label: 'code',
       value: fields.code,
-      message: 'Another cost centre, active or archived, has this code',
     });
     const { id } = writeEdit(work, costCentres, {
       kind: 'costCentre',

@@ -9,7 +9,7 @@ import type { DataList } from '../../../domain/personalisation/dataList';
 import { columnsOf, type Sheet, type SheetSource } from '../../../domain/spreadsheets/sheet';
 import { countOf } from '../../../domain/words';
 import { found } from '../common/documents';
-import { readForEdit, requireUnique, writeEdit, type Described } from '../common/edits';
+import { readForUniqueEdit, writeEdit, type Described } from '../common/edits';
 import type { Call, Handler } from '../common/feature';
 import type { OrgStore } from '../common/orgStore';
 import { fileRef, keepFile, releaseFile } from '../files/fileStore';
@@ -59,11 +59,11 @@ export const saveDataList: Handler<typeof saveDataListCall> = async (call, input
   const rows = sheet && (await storeRows(call, sheet));
   return call.commit(async work => {
     const lists = dataListsOf(work.org);
-    const before = await readForEdit(work, lists, target, 'list');
-    await requireUnique(work, lists, before, {
+    const before = await readForUniqueEdit(work, lists, target, {
+      what: 'list',
       field: 'name',
+      label: 'name',
       value: settings.name,
-      message: 'Another list, active or archived, has this name',
     });
     if ((settings.storeCodeColumn ?? 0) >= ((rows ?? before)?.columns.length ?? 0)) {
       throw invalidField('storeCodeColumn', 'Choose one of the list’s columns');

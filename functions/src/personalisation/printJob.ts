@@ -12,6 +12,7 @@ import { onDemand, type JobKind } from '../common/feature';
 import { transact, type OrgContext } from '../common/work';
 import { fileRef, keepFile } from '../files/fileStore';
 import { startJob } from '../jobs/queue';
+import { getOrder } from '../orders/orderStore';
 import { personalisedLineOf, type OrderedLine } from './frozenArtwork';
 
 const writeNextPart = onDemand(async () => (await import('./printPart')).writeNextPart);
@@ -21,13 +22,12 @@ function printFileRef({ org }: OrgContext, id: string): DocumentReference<PrintF
 }
 
 async function addPart(context: OrgContext, before: PrintFile): Promise<PrintFile> {
-  const { org } = context;
-  const order = found(await org.orders.doc(before.orderId).get(), 'order');
+  const order = await getOrder(context, before.orderId);
   const part = await writeNextPart(context, personalisedLineOf(order, before.lineId), before);
   const complete = part.lastPiece === before.pieces;
   const after = { ...before, parts: [...before.parts, part], complete };
   await transact(context, null, async work => {
-    keepFile(work, found(await work.tx.get(fileRef(org, part.fileId)), 'file'));
+    keepFile(work, found(await work.tx.get(fileRef(work.org, part.fileId)), 'file'));
     work.tx.set(printFileRef(context, after.id), after);
   });
   return after;
@@ -73,7 +73,7 @@ export async function startPrintJob(
 }
 
 export async function printOnApproval(context: OrgContext, { subject }: Activity): Promise<void> {
-  const order = found(await context.org.orders.doc(subject.id).get(), 'order');
+  const order = await getOrder(context, subject.id);
   if (!SPENDING_STATUSES.includes(order.status)) return;
   for (const line of order.lines.filter(isPersonalised)) {
     await startPrintJob(context, { order, line });

@@ -2,14 +2,16 @@ import type { Unzipped } from 'fflate';
 import { columnNumber, type GridRow } from './grid';
 import { attribute, partOf, tagsIn } from './workbookXml';
 
-/** Ranges such as "C2:C9", by the name of their sheet. */
-export function mergesBySheet(parts: Unzipped): Map<string, string[]> {
-  const merges = new Map(
-    Object.keys(parts).map(path => [
-      path,
-      tagsIn(partOf(parts, path), 'mergeCell').map(tag => attribute(tag, 'ref')),
-    ]),
-  );
+/** Ranges such as "C2:C9". */
+export function mergesIn(worksheet: string): string[] {
+  return tagsIn(worksheet, 'mergeCell').map(tag => attribute(tag, 'ref'));
+}
+
+/** Files each worksheet's ranges under the name that its tab shows. */
+export function mergesBySheet(
+  parts: Unzipped,
+  byPath: Map<string, string[]>,
+): Map<string, string[]> {
   const paths = new Map(
     tagsIn(partOf(parts, 'xl/_rels/workbook.xml.rels'), 'Relationship').map(tag => [
       attribute(tag, 'Id'),
@@ -19,7 +21,7 @@ export function mergesBySheet(parts: Unzipped): Map<string, string[]> {
   return new Map(
     tagsIn(partOf(parts, 'xl/workbook.xml'), 'sheet').map(tag => [
       attribute(tag, 'name'),
-      merges.get(paths.get(attribute(tag, 'r:id')) ?? '') ?? [],
+      byPath.get(paths.get(attribute(tag, 'r:id')) ?? '') ?? [],
     ]),
   );
 }

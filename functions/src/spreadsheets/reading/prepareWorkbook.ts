@@ -3,7 +3,7 @@ import { Refusal } from '../../../../domain/calls/refusal';
 import { LIMITS } from '../../../../domain/limits';
 import { cellFormatter, type NumberReading } from './cellFormats';
 import { columnNumber, OPENING_ROWS, tooManyColumns, tooManyRows } from './grid';
-import { mergesBySheet } from './mergedCells';
+import { mergesBySheet, mergesIn } from './mergedCells';
 
 /** Leaves room for blank rows between the filled ones. */
 const LAST_ROW = 3 * LIMITS.importRows;
@@ -50,6 +50,7 @@ export function prepareWorkbook(
 ): { bytes: Buffer; merges: Map<string, string[]> } {
   const parts = unpack(bytes);
   const formatCells = cellFormatter(parts, numbers);
+  const merges = new Map<string, string[]>();
   let cells = 0;
   for (const [name, part] of Object.entries(parts)) {
     const xml = strFromU8(part);
@@ -57,7 +58,8 @@ export function prepareWorkbook(
     const worksheet = filledPart(xml);
     cells += areaOf(worksheet);
     if (cells > MOST_CELLS) throw tooManyRows();
+    merges.set(name, mergesIn(worksheet));
     parts[name] = strToU8(formatCells(worksheet));
   }
-  return { bytes: Buffer.from(zipSync(parts, { level: 0 })), merges: mergesBySheet(parts) };
+  return { bytes: Buffer.from(zipSync(parts, { level: 0 })), merges: mergesBySheet(parts, merges) };
 }
