@@ -47,6 +47,9 @@ test('an orderer goes from Sign in to the cart and orders, in the company’s co
 
   await app.press(/^Orders/);
   await sees('Order 1002');
+  const scrollers = app.screen.root.findAll(({ type }) => type === 'RCTScrollView');
+  expect(new Set(scrollers.map(({ props }) => props.nestedScrollEnabled))).toEqual(new Set([true]));
+
   await app.press('Cart, 1');
   expect(await app.button('Submit · $30.00')).toBeEnabled();
 });
