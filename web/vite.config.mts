@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { preloadWhenInstalled } from './preloadWhenInstalled.mts';
 
 // Libraries ship browser versions as `.web.js`. The app has none: its entries hand services in.
 const extensions = ['.web.mjs', '.web.js', '.web.jsx', '.web.ts', '.web.tsx'].flatMap(web => [
@@ -9,9 +10,13 @@ const extensions = ['.web.mjs', '.web.js', '.web.jsx', '.web.ts', '.web.tsx'].fl
 ]);
 const resolve = { extensions: [...extensions, '.json'] };
 
-// A start fetches these three scripts. Left to itself, the bundler cuts them into eighteen.
+// A start fetches these five scripts, which a browser parses side by side. Left to itself, the
+// bundler cuts them into eighteen.
+const tags = ['$initial' as const];
 const groups = [
-  { name: 'start', tags: ['$initial' as const] },
+  { name: 'react', tags, test: /node_modules.react-(dom|native-web)/ },
+  { name: 'controls', tags, test: /node_modules.(@gluestack|@react-navigation)/ },
+  { name: 'start', tags },
   { name: 'dates', test: /node_modules.moment/ },
   { name: 'members', test: /(MemberArea|CatalogScreen)\.tsx/ },
 ];
@@ -45,7 +50,7 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   publicDir: `${import.meta.dirname}/public`,
   cacheDir: `${import.meta.dirname}/../.cache/vite`,
-  plugins: [react(), installable()],
+  plugins: [react(), installable(), preloadWhenInstalled(['dates', 'members'])],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { ...resolve, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: {
