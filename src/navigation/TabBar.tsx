@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../common/hooks/useLayout';
@@ -7,11 +6,10 @@ import { useSoftKeyboard } from '../common/hooks/useSoftKeyboard';
 import { Scroller } from '../common/ui';
 import { useApprovalsDuty } from '../modules/approvals/hooks/useApprovals';
 import { OrganisationMark } from '../modules/organisation/components/OrganisationMark';
-import { useCartEntries } from '../stores/cartStore';
 import { useMembership } from '../stores/membership';
 import { makeStyles, space } from '../theme';
 import type { Tab } from './route';
-import { TabButton } from './TabButton';
+import { CartLink, TabLink } from './TabLinks';
 import { TABS, type TabSpec } from './tabs';
 
 /** On a phone the bar has no room for these, and Home's tiles lead to them. */
@@ -27,7 +25,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const typing = useSoftKeyboard();
   const { user, organisation } = useMembership();
   const duty = useApprovalsDuty();
-  const cartCount = useCartEntries().length;
 
   const showing = state.routes[state.index]?.name as Tab;
   const isLeftToHome = (tab: Tab): boolean => narrow && LEFT_TO_HOME.includes(tab);
@@ -36,35 +33,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     (tab !== 'approvals' || duty.approves) &&
     !isLeftToHome(tab);
 
-  const buttons = TABS.filter(isShown).map(({ tab, icon, root }) => {
-    const current = tab === (isLeftToHome(showing) ? 'home' : showing);
-    return (
-      <TabButton
-        key={tab}
-        icon={icon}
-        label={tab === 'account' && wide ? user.displayName : root.title}
-        current={current}
-        count={tab === 'approvals' ? duty.waiting : 0}
-        countMood="caution"
-        // A second tap goes back to the tab's own screen.
-        onPress={() =>
-          navigation.navigate(
-            tab,
-            current ? { screen: root.name, params: {}, pop: true } : undefined,
-          )
-        }
-      />
-    );
-  });
-  const account = buttons.pop();
-  const cart = (
-    <TabButton
-      icon={ShoppingCart}
-      label="Cart"
-      count={cartCount}
-      onPress={() => navigation.navigate('Cart')}
+  const buttons = TABS.filter(isShown).map(spec => (
+    <TabLink
+      key={spec.tab}
+      spec={spec}
+      navigation={navigation}
+      label={spec.tab === 'account' && wide ? user.displayName : spec.root.title}
+      current={spec.tab === (isLeftToHome(showing) ? 'home' : showing)}
+      count={spec.tab === 'approvals' ? duty.waiting : 0}
     />
-  );
+  ));
+  const account = buttons.pop();
+  const cart = <CartLink navigation={navigation} />;
 
   const { bottom: paddingBottom, left: paddingLeft, right: paddingRight } = insets;
   if (!wide) {
