@@ -1,4 +1,5 @@
 import { screenColour } from '../domain/templates/swatches';
+import { glyphOutline } from './glyphOutline';
 import type { Layout, Mark } from './types';
 
 export type Primitive =
@@ -33,12 +34,11 @@ function primitiveOf(mark: Mark): Primitive {
   } = mark;
   const scale = size / font.unitsPerEm;
   const outlines = lines.flatMap(line =>
-    line.glyphs.map(({ id, x, y }) =>
-      font
-        .getGlyph(id)
-        ?.path.transform(scale, 0, 0, -scale, line.x + x * size, line.y - y * size)
-        .toSVG(),
-    ),
+    line.glyphs.map(({ id, x, y }) => {
+      const glyph = font.getGlyph(id);
+      const origin = `M${(line.x + x * size).toFixed(3)} ${(line.y - y * size).toFixed(3)}`;
+      return glyph ? origin + glyphOutline(glyph, scale) : '';
+    }),
   );
   return { kind: 'path', d: outlines.join(''), fill: screenColour(mark.swatch) };
 }
